@@ -1,0 +1,52 @@
+import type { RequestHandler } from 'express';
+import { z } from 'zod';
+
+const MAX_RECORDED_REQUEST_COUNT = 2000;
+
+export const fakeServiceSchema = z.enum(['model', 'images', 'search', 'transcription']);
+export type FakeService = z.infer<typeof fakeServiceSchema>;
+
+export const faultSchema = z.enum(['unavailable', 'rate_limited', 'hang', 'invalid_json']);
+export type Fault = z.infer<typeof faultSchema>;
+
+export interface RecordedRequest {
+  service: FakeService;
+  body: unknown;
+}
+
+/** What tests and the control API read from, and change in, the fake servers. */
+export interface FakeState {
+  requests: RecordedRequest[];
+  faults: Partial<Record<FakeService, Fault>>;
+  /** Replaces the fake model's next free-text answer, once. */
+  nextModelResponse: string | undefined;
+  /** The delay between two chunks of a free-text answer. */
+  tokenDelayMs: number;
+}
+
+export function createFakeState(): FakeState {
+  return { requests: [], faults: {}, nextModelResponse: undefined, tokenDelayMs: 0 };
+}
+
+/** Records each request to `service`, and answers it with the fault that is set for that service, if any. */
+export function recordAndApplyFault(state: FakeState, service: FakeService): RequestHandler {
+  return (request, response, next) => {
+    state.requests.push({ service, body: request.body ?? request.query });
+    if (state.requests.length > MAX_RECORDED_REQUEST_COUNT) state.requests.shift();
+
+    const fault = state.faults[service];
+    if (fault === undefined) next();
+    // Real servers quote the request in their errors, which is why the backend never logs an upstream message.
+    else if (fault === 'unavailable')
+      response
+        .status(503)
+        .set('Retry-After-Ms', '1')
+        .json({ error: { message: JSON.stringify(request.body) } });
+    else if (fault === 'rate_limited')
+      response
+        .status(429)
+        .set('Retry-After-Ms', '1')
+        .json({ error: { message: 'Too many requests' } });
+    else if (fault === 'invalid_json') response.send('data: {"choices": [\n\n');
+  };
+}

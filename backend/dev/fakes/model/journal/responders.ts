@@ -1,0 +1,3 @@
+import type { Responder } from '../responder';
+
+export const JOURNAL_RESPONDERS: Responder[] = [];

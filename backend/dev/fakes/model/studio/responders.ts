@@ -1,0 +1,3 @@
+import type { Responder } from '../responder';
+
+export const STUDIO_RESPONDERS: Responder[] = [];

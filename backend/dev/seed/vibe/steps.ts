@@ -1,0 +1,3 @@
+import type { SeedStep } from '../seedContext';
+
+export const VIBE_SEED_STEPS: SeedStep[] = [];

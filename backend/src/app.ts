@@ -1,0 +1,53 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context';
+import { NotFoundError } from './errors';
+import { requireProfile, requireSession } from './middleware/authentication';
+import { createErrorHandler } from './middleware/errorHandler';
+import { parseJsonBody } from './middleware/jsonBody';
+import { limitRequestRate } from './middleware/rateLimits';
+import { logRequests } from './middleware/requestLog';
+import type { FeatureModule } from './modules/featureModule';
+import { createAccountRouter } from './services/account/account.routes';
+import { createAuthRouter } from './services/auth/auth.routes';
+
+const PREFLIGHT_CACHE_SECONDS = 3600;
+
+export function createApp(context: Context, modules: FeatureModule[]): Express {
+  const { settings, integrations, logger, pool } = context;
+  const app = express();
+  app.set('trust proxy', settings.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(logRequests(logger));
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(cors({ origin: settings.allowedOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+  app.use(integrations.storage.router);
+
+  // A phone's HTTP cache would otherwise write decrypted responses to disk.
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.get('/ready', async (_request, response) => {
+    await pool.query('select 1');
+    response.json({ isReady: true });
+  });
+
+  app.use(parseJsonBody);
+  app.use(createAuthRouter(context));
+
+  app.use(requireSession(context));
+  app.use(limitRequestRate(settings.rateLimits.requestsPerMinute, (request) => request.userId));
+  app.use(createAccountRouter(context));
+
+  app.use(requireProfile);
+  for (const router of modules.flatMap((module) => module.createRouters(context))) app.use(router);
+
+  app.use((request) => {
+    throw new NotFoundError('route', `${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

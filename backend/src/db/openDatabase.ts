@@ -1,0 +1,46 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { CONNECTION_TIMEOUT_MS, runWithConnection } from './connect';
+import { migrateDatabase } from './migrate';
+import { assertRowSecurityActive, prepareOwnerRole } from './rowSecurity';
+import type { Database, Tables } from './schema';
+
+const MAX_CONNECTION_COUNT = 16;
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+// A calendar day stays a string: as a Date it would shift with the server's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+// Counts and sequence numbers stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Connects as a role that row-level security applies to, and brings the schema up to date. */
+export async function openDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<{ db: Database; pool: pg.Pool }> {
+  const ownerRole = await runWithConnection(databaseUrl, prepareOwnerRole);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // JIT compilation takes longer than any of these short queries.
+    options: ownerRole ? `-c jit=off -c role=${ownerRole}` : '-c jit=off',
+  });
+  // Without both listeners, a PostgreSQL restart raises an unhandled 'error' event.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  try {
+    await migrateDatabase(db);
+    await assertRowSecurityActive(db);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db, pool };
+}

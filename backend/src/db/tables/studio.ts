@@ -1,0 +1,1 @@
+export type StudioTables = Record<never, never>;

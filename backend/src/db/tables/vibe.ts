@@ -1,0 +1,1 @@
+export type VibeTables = Record<never, never>;

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { UpstreamError } from '../../errors';
+import { createProtocolClient, type ModelServer } from '../openAiProtocol';
+import { removeReasoningText } from './reasoningText';
+
+export interface ChatMessage {
+  role: 'system' | 'user' | 'assistant';
+  content: string;
+}
+
+export interface TextRequest {
+  messages: ChatMessage[];
+  maxOutputTokens: number;
+  temperature?: number;
+  /** Cancels the upstream request; the call then throws the signal's reason. */
+  signal?: AbortSignal;
+}
+
+export interface ObjectRequest<Value> extends TextRequest {
+  schemaName: string;
+  schema: z.ZodType<Value>;
+}
+
+/** Every failure other than cancellation is an `UpstreamError` with the code `model_unavailable`. */
+export interface ChatModel {
+  /** The limit on input plus output. Callers must stay within it: some servers silently drop older messages. */
+  contextTokenCount: number;
+  streamText(request: TextRequest): AsyncGenerator<string>;
+  generateObject<Value>(request: ObjectRequest<Value>): Promise<Value>;
+}
+
+export interface ChatModelSettings extends ModelServer {
+  modelName: string;
+  contextTokenCount: number;
+  /** The longest wait for the next chunk of a response. */
+  idleTimeoutMs: number;
+}
+
+/** `pattern` and a large `maxLength` break llama.cpp's grammar. zod enforces both on the response instead. */
+function convertToJsonSchema(schema: z.ZodType): Record<string, unknown> {
+  return z.toJSONSchema(schema, {
+    override({ jsonSchema }) {
+      delete jsonSchema.pattern;
+      delete jsonSchema.maxLength;
+    },
+  });
+}
+
+export function createChatModel(settings: ChatModelSettings): ChatModel {
+  const client = createProtocolClient(settings, settings.idleTimeoutMs);
+
+  async function* streamCompletion(
+    request: TextRequest,
+    jsonSchema?: { name: string; schema: Record<string, unknown> },
+  ): AsyncGenerator<string> {
+    const idleController = new AbortController();
+    const idleTimer = setTimeout(() => idleController.abort(), settings.idleTimeoutMs);
+    const signal = request.signal
+      ? AbortSignal.any([request.signal, idleController.signal])
+      : idleController.signal;
+    try {
+      const chunks = await client.chat.completions.create(
+        {
+          model: settings.modelName,
+          messages: request.messages,
+          max_tokens: request.maxOutputTokens,
+          temperature: request.temperature,
+          response_format: jsonSchema && { type: 'json_schema', json_schema: jsonSchema },
+          stream: true,
+        },
+        { signal },
+      );
+      let receivedText = '';
+      let yieldedLength = 0;
+      let hasFinishReason = false;
+      for await (const {
+        choices: [choice],
+      } of chunks) {
+        idleTimer.refresh();
+        hasFinishReason ||= Boolean(choice?.finish_reason);
+        receivedText += choice?.delta.content ?? '';
+        const newText = removeReasoningText(receivedText).slice(yieldedLength);
+        yieldedLength += newText.length;
+        if (newText) yield newText;
+      }
+      // The client ends its iteration silently when the connection closes or the signal aborts.
+      if (!hasFinishReason) throw new Error('stream ended without a finish_reason');
+    } catch (cause) {
+      request.signal?.throwIfAborted();
+      throw new UpstreamError('model_unavailable', 'model server failed or timed out', { cause });
+    } finally {
+      clearTimeout(idleTimer);
+    }
+  }
+
+  return {
+    contextTokenCount: settings.contextTokenCount,
+    streamText: (request) => streamCompletion(request),
+    async generateObject({ schemaName, schema, ...request }) {
+      const jsonSchema = { name: schemaName, schema: convertToJsonSchema(schema) };
+      let json = '';
+      for await (const text of streamCompletion({ temperature: 0, ...request }, jsonSchema)) json += text;
+      try {
+        return schema.parse(JSON.parse(json));
+      } catch (cause) {
+        throw new UpstreamError('model_unavailable', `model output does not match schema ${schemaName}`, {
+          cause,
+        });
+      }
+    },
+  };
+}

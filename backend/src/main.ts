@@ -1,0 +1,20 @@
+import { createSettings, parseEnvironment } from './config/environment';
+import { exitOnStartupError } from './config/startupError';
+import { createIntegrations } from './integrations/integrations';
+import { createLogger } from './logger';
+import { stopOnSignal } from './shutdown';
+import { startBackend } from './startBackend';
+
+try {
+  const environment = parseEnvironment(process.env);
+  const backend = await startBackend({
+    settings: createSettings(environment),
+    clock: { getCurrentTime: () => new Date() },
+    logger: createLogger(environment.LOG_LEVEL),
+    integrations: await createIntegrations(environment),
+  });
+  await backend.acceptRequests();
+  stopOnSignal(backend.stop);
+} catch (error) {
+  exitOnStartupError(error);
+}

@@ -1,0 +1,5 @@
+import type { FeatureModule } from './featureModule';
+
+export const socialModule: FeatureModule = {
+  createRouters: () => [],
+};

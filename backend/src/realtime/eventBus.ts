@@ -1,0 +1,85 @@
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { deriveKey } from '../encryption/envelope';
+import { createFragmentDecoder, encodeFragments } from './notificationCodec';
+
+const CHANNEL = 'saanjh_events';
+const RECONNECT_DELAY_MS = 1000;
+
+/** Emitted in one process after its listener reconnects: events published in between did not reach it. */
+export const BUS_RECONNECTED_TOPIC = 'bus.reconnected';
+
+/** Delivers JSON payloads to every backend process, at most once, in the order that one process published them. */
+export interface EventBus {
+  /** Call this after the transaction has committed. */
+  publish(topic: string, payload: unknown): void;
+  /** Returns a function that unsubscribes. */
+  subscribe<Payload>(topic: string, listener: (payload: Payload) => void): () => void;
+  stop(): Promise<void>;
+}
+
+type Batch = [topic: string, payload: unknown][];
+
+export async function startEventBus(pool: pg.Pool, secret: string, logger: Logger): Promise<EventBus> {
+  const key = deriveKey(secret, 'event-bus');
+  const emitter = new EventEmitter().setMaxListeners(0);
+  const pendingEvents: Batch = [];
+  let activeFlush: Promise<void> | undefined;
+  let listenerClient: pg.Client | undefined;
+  let isStopped = false;
+
+  // One NOTIFY statement is in flight at a time; events published meanwhile form the next batch.
+  async function flushPendingEvents(): Promise<void> {
+    while (pendingEvents.length > 0) {
+      const fragments = encodeFragments(key, pendingEvents.splice(0));
+      await pool
+        .query('select pg_notify($1, fragment) from unnest($2::text[]) as fragment', [CHANNEL, fragments])
+        .catch((error: unknown) => logger.warn({ err: error }, 'Publishing events failed'));
+    }
+    activeFlush = undefined;
+  }
+
+  async function connectListener(): Promise<void> {
+    const decodeFragment = createFragmentDecoder<Batch>(key, (batch) => {
+      for (const [topic, payload] of batch) emitter.emit(topic, payload);
+    });
+    const client = new pg.Client({ ...pool.options, keepAlive: true });
+    listenerClient = client;
+    client.on('error', (error) => logger.warn({ err: error }, 'Event listener connection failed'));
+    client.on('notification', ({ payload = '' }) => {
+      try {
+        decodeFragment(payload);
+      } catch (error) {
+        logger.error({ err: error }, 'Handling an event batch failed');
+      }
+    });
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    client.once('end', scheduleReconnect);
+  }
+
+  function scheduleReconnect(): void {
+    setTimeout(() => {
+      if (!isStopped) connectListener().then(() => emitter.emit(BUS_RECONNECTED_TOPIC), scheduleReconnect);
+    }, RECONNECT_DELAY_MS).unref();
+  }
+
+  await connectListener();
+
+  return {
+    publish(topic, payload) {
+      pendingEvents.push([topic, payload]);
+      activeFlush ??= flushPendingEvents();
+    },
+    subscribe(topic, listener) {
+      emitter.on(topic, listener);
+      return () => emitter.off(topic, listener);
+    },
+    async stop() {
+      isStopped = true;
+      await activeFlush;
+      await listenerClient?.end();
+    },
+  };
+}

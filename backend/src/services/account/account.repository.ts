@@ -1,0 +1,32 @@
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database, Tables } from '../../db/schema';
+
+export type UserRow = Selectable<Tables['users']>;
+
+export function findUser(db: Database, userId: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+}
+
+export async function findUserIdByHandle(db: Database, handle: string): Promise<string | undefined> {
+  return (await db.selectFrom('users').select('id').where('handle', '=', handle).executeTakeFirst())?.id;
+}
+
+/** Returns the existing row, unchanged, when the provider and subject of `user` already have one. */
+export function upsertUser(db: Database, user: Insertable<Tables['users']>): Promise<UserRow> {
+  return db
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) =>
+      conflict.columns(['providerId', 'providerSubject']).doUpdateSet({ providerId: user.providerId }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateUser(
+  db: Database,
+  userId: string,
+  changes: Updateable<Tables['users']>,
+): Promise<UserRow | undefined> {
+  return db.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirst();
+}

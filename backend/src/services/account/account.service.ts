@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_DISPLAY_NAME_LENGTH, type Account, type AccountUpdate } from '@saanjh/contracts/account/users';
+import { truncateGraphemes } from '@saanjh/contracts/text';
+import type { Context } from '../../context';
+import { isUniqueViolation } from '../../db/databaseErrors';
+import { ConflictError, NotFoundError } from '../../errors';
+import type { Identity } from '../../integrations/identityVerifier';
+import { createUserSummary } from '../users/userSummaries';
+import * as accountRepository from './account.repository';
+
+function createAccountResponse(context: Context, user: accountRepository.UserRow): Account {
+  const { handle, bio, appLanguage, vibeLanguage, themeId, memoryEnabled, timeZone } = user;
+  return {
+    ...createUserSummary(context, user),
+    handle,
+    bio,
+    appLanguage,
+    vibeLanguage,
+    themeId,
+    memoryEnabled,
+    timeZone,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+export function findOrCreateAccount(
+  context: Context,
+  providerId: string,
+  identity: Identity,
+): Promise<Account> {
+  return context.db.transaction().execute(async (transaction) => {
+    const newUserId = randomUUID();
+    const user = await accountRepository.upsertUser(transaction, {
+      id: newUserId,
+      providerId,
+      providerSubject: identity.subject,
+      displayName: truncateGraphemes(identity.name.trim(), MAX_DISPLAY_NAME_LENGTH),
+      createdAt: context.clock.getCurrentTime(),
+    });
+    if (user.id === newUserId) await context.keyStore.createDataKey(transaction, newUserId);
+    return createAccountResponse(context, user);
+  });
+}
+
+export async function getAccount(context: Context, userId: string): Promise<Account> {
+  const user = await accountRepository.findUser(context.db, userId);
+  if (!user) throw new NotFoundError('user', userId);
+  return createAccountResponse(context, user);
+}
+
+export async function updateAccount(
+  context: Context,
+  userId: string,
+  update: AccountUpdate,
+): Promise<Account> {
+  const user = await accountRepository.updateUser(context.db, userId, update).catch((error: unknown) => {
+    throw isUniqueViolation(error)
+      ? new ConflictError('handle_taken', `handle ${update.handle} belongs to another user`)
+      : error;
+  });
+  if (!user) throw new NotFoundError('user', userId);
+  return createAccountResponse(context, user);
+}
+
+export async function isHandleAvailable(context: Context, userId: string, handle: string): Promise<boolean> {
+  const ownerId = await accountRepository.findUserIdByHandle(context.db, handle);
+  return ownerId === undefined || ownerId === userId;
+}

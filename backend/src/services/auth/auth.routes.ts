@@ -1,0 +1,37 @@
+import { refreshRequestSchema, signInRequestSchema, type AppConfig } from '@saanjh/contracts/account/auth';
+import { Router } from 'express';
+import type { Context } from '../../context';
+import { limitRequestRate } from '../../middleware/rateLimits';
+import { refreshSession, signOut } from './session.service';
+import { signInWithProvider } from './signIn.service';
+
+/** The routes that take no access token. */
+export function createAuthRouter(context: Context): Router {
+  const { authProviders, supportEmail, rateLimits } = context.settings;
+  const router = Router();
+  router.use(
+    ['/config', '/auth'],
+    limitRequestRate(rateLimits.anonymousRequestsPerMinute, (request) => request.ip ?? ''),
+  );
+
+  router.get('/config', (_request, response) => {
+    response.json({ providers: authProviders, supportEmail } satisfies AppConfig);
+  });
+
+  router.post('/auth/refresh', async (request, response) => {
+    response.json(await refreshSession(context, refreshRequestSchema.parse(request.body).refreshToken));
+  });
+
+  router.post('/auth/sign-out', async (request, response) => {
+    await signOut(context, refreshRequestSchema.parse(request.body).refreshToken);
+    response.status(204).end();
+  });
+
+  router.post('/auth/:providerId', async (request, response) => {
+    response.json(
+      await signInWithProvider(context, request.params.providerId, signInRequestSchema.parse(request.body)),
+    );
+  });
+
+  return router;
+}

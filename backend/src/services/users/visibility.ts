@@ -1,0 +1,28 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../db/schema';
+import { ForbiddenError, NotFoundError } from '../../errors';
+
+/**
+ * The block rule, as an SQL condition: neither `viewerId` nor the user in `userIdColumn` has blocked the other.
+ * Every query that returns another member's content or identity filters by it.
+ */
+export function isVisibleTo(viewerId: string, userIdColumn: string): RawBuilder<SqlBool> {
+  return sql<SqlBool>`${sql.ref(userIdColumn)} not in (
+    select blocked_id from blocks where blocker_id = ${viewerId}
+    union all
+    select blocker_id from blocks where blocked_id = ${viewerId}
+  )`;
+}
+
+/** Throws 404 when `userId` is not a member, and 403 when a block exists between the two, in either direction. */
+export async function assertUserVisible(db: Database, viewerId: string, userId: string): Promise<void> {
+  const user = await db
+    .selectFrom('users')
+    .select(isVisibleTo(viewerId, 'users.id').as('isVisible'))
+    .where('id', '=', userId)
+    .where('handle', 'is not', null)
+    .executeTakeFirst();
+  if (!user) throw new NotFoundError('user', userId);
+  if (!user.isVisible)
+    throw new ForbiddenError(`user ${userId} is not available to the caller`, 'user_blocked');
+}

@@ -1,0 +1,6 @@
+export const ACCOUNT_ERROR_CODES = [
+  'sign_in_rejected',
+  'provider_unavailable',
+  'handle_taken',
+  'profile_required',
+] as const;

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const JOURNAL_SERVER_EVENTS = [z.object({ type: z.literal('journal.changed') })] as const;

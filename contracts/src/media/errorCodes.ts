@@ -1,0 +1,1 @@
+export const MEDIA_ERROR_CODES = ['storage_unavailable'] as const;

@@ -1,0 +1,1 @@
+export const SOCIAL_ERROR_CODES = ['user_blocked'] as const;

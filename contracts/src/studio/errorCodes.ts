@@ -1,0 +1,1 @@
+export const STUDIO_ERROR_CODES = ['images_unavailable'] as const;

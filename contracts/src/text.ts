@@ -1,0 +1,33 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+
+export { countGraphemes, splitGraphemes };
+
+// A grapheme can hold any number of combining marks, so stored size needs a bound of its own.
+const MAX_CODE_UNITS_PER_GRAPHEME = 16;
+
+export function isWithinLength(text: string, maxGraphemeCount: number): boolean {
+  if (text.length <= maxGraphemeCount) return true;
+  if (text.length > maxGraphemeCount * MAX_CODE_UNITS_PER_GRAPHEME) return false;
+  return countGraphemes(text) <= maxGraphemeCount;
+}
+
+export function truncateGraphemes(text: string, maxGraphemeCount: number): string {
+  const graphemes: string[] = [];
+  for (const grapheme of splitGraphemes(text)) {
+    if (graphemes.length === maxGraphemeCount) break;
+    graphemes.push(grapheme);
+  }
+  return graphemes.join('');
+}
+
+/** Trimmed member text of at most `maxGraphemeCount` graphemes. It may be empty; chain `.min(1)` to require it. */
+export function createTextSchema(maxGraphemeCount: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => isWithinLength(text, maxGraphemeCount),
+      `must have at most ${maxGraphemeCount} graphemes`,
+    );
+}

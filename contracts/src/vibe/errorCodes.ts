@@ -1,0 +1,1 @@
+export const VIBE_ERROR_CODES = ['search_unavailable'] as const;

@@ -1,0 +1,37 @@
+import type { ThemeId } from '@saanjh/contracts/account/users';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export interface Device {
+  /** An IANA name, such as `Asia/Kolkata`. */
+  getTimeZone(): string;
+  /** ISO 639-1 codes, most preferred first. */
+  getPreferredLanguages(): string[];
+  getAppVersion(): string;
+}
+
+export interface Network {
+  /** Calls `listener` with the current state soon after subscribing, and then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+/** `inactive` covers the app switcher, an incoming call and system dialogs. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
+}
+
+/** The parts of the app that the operating system draws. */
+export interface AppShell {
+  hideSplashScreen(): Promise<void>;
+  setAppIcon(themeId: ThemeId): Promise<void>;
+  /** Stores the layout direction and reloads the app, which is the only way to apply it. */
+  restartWithDirection(isRightToLeft: boolean): Promise<void>;
+  /** While true, the app switcher shows no picture of the app. */
+  setContentProtected(isProtected: boolean): Promise<void>;
+}

@@ -1,0 +1,15 @@
+export interface TextFile {
+  fileName: string;
+  contentType: string;
+  content: string;
+}
+
+/** The ways that content leaves the app. */
+export interface Sharing {
+  copyText(text: string): void;
+  shareText(text: string): Promise<void>;
+  /** Writes a temporary file, opens the share sheet, then deletes the file. Resolves with false on cancellation. */
+  shareTextFile(file: TextFile): Promise<boolean>;
+  /** Opens an `https:`, `tel:` or `mailto:` URL in the app that handles it. */
+  openExternalUrl(url: string): Promise<void>;
+}
