@@ -11,6 +11,7 @@ import { logRequests } from './middleware/requestLog';
 import type { FeatureModule } from './modules/featureModule';
 import { createAccountRouter } from './services/account/account.routes';
 import { createAuthRouter } from './services/auth/auth.routes';
+import { createUploadRouter } from './services/media/upload.routes';
 
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
@@ -41,6 +42,8 @@ export function createApp(context: Context, modules: FeatureModule[]): Express {
   app.use(requireSession(context));
   app.use(limitRequestRate(settings.rateLimits.requestsPerMinute, (request) => request.userId));
   app.use(createAccountRouter(context));
+  // Profile setup can upload an avatar.
+  app.use(createUploadRouter(context));
 
   app.use(requireProfile);
   for (const router of modules.flatMap((module) => module.createRouters(context))) app.use(router);
