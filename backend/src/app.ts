@@ -12,6 +12,8 @@ import type { FeatureModule } from './modules/featureModule';
 import { createAccountRouter } from './services/account/account.routes';
 import { createAuthRouter } from './services/auth/auth.routes';
 import { createUploadRouter } from './services/media/upload.routes';
+import { createAvatarRouter } from './services/profiles/avatar.routes';
+import { createReportRouter } from './services/reports/report.routes';
 
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
@@ -43,10 +45,12 @@ export function createApp(context: Context, modules: FeatureModule[]): Express {
   app.use(limitRequestRate(settings.rateLimits.requestsPerMinute, (request) => request.userId));
   app.use(createAccountRouter(context));
   // Profile setup can upload an avatar.
-  app.use(createUploadRouter(context));
+  app.use(createUploadRouter(context), createAvatarRouter(context));
 
   app.use(requireProfile);
   for (const router of modules.flatMap((module) => module.createRouters(context))) app.use(router);
+  const reportTargets = modules.flatMap((module) => module.reportTargets ?? []);
+  app.use(createReportRouter(context, reportTargets));
 
   app.use((request) => {
     throw new NotFoundError('route', `${request.method} ${request.path}`);

@@ -25,3 +25,11 @@ export const requireProfile: RequestHandler = (request, _response, next) => {
     throw new ForbiddenError('account has no handle; set one with PATCH /me', 'profile_required');
   next();
 };
+
+export function requireStaff({ settings }: Context): RequestHandler {
+  return (request, _response, next) => {
+    if (!settings.staffUserIds.includes(request.userId))
+      throw new ForbiddenError('the caller is not listed in STAFF_USER_IDS');
+    next();
+  };
+}

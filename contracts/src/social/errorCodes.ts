@@ -1,1 +1,1 @@
-export const SOCIAL_ERROR_CODES = ['user_blocked'] as const;
+export const SOCIAL_ERROR_CODES = ['user_blocked', 'status_expired', 'too_many_statuses'] as const;

@@ -1,3 +1,4 @@
 import type { SeedStep } from '../seedContext';
+import { seedFollows } from './follows';
 
-export const SOCIAL_SEED_STEPS: SeedStep[] = [];
+export const SOCIAL_SEED_STEPS: SeedStep[] = [seedFollows];

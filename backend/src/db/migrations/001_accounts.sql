@@ -5,7 +5,8 @@ create table users (
   handle text collate "C" unique,
   display_name text not null,
   bio text not null default '',
-  avatar_key text,
+  -- A key of the media table.
+  avatar_key uuid,
   app_language text not null default 'en',
   vibe_language text,
   theme_id text not null default 'system',

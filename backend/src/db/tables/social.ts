@@ -1,4 +1,6 @@
 import type { MediaKind } from '@saanjh/contracts/media/media';
+import type { ActivityKind } from '@saanjh/contracts/social/activity';
+import type { ReportReason, ReportStatus, ReportTargetType } from '@saanjh/contracts/social/reports';
 import type { Generated } from 'kysely';
 
 export interface SocialTables {
@@ -18,6 +20,33 @@ export interface SocialTables {
     altText: Generated<string>;
     durationMs: Generated<number>;
     purgeAt: Date | null;
+    createdAt: Date;
+  };
+  activities: {
+    id: string;
+    recipientId: string;
+    actorId: string | null;
+    kind: ActivityKind;
+    targetId: string;
+    targetType: ReportTargetType | null;
+    postId: string | null;
+    isRead: Generated<boolean>;
+    isWithdrawn: Generated<boolean>;
+    createdAt: Date;
+  };
+  reports: {
+    id: string;
+    reporterId: string;
+    authorId: string | null;
+    targetType: ReportTargetType;
+    targetId: string;
+    reason: ReportReason;
+    note: string;
+    textCiphertext: Buffer;
+    mediaKeys: string[];
+    status: Generated<ReportStatus>;
+    moderatorId: string | null;
+    resolvedAt: Date | null;
     createdAt: Date;
   };
 }

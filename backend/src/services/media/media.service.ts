@@ -76,6 +76,13 @@ export async function attachMedia(
   }
 }
 
+/** Needs no query, so that user summaries are cheap to build. `key` must be the avatar of `ownerId`. */
+export function createAvatarUrl(context: Context, ownerId: string, key: string): string {
+  return context.integrations.storage.createDownloadUrl(
+    getObjectKeys({ key, ownerId, kind: 'photo' }).thumbnail,
+  );
+}
+
 function createPhotoResponse({ integrations: { storage } }: Context, media: MediaRow): Photo {
   const { key, width, height, thumbhash, altText, aiGenerated } = media;
   const objectKeys = getObjectKeys(media);

@@ -8,7 +8,11 @@ export interface MediaObjectKeys {
   thumbnail: string;
 }
 
-export function getObjectKeys({ key, ownerId, kind }: MediaRow): MediaObjectKeys {
+export function getObjectKeys({
+  key,
+  ownerId,
+  kind,
+}: Pick<MediaRow, 'key' | 'ownerId' | 'kind'>): MediaObjectKeys {
   const basePath = `${getUserKeyPrefix(ownerId)}media/${key}`;
   const extension = kind === 'photo' ? 'jpg' : 'm4a';
   return {

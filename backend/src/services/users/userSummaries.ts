@@ -1,6 +1,7 @@
 import type { UserSummary } from '@saanjh/contracts/account/users';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { createAvatarUrl } from '../media/media.service';
 
 /** The columns that `createUserSummary` reads, for a query that joins `users`. */
 export const USER_SUMMARY_COLUMNS = [
@@ -21,7 +22,7 @@ export function createUserSummary(
   context: Context,
   { id, handle, displayName, avatarKey }: UserSummaryRow,
 ): UserSummary {
-  const avatarUrl = avatarKey === null ? null : context.integrations.storage.createDownloadUrl(avatarKey);
+  const avatarUrl = avatarKey === null ? null : createAvatarUrl(context, id, avatarKey);
   return { id, handle: handle ?? '', displayName, avatarUrl };
 }
 

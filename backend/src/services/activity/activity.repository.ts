@@ -1,0 +1,76 @@
+import type { Page, PageQuery } from '@saanjh/contracts/common';
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { selectNewestFirst } from '../../db/pagination';
+import type { Database, Tables } from '../../db/schema';
+import { isVisibleTo } from '../users/visibility';
+
+export type ActivityRow = Selectable<Tables['activities']>;
+
+/** Restores the existing row when the activity was recorded before. Returns true when a row was inserted. */
+export async function upsertActivity(
+  db: Database,
+  activity: Insertable<Tables['activities']>,
+): Promise<boolean> {
+  const { id } = await db
+    .insertInto('activities')
+    .values(activity)
+    .onConflict((conflict) =>
+      conflict.columns(['targetId', 'kind', 'actorId', 'recipientId']).doUpdateSet({ isWithdrawn: false }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id === activity.id;
+}
+
+export async function markWithdrawn(
+  db: Database,
+  { kind, actorId, targetId }: Pick<ActivityRow, 'kind' | 'actorId' | 'targetId'>,
+): Promise<void> {
+  await db
+    .updateTable('activities')
+    .set({ isWithdrawn: true })
+    .where((eb) => eb.and({ kind, actorId, targetId }))
+    .execute();
+}
+
+export async function deleteByPostId(db: Database, postId: string): Promise<void> {
+  await db.deleteFrom('activities').where('postId', '=', postId).execute();
+}
+
+function selectVisibleActivities(
+  db: Database,
+  recipientId: string,
+): SelectQueryBuilder<Tables, 'activities', object> {
+  return db
+    .selectFrom('activities')
+    .where('recipientId', '=', recipientId)
+    .where('isWithdrawn', '=', false)
+    .where((eb) => eb('actorId', 'is', null).or(isVisibleTo(recipientId, 'activities.actorId')));
+}
+
+export function listActivities(
+  db: Database,
+  recipientId: string,
+  pageQuery: PageQuery,
+): Promise<Page<ActivityRow>> {
+  const query = selectVisibleActivities(db, recipientId).selectAll();
+  return selectNewestFirst(query, { timeColumn: 'createdAt', idColumn: 'id' }, pageQuery);
+}
+
+export async function countUnread(db: Database, recipientId: string): Promise<number> {
+  const { unreadCount } = await selectVisibleActivities(db, recipientId)
+    .where('isRead', '=', false)
+    .select(sql<number>`count(*)::integer`.as('unreadCount'))
+    .executeTakeFirstOrThrow();
+  return unreadCount;
+}
+
+export async function markRead(db: Database, recipientId: string, until: Date): Promise<void> {
+  await db
+    .updateTable('activities')
+    .set({ isRead: true })
+    .where('recipientId', '=', recipientId)
+    .where('isRead', '=', false)
+    .where('createdAt', '<=', until)
+    .execute();
+}
