@@ -1,0 +1,54 @@
+import { localDateSchema, type Page, type PageQuery } from '@saanjh/contracts/common';
+import { addDays, getDayNumber, getMonthRange } from '@saanjh/contracts/journal/calendarDays';
+import type { CalendarDay, JournalEntry } from '@saanjh/contracts/journal/entries';
+import { calculateStreak, type Streak } from '@saanjh/contracts/journal/streak';
+import type { Context } from '../../../context';
+import { createPage, decodeCursor } from '../../../db/pagination';
+import { NotFoundError } from '../../../errors';
+import { assertOwner, readJournal } from '../journalScope';
+import * as entryRepository from './entry.repository';
+
+export function getEntry(context: Context, userId: string, entryId: string): Promise<JournalEntry> {
+  return readJournal(context, userId, async (scope) => {
+    await assertOwner(scope, 'journalEntries', entryId);
+    const [entry] = await entryRepository.listEntries(scope, { entryId });
+    if (!entry) throw new NotFoundError('journal entry', entryId);
+    return entry;
+  });
+}
+
+export async function listEntries(
+  context: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<JournalEntry>> {
+  const lastDate = cursor === undefined ? undefined : addDays(decodeCursor(cursor, localDateSchema), -1);
+  const entries = await readJournal(context, userId, (scope) =>
+    entryRepository.listEntries(scope, { lastDate, limit: limit + 1 }),
+  );
+  return createPage(entries, limit, (entry) => entry.localDate);
+}
+
+export async function listMonthDays(
+  context: Context,
+  userId: string,
+  month: string,
+): Promise<Page<CalendarDay>> {
+  const headers = await readJournal(context, userId, (scope) =>
+    entryRepository.listEntryHeaders(scope, getMonthRange(month)),
+  );
+  const items = headers.map(({ entryId, localDate, mood, hasMessages }) => ({
+    entryId,
+    localDate,
+    mood,
+    hasMessages,
+  }));
+  return { items: items.reverse(), nextCursor: null };
+}
+
+export async function getStreak(context: Context, userId: string, today: string): Promise<Streak> {
+  return calculateStreak(
+    await entryRepository.listWrittenDayNumbers(context.db, userId),
+    getDayNumber(today),
+  );
+}

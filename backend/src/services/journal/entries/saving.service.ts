@@ -1,0 +1,75 @@
+import { DAY_MS } from '@saanjh/contracts/durations';
+import { getDayNumber } from '@saanjh/contracts/journal/calendarDays';
+import type { MessageSave, MessageSaveResult, MoodSave } from '@saanjh/contracts/journal/entries';
+import type { Context } from '../../../context';
+import { ValidationError } from '../../../errors';
+import { claimWriteId, writeJournal } from '../journalScope';
+import { getLocalTime } from '../localTime';
+import { scheduleRecap } from '../recaps/recap.service';
+import * as entryRepository from './entry.repository';
+import * as messageRepository from './message.repository';
+
+// Both limits are loose, so that a phone with an inexact clock or old time zone rules still saves.
+const MAX_CLOCK_SKEW_MS = 2 * DAY_MS;
+const MAX_DATE_DIFFERENCE_DAYS = 1;
+
+function assertNotInFuture(parameterName: string, value: string, now: Date): void {
+  if (Date.parse(value) - now.getTime() > MAX_CLOCK_SKEW_MS) {
+    throw new ValidationError(
+      'journal_date_invalid',
+      `${parameterName} must not be in the future; received ${value}`,
+    );
+  }
+}
+
+function assertDateMatchesTime({ localDate, timeZone, writtenAt }: MessageSave): void {
+  const expectedDate = getLocalTime(new Date(writtenAt), timeZone).localDate;
+  const isMatch = Math.abs(getDayNumber(localDate) - getDayNumber(expectedDate)) <= MAX_DATE_DIFFERENCE_DAYS;
+  if (!isMatch) {
+    throw new ValidationError(
+      'journal_date_invalid',
+      `localDate must be ${expectedDate}, the date of writtenAt in timeZone; received ${localDate}`,
+    );
+  }
+}
+
+/** A repeated `messageId` changes nothing, even when that message has since been edited or deleted. */
+export async function saveMessage(
+  context: Context,
+  userId: string,
+  messageId: string,
+  message: MessageSave,
+): Promise<MessageSaveResult> {
+  const now = context.clock.getCurrentTime();
+  assertNotInFuture('writtenAt', message.writtenAt, now);
+  assertDateMatchesTime(message);
+
+  return writeJournal(context, userId, async (scope) => {
+    if (!(await claimWriteId(scope, messageId))) {
+      return { entryId: (await messageRepository.findMessage(scope, messageId))?.entryId ?? null };
+    }
+    const entryId = await entryRepository.upsertEntry(scope, message.localDate, { hasMessages: true });
+    await messageRepository.insertMessage(scope, { ...message, id: messageId, entryId, replyToId: null });
+    await scheduleRecap(scope, message, now);
+    return { entryId };
+  });
+}
+
+/** Of two choices for one day, the later `chosenAt` stays, whichever arrives first. */
+export async function saveMood(
+  context: Context,
+  userId: string,
+  writeId: string,
+  { localDate, mood, chosenAt }: MoodSave,
+): Promise<void> {
+  const now = context.clock.getCurrentTime();
+  assertNotInFuture('localDate', localDate, now);
+  assertNotInFuture('chosenAt', chosenAt, now);
+
+  await writeJournal(context, userId, async (scope) => {
+    if (!(await claimWriteId(scope, writeId))) return;
+    const entryId = await entryRepository.upsertEntry(scope, localDate);
+    await entryRepository.upsertMood(scope, entryId, mood, new Date(chosenAt));
+    await entryRepository.refreshEntry(scope, entryId);
+  });
+}

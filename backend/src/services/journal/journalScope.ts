@@ -1,0 +1,59 @@
+import type { Context } from '../../context';
+import { runAsUser } from '../../db/rowSecurity';
+import type { Database } from '../../db/schema';
+import type { UserCipher } from '../../encryption/userCipher';
+import { ForbiddenError, NotFoundError } from '../../errors';
+import { sendToUsers } from '../../realtime/userEvents';
+import * as journalRepository from './journal.repository';
+
+/** A transaction that sees one member's journal, with that member's cipher. */
+export interface JournalScope {
+  db: Database;
+  userId: string;
+  cipher: UserCipher;
+}
+
+export interface JournalWriteScope extends JournalScope {
+  /** Its `changeNumber` is the number of this write. */
+  journal: journalRepository.JournalRow;
+}
+
+export async function readJournal<Result>(
+  context: Context,
+  userId: string,
+  read: (scope: JournalScope) => Promise<Result>,
+): Promise<Result> {
+  const cipher = await context.keyStore.getCipher(userId);
+  return runAsUser(context.db, userId, (db) => read({ db, userId, cipher }));
+}
+
+/** Runs `write` while no other write to this journal runs, then tells the member's phones to fetch changes. */
+export async function writeJournal<Result>(
+  context: Context,
+  userId: string,
+  write: (scope: JournalWriteScope) => Promise<Result>,
+): Promise<Result> {
+  const result = await readJournal(context, userId, async (scope) =>
+    write({ ...scope, journal: await journalRepository.lockJournal(scope.db, userId) }),
+  );
+  sendToUsers(context.eventBus, [userId], { type: 'journal.changed' });
+  return result;
+}
+
+/** Throws 404 when `id` is not in `table`, and 403 when it belongs to another member. */
+export async function assertOwner(
+  { db, userId }: JournalScope,
+  table: journalRepository.OwnerTable,
+  id: string,
+): Promise<void> {
+  const ownerId = await journalRepository.findOwnerId(db, table, id);
+  if (ownerId === undefined) throw new NotFoundError('journal record', id);
+  if (ownerId !== userId) throw new ForbiddenError(`journal record ${id} belongs to another user`);
+}
+
+/** Returns false when the write with `id` has been applied before. Throws 403 when another member used `id`. */
+export async function claimWriteId(scope: JournalScope, id: string): Promise<boolean> {
+  if (await journalRepository.insertWriteId(scope.db, scope.userId, id)) return true;
+  await assertOwner(scope, 'journalWriteIds', id);
+  return false;
+}
