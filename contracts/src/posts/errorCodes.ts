@@ -1,1 +1,1 @@
-export const POST_ERROR_CODES = ['poll_closed'] as const;
+export const POST_ERROR_CODES = ['post_unavailable', 'poll_closed', 'already_voted', 'feed_expired'] as const;

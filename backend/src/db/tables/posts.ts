@@ -1,1 +1,51 @@
-export type PostTables = Record<never, never>;
+import type { PostKind } from '@saanjh/contracts/posts/posts';
+import type { DismissalType } from '@saanjh/contracts/posts/signals';
+import type { Generated } from 'kysely';
+
+/** A `deleted` row keeps its id and no content, so that a late retry of its write cannot restore it. */
+export type ContentState = 'published' | 'hidden_by_mod' | 'deleted';
+export type SignalType = 'view' | 'like' | 'comment' | 'repost' | 'report' | DismissalType;
+export type FeedName = 'home' | 'for_you';
+
+export interface PostTables {
+  posts: {
+    id: string;
+    authorId: string;
+    kind: PostKind;
+    state: Generated<ContentState>;
+    quotedPostId: string | null;
+    createdAt: Date;
+    likeCount: Generated<number>;
+    commentCount: Generated<number>;
+    repostCount: Generated<number>;
+    aiGenerated: Generated<boolean>;
+    text: Generated<string>;
+    searchVector: Generated<string>;
+  };
+  postPhotos: { postId: string; photoIndex: number; mediaKey: string };
+  polls: { postId: string; options: string[]; endsAt: Date };
+  pollVotes: { postId: string; userId: string; optionIndex: number };
+  postReactions: { userId: string; postId: string; type: 'like' | 'bookmark'; createdAt: Date };
+  comments: {
+    id: string;
+    postId: string;
+    authorId: string;
+    state: Generated<ContentState>;
+    text: string;
+    createdAt: Date;
+  };
+  userSearchVectors: { userId: string; searchVector: string };
+  postHashtags: { postId: string; hashtag: string; createdAt: Date };
+  hashtags: { name: string; postCount: number };
+  feedSignals: { userId: string; postId: string; type: SignalType; createdAt: Date };
+  authorAffinities: { userId: string; authorId: string; signalSum: string; notInterestedCount: number };
+  hashtagAffinities: { userId: string; hashtag: string; signalSum: string };
+  feedSnapshots: {
+    id: string;
+    userId: string;
+    feedName: FeedName;
+    postIds: string[];
+    isComplete: boolean;
+    rankedAt: Date;
+  };
+}

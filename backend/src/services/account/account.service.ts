@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { isUniqueViolation } from '../../db/databaseErrors';
 import { ConflictError, NotFoundError } from '../../errors';
 import type { Identity } from '../../integrations/identityVerifier';
+import { indexPerson } from '../search/search.service';
 import { createUserSummary } from '../users/userSummaries';
 import * as accountRepository from './account.repository';
 
@@ -59,6 +60,7 @@ export async function updateAccount(
       : error;
   });
   if (!user) throw new NotFoundError('user', userId);
+  if (update.handle || update.displayName) await indexPerson(context, user);
   return createAccountResponse(context, user);
 }
 

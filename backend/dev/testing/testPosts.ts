@@ -1,0 +1,56 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { commentSchema, type Comment } from '@saanjh/contracts/posts/comments';
+import {
+  getPostKind,
+  postPageSchema,
+  postSchema,
+  type NewPost,
+  type Post,
+} from '@saanjh/contracts/posts/posts';
+import type supertest from 'supertest';
+import type { TemporaryBackend } from './temporaryBackend';
+import type { TestUser } from './testUser';
+
+/** A word that no other test's post contains, since the tests of one file share a database. */
+export function createUniqueWord(): string {
+  return `w${randomBytes(6).toString('hex')}`;
+}
+
+export function sendTestPost(author: TestUser, fields: Partial<NewPost> = {}): supertest.Test {
+  return author.post('/posts', {
+    id: randomUUID(),
+    kind: getPostKind(fields),
+    text: 'Good evening',
+    ...fields,
+  });
+}
+
+export async function createTestPost(author: TestUser, fields: Partial<NewPost> = {}): Promise<Post> {
+  return postSchema.parse((await sendTestPost(author, fields).expect(200)).body);
+}
+
+export async function createTestComment(author: TestUser, post: Post, text = 'Well said'): Promise<Comment> {
+  const response = await author.post(`/posts/${post.id}/comments`, { id: randomUUID(), text }).expect(200);
+  return commentSchema.parse(response.body);
+}
+
+export async function fetchPost(viewer: TestUser, post: Post): Promise<Post> {
+  return postSchema.parse((await viewer.get(`/posts/${post.id}`).expect(200)).body);
+}
+
+export async function fetchPostIds(viewer: TestUser, path: string): Promise<string[]> {
+  const response = await viewer.get(encodeURI(path)).expect(200);
+  return postPageSchema.parse(response.body).items.map((post) => post.id);
+}
+
+/** Creates a user who follows each of `followees`. */
+export async function createTestFollower(
+  backend: TemporaryBackend,
+  ...followees: TestUser[]
+): Promise<TestUser> {
+  const follower = await backend.createUser();
+  const createdAt = backend.clock.getCurrentTime();
+  const rows = followees.map((followee) => ({ followerId: follower.id, followeeId: followee.id, createdAt }));
+  await backend.context.db.insertInto('follows').values(rows).execute();
+  return follower;
+}

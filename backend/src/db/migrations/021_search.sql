@@ -1,0 +1,33 @@
+-- With a pending list, every search would also scan the newest unmerged entries.
+create index on posts using gin (search_vector) with (fastupdate = off);
+
+create table user_search_vectors (
+  user_id uuid primary key references users on delete cascade,
+  search_vector tsvector not null
+);
+create index on user_search_vectors using gin (search_vector) with (fastupdate = off);
+
+-- Holds published posts only.
+create table post_hashtags (
+  post_id uuid not null references posts on delete cascade,
+  hashtag text collate "C" not null,
+  created_at timestamptz not null,
+  primary key (post_id, hashtag)
+);
+create index on post_hashtags (hashtag, created_at, post_id);
+create index on post_hashtags (created_at);
+
+create table hashtags (
+  name text collate "C" primary key,
+  post_count integer not null
+);
+
+create function update_hashtag_post_count() returns trigger language plpgsql as $$
+begin
+  insert into hashtags (name, post_count)
+  values (coalesce(new.hashtag, old.hashtag), get_count_change(tg_op = 'DELETE', tg_op = 'INSERT'))
+  on conflict (name) do update set post_count = hashtags.post_count + excluded.post_count;
+  return null;
+end $$;
+create trigger update_hashtag_post_count after insert or delete on post_hashtags
+for each row execute function update_hashtag_post_count();

@@ -1,0 +1,75 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { startTestBackend } from '../../../dev/testing/testBackend';
+import {
+  createTestComment,
+  createTestFollower,
+  createTestPost,
+  fetchPostIds,
+} from '../../../dev/testing/testPosts';
+import type { TestUser } from '../../../dev/testing/testUser';
+
+const backend = await startTestBackend();
+
+let viewer: TestUser;
+let author: TestUser;
+let otherAuthor: TestUser;
+
+beforeEach(async () => {
+  await backend.context.db.deleteFrom('posts').execute();
+  [viewer, author, otherAuthor] = await Promise.all([
+    backend.createUser(),
+    backend.createUser(),
+    backend.createUser(),
+  ]);
+});
+
+describe('GET /feed/for-you', () => {
+  it('holds the posts that Home does not', async () => {
+    const follower = await createTestFollower(backend, author);
+    await createTestPost(author);
+    await createTestPost(follower);
+    const otherPost = await createTestPost(otherAuthor);
+
+    expect(await fetchPostIds(follower, '/feed/for-you')).toEqual([otherPost.id]);
+  });
+
+  it('ranks by recent engagement for a new account', async () => {
+    const popularPost = await createTestPost(author);
+    const newerPost = await createTestPost(otherAuthor);
+    await otherAuthor.put(`/posts/${popularPost.id}/like`);
+
+    expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([popularPost.id, newerPost.id]);
+  });
+
+  it('ranks an author that the viewer liked above a more popular post', async () => {
+    const likedPost = await createTestPost(author);
+    const secondPost = await createTestPost(author);
+    const popularPost = await createTestPost(otherAuthor);
+    await createTestComment(author, popularPost);
+    await viewer.put(`/posts/${likedPost.id}/like`);
+
+    expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([
+      likedPost.id,
+      secondPost.id,
+      popularPost.id,
+    ]);
+  });
+
+  it('ranks a hashtag that the viewer liked above a newer post', async () => {
+    const likedPost = await createTestPost(author, { text: '#running' });
+    const taggedPost = await createTestPost(otherAuthor, { text: '#Running' });
+    const newerPost = await createTestPost(otherAuthor);
+    await viewer.put(`/posts/${likedPost.id}/like`);
+
+    expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([likedPost.id, taggedPost.id, newerPost.id]);
+  });
+
+  it('ranks an author lower after a not-interested signal', async () => {
+    const olderPost = await createTestPost(otherAuthor);
+    const dismissedPost = await createTestPost(author);
+    const newerPost = await createTestPost(author);
+    await viewer.put(`/posts/${dismissedPost.id}/dismissal`, { type: 'not_interested' });
+
+    expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([olderPost.id, newerPost.id]);
+  });
+});

@@ -1,0 +1,73 @@
+import { DAY_MS } from '@saanjh/contracts/durations';
+import type { NewPost, Post } from '@saanjh/contracts/posts/posts';
+import { extractHashtags } from '@saanjh/contracts/posts/textEntities';
+import type { Context } from '../../context';
+import type { Database } from '../../db/schema';
+import { ConflictError } from '../../errors';
+import { attachMedia, prepareMedia } from '../media/media.service';
+import { recordSignal } from '../signals/signal.service';
+import { insertPoll } from './poll.repository';
+import * as postRepository from './post.repository';
+import { getPost, getTargetPost } from './postReading.service';
+
+async function storePostContent(
+  transaction: Database,
+  userId: string,
+  newPost: NewPost,
+  createdAt: Date,
+): Promise<void> {
+  const { id: postId, text, photos = [], poll } = newPost;
+  await attachMedia(transaction, { userId, recordId: postId, attachments: photos });
+  await postRepository.insertPostPhotos(
+    transaction,
+    postId,
+    photos.map((photo) => photo.key),
+  );
+  await postRepository.insertPostHashtags(transaction, postId, extractHashtags(text ?? ''), createdAt);
+  if (poll) {
+    const endsAt = new Date(createdAt.getTime() + poll.durationDays * DAY_MS);
+    await insertPoll(transaction, { postId, options: poll.options, endsAt });
+  }
+}
+
+/** Stores nothing when `newPost.id` is in use, or when it is the member's second repost of one original. */
+export async function storePost(context: Context, userId: string, newPost: NewPost): Promise<void> {
+  const { id, kind, text, photos = [], quotedPostId, aiGenerated } = newPost;
+  const original = quotedPostId ? await getTargetPost(context, userId, quotedPostId) : null;
+  await prepareMedia(
+    context,
+    userId,
+    'photo',
+    photos.map((photo) => photo.key),
+  );
+
+  const createdAt = context.clock.getCurrentTime();
+  const row = {
+    id,
+    authorId: userId,
+    kind,
+    text: text ?? '',
+    quotedPostId: original?.id,
+    aiGenerated,
+    createdAt,
+  };
+  await context.db.transaction().execute(async (transaction) => {
+    if (!(await postRepository.insertPost(transaction, row))) return;
+    await storePostContent(transaction, userId, newPost, createdAt);
+    if (original) await recordSignal(transaction, { userId, postId: original.id, type: 'repost' }, createdAt);
+  });
+}
+
+/** Idempotent on `newPost.id`. `newPost` must have passed `newPostSchema`. */
+export async function createPost(context: Context, userId: string, newPost: NewPost): Promise<Post> {
+  const { id, kind, quotedPostId } = newPost;
+  // A retry must succeed even if the quoted post has since become unavailable.
+  if (!(await postRepository.findPost(context.db, id))) {
+    await storePost(context, userId, kind === 'repost' ? { id, kind, quotedPostId } : newPost);
+  }
+
+  const storedPost = await postRepository.findPost(context.db, id);
+  if (!storedPost) throw new ConflictError('conflict', `caller has already reposted post ${quotedPostId}`);
+  if (storedPost.authorId !== userId) throw new ConflictError('conflict', `post id ${id} is in use`);
+  return getPost(context, userId, id);
+}

@@ -1,0 +1,33 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isVisibleTo } from '../users/visibility';
+
+/** The post is published and no block applies; or `viewerId` wrote it and has not deleted it. */
+export function isPostReadable(viewerId: string, tableAlias = 'posts'): RawBuilder<SqlBool> {
+  const post = sql.table(tableAlias);
+  return sql<SqlBool>`(
+    (${post}.state = 'published' or (${post}.state = 'hidden_by_mod' and ${post}.author_id = ${viewerId}))
+    and ${isVisibleTo(viewerId, `${tableAlias}.authorId`)}
+  )`;
+}
+
+/** The post is readable, and `viewerId` has not hidden it, reported it or marked it not interested. */
+export function isPostVisible(viewerId: string, tableAlias = 'posts'): RawBuilder<SqlBool> {
+  return sql<SqlBool>`(
+    ${isPostReadable(viewerId, tableAlias)}
+    and ${sql.table(tableAlias)}.id not in (
+      select post_id from feed_signals
+      where user_id = ${viewerId} and type in ('hide', 'not_interested', 'report')
+    )
+  )`;
+}
+
+/** For a list that can hold reposts: the row of `posts` is visible, and so is the original of a repost. */
+export function isPostOrRepostVisible(viewerId: string): RawBuilder<SqlBool> {
+  return sql<SqlBool>`(
+    ${isPostVisible(viewerId)}
+    and (
+      posts.kind <> 'repost'
+      or (select ${isPostVisible(viewerId, 'original')} from posts original where original.id = posts.quoted_post_id)
+    )
+  )`;
+}

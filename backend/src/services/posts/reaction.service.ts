@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { ReactionType } from '@saanjh/contracts/posts/signals';
+import type { Context } from '../../context';
+import { recordSignal, removeSignal } from '../signals/signal.service';
+import { listRepostsAndQuotes } from './post.repository';
+import { storePost } from './postCreation.service';
+import { deletePost } from './postDeletion.service';
+import { getTargetPost } from './postReading.service';
+import { deleteReaction, insertReaction } from './reaction.repository';
+
+async function deleteRepost(context: Context, userId: string, originalPostId: string): Promise<void> {
+  const posts = await listRepostsAndQuotes(context.db, userId, originalPostId);
+  const repost = posts.find((post) => post.kind === 'repost');
+  if (repost) await deletePost(context, userId, repost.id);
+}
+
+export async function addReaction(
+  context: Context,
+  userId: string,
+  postId: string,
+  type: ReactionType,
+): Promise<void> {
+  if (type === 'repost')
+    return storePost(context, userId, { id: randomUUID(), kind: 'repost', quotedPostId: postId });
+
+  const post = await getTargetPost(context, userId, postId);
+  const createdAt = context.clock.getCurrentTime();
+  await context.db.transaction().execute(async (transaction) => {
+    const isNew = await insertReaction(transaction, { userId, postId: post.id, type, createdAt });
+    if (isNew && type === 'like')
+      await recordSignal(transaction, { userId, postId: post.id, type }, createdAt);
+  });
+}
+
+export async function removeReaction(
+  context: Context,
+  userId: string,
+  postId: string,
+  type: ReactionType,
+): Promise<void> {
+  const post = await getTargetPost(context, userId, postId);
+  if (type === 'repost') return deleteRepost(context, userId, post.id);
+
+  await context.db.transaction().execute(async (transaction) => {
+    await deleteReaction(transaction, { userId, postId: post.id, type });
+    if (type === 'like') await removeSignal(transaction, { userId, postId: post.id, type });
+  });
+}
