@@ -49,8 +49,19 @@ export async function createTestFollower(
   ...followees: TestUser[]
 ): Promise<TestUser> {
   const follower = await backend.createUser();
-  const createdAt = backend.clock.getCurrentTime();
-  const rows = followees.map((followee) => ({ followerId: follower.id, followeeId: followee.id, createdAt }));
-  await backend.context.db.insertInto('follows').values(rows).execute();
+  for (const followee of followees) await follower.put(`/users/${followee.id}/follow`);
   return follower;
+}
+
+/** Reports the content as a new staff user, who then actions the report. */
+export async function hideAsModerator(
+  backend: TemporaryBackend,
+  targetType: 'post' | 'comment',
+  targetId: string,
+): Promise<void> {
+  const moderator = await backend.createUser();
+  backend.context.settings.staffUserIds.push(moderator.id);
+  const id = randomUUID();
+  await moderator.post('/reports', { id, targetType, targetId, reason: 'abuse' }).expect(200);
+  await moderator.post(`/staff/reports/${id}/action`).expect(200);
 }

@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Comment, NewComment } from '@saanjh/contracts/posts/comments';
 import type { Context } from '../../context';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors';
+import { recordActivity, withdrawActivity } from '../activity/activity.service';
 import { getTargetPost } from '../posts/postReading.service';
 import { recordSignal, removeSignal } from '../signals/signal.service';
 import { createUserSummary } from '../users/userSummaries';
@@ -46,8 +47,17 @@ export async function createComment(
   });
 
   const comment = await commentRepository.findComment(context.db, id);
-  if (comment?.authorId !== userId) throw new ConflictError('conflict', `comment id ${id} is in use`);
-  return createCommentResponse(context, comment);
+  if (comment?.authorId !== userId || comment.postId !== post.id)
+    throw new ConflictError('conflict', `comment id ${id} is in use`);
+  const response = createCommentResponse(context, comment);
+  await recordActivity(context, {
+    kind: 'comment',
+    actorId: userId,
+    recipientId: post.authorId,
+    targetId: id,
+    postId: post.id,
+  });
+  return response;
 }
 
 async function assertCanDelete(context: Context, userId: string, comment: CommentRow): Promise<void> {
@@ -72,4 +82,5 @@ export async function deleteComment(context: Context, userId: string, commentId:
       await removeSignal(transaction, { userId: authorId, postId, type: 'comment' });
     }
   });
+  await withdrawActivity(context, { kind: 'comment', actorId: authorId, targetId: commentId });
 }

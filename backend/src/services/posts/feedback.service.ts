@@ -8,7 +8,7 @@ export async function dismissPost(
   context: Context,
   userId: string,
   postId: string,
-  type: DismissalType,
+  type: DismissalType | 'report',
 ): Promise<void> {
   const post = await getTargetPost(context, userId, postId);
   await recordSignal(context.db, { userId, postId: post.id, type }, context.clock.getCurrentTime());

@@ -44,6 +44,16 @@ export function listRepostsAndQuotes(
     .execute();
 }
 
+export async function listPostMediaKeys(db: Database, postId: string): Promise<string[]> {
+  const photos = await db
+    .selectFrom('postPhotos')
+    .select('mediaKey')
+    .where('postId', '=', postId)
+    .orderBy('photoIndex')
+    .execute();
+  return photos.map((photo) => photo.mediaKey);
+}
+
 /** Returns false when the id is in use, or when the author has already reposted the same original. */
 export async function insertPost(db: Database, post: Insertable<Tables['posts']>): Promise<boolean> {
   const insertedRow = await db

@@ -4,6 +4,7 @@ import { extractHashtags } from '@saanjh/contracts/posts/textEntities';
 import type { Context } from '../../context';
 import type { Database } from '../../db/schema';
 import { ConflictError } from '../../errors';
+import { recordActivity } from '../activity/activity.service';
 import { attachMedia, prepareMedia } from '../media/media.service';
 import { recordSignal } from '../signals/signal.service';
 import { insertPoll } from './poll.repository';
@@ -51,11 +52,23 @@ export async function storePost(context: Context, userId: string, newPost: NewPo
     aiGenerated,
     createdAt,
   };
-  await context.db.transaction().execute(async (transaction) => {
-    if (!(await postRepository.insertPost(transaction, row))) return;
+  const isNew = await context.db.transaction().execute(async (transaction) => {
+    if (!(await postRepository.insertPost(transaction, row))) return false;
     await storePostContent(transaction, userId, newPost, createdAt);
     if (original) await recordSignal(transaction, { userId, postId: original.id, type: 'repost' }, createdAt);
+    return true;
   });
+
+  if (isNew && original) {
+    const postId = kind === 'repost' ? original.id : id;
+    await recordActivity(context, {
+      kind: kind === 'repost' ? 'repost' : 'quote',
+      actorId: userId,
+      recipientId: original.authorId,
+      targetId: postId,
+      postId,
+    });
+  }
 }
 
 /** Idempotent on `newPost.id`. `newPost` must have passed `newPostSchema`. */

@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import type { Database } from '../../db/schema';
 import { ForbiddenError } from '../../errors';
+import { deletePostActivities, withdrawActivity } from '../activity/activity.service';
 import { releaseMedia } from '../media/mediaPurge.service';
 import { removeSignal } from '../signals/signal.service';
 import * as postRepository from './post.repository';
@@ -27,7 +28,11 @@ export async function deletePost(context: Context, userId: string, postId: strin
     } else {
       const mediaKeys = await postRepository.markPostDeleted(transaction, postId);
       await releaseMedia(transaction, mediaKeys, context.clock.getCurrentTime());
+      await deletePostActivities(transaction, postId);
     }
     if (post.quotedPostId) await removeUnusedRepostSignal(transaction, userId, post.quotedPostId);
   });
+  if (post.kind === 'repost' && post.quotedPostId) {
+    await withdrawActivity(context, { kind: 'repost', actorId: userId, targetId: post.quotedPostId });
+  }
 }

@@ -2,15 +2,12 @@ import type { Database, Tables } from '../../db/schema';
 
 type ReactionRow = Tables['postReactions'];
 
-/** Returns false when the reaction already exists. */
-export async function insertReaction(db: Database, reaction: ReactionRow): Promise<boolean> {
-  const insertedRow = await db
+export async function insertReaction(db: Database, reaction: ReactionRow): Promise<void> {
+  await db
     .insertInto('postReactions')
     .values(reaction)
     .onConflict((conflict) => conflict.doNothing())
-    .returning('postId')
-    .executeTakeFirst();
-  return insertedRow !== undefined;
+    .execute();
 }
 
 export async function deleteReaction(db: Database, key: Omit<ReactionRow, 'createdAt'>): Promise<void> {

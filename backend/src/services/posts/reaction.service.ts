@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ReactionType } from '@saanjh/contracts/posts/signals';
 import type { Context } from '../../context';
+import { recordActivity, withdrawActivity } from '../activity/activity.service';
 import { recordSignal, removeSignal } from '../signals/signal.service';
 import { listRepostsAndQuotes } from './post.repository';
 import { storePost } from './postCreation.service';
@@ -26,10 +27,18 @@ export async function addReaction(
   const post = await getTargetPost(context, userId, postId);
   const createdAt = context.clock.getCurrentTime();
   await context.db.transaction().execute(async (transaction) => {
-    const isNew = await insertReaction(transaction, { userId, postId: post.id, type, createdAt });
-    if (isNew && type === 'like')
-      await recordSignal(transaction, { userId, postId: post.id, type }, createdAt);
+    await insertReaction(transaction, { userId, postId: post.id, type, createdAt });
+    if (type === 'like') await recordSignal(transaction, { userId, postId: post.id, type }, createdAt);
   });
+  if (type === 'like') {
+    await recordActivity(context, {
+      kind: 'like',
+      actorId: userId,
+      recipientId: post.authorId,
+      targetId: post.id,
+      postId: post.id,
+    });
+  }
 }
 
 export async function removeReaction(
@@ -45,4 +54,5 @@ export async function removeReaction(
     await deleteReaction(transaction, { userId, postId: post.id, type });
     if (type === 'like') await removeSignal(transaction, { userId, postId: post.id, type });
   });
+  if (type === 'like') await withdrawActivity(context, { kind: 'like', actorId: userId, targetId: post.id });
 }

@@ -1,0 +1,107 @@
+import type { SeedPost } from './seedPost';
+
+/** Posts by the people whom Meera does not follow. */
+export const FOR_YOU_POSTS: SeedPost[] = [
+  {
+    author: 'harleen',
+    ageHours: 3,
+    text: 'Pulled over somewhere past Ropar because the moon insisted. #nightsky #travel',
+    photos: ['A huge moon over the Shivalik range'],
+    isPortrait: true,
+    likeCount: 10,
+    comments: [['ira_sen', 'It does that.']],
+  },
+  {
+    author: 'anjali',
+    ageHours: 4,
+    text: 'Some evenings only ask that you sit down.',
+    likeCount: 11,
+    reposters: ['zoya'],
+  },
+  {
+    author: 'vikram',
+    ageHours: 6,
+    text: 'Hampi at six in the evening. The stones stay warm for hours. #travel #sunset',
+    photos: [
+      'Boulders of Hampi in golden light',
+      'The Tungabhadra river at sunset',
+      'Paddy fields and green slopes',
+      'Sunrise from Matanga',
+    ],
+    likeCount: 9,
+    comments: [['zoya', 'Did you find the stepped tank?']],
+  },
+  {
+    author: 'priya_das',
+    ageHours: 8,
+    text: 'ସକାଳର ଅଭ୍ୟାସ ସରିଲା। ପାଦ ଥକିଛି, ମନ ଖୁସି। #odissi',
+    photos: ['A pink dawn after practice'],
+    isPortrait: true,
+    likeCount: 9,
+  },
+  {
+    author: 'anjali',
+    ageHours: 13,
+    text: 'सह्याद्रीत धुकं उतरलं की सगळे रस्ते कविता होतात. #कविता #सह्याद्री',
+    photos: ['Green hills of the Sahyadri', 'Mist in the valley below Sinhagad'],
+    isPortrait: true,
+    likeCount: 8,
+  },
+  {
+    author: 'vikram',
+    ageHours: 16,
+    text: 'What should I cook for twelve people on Sunday? #cooking',
+    poll: {
+      durationDays: 5,
+      votersByOption: {
+        'Dum biryani': ['devshah', 'zoya', 'sana_01', 'arjun_rao'],
+        Pesarattu: ['karthik', 'kavya'],
+        Haleem: ['harleen'],
+        'Order in and relax': ['anjali'],
+      },
+    },
+    likeCount: 7,
+  },
+  { author: 'harleen', ageHours: 22, text: 'ਸਰ੍ਹੋਂ ਖਿੜ ਗਈ ਹੈ। ਪਿੰਡ ਆਉਣ ਦਾ ਇਹੀ ਵੇਲਾ ਹੈ। #ਪੰਜਾਬ', likeCount: 8 },
+  {
+    author: 'priya_das',
+    ageHours: 28,
+    text: 'Chilika, before the boats go out. #travel',
+    photos: ['Chilika lake in the early morning'],
+    likeCount: 7,
+  },
+  {
+    author: 'vikram',
+    ageHours: 34,
+    text: 'అమ్మ చేసిన పులిహోర రుచి ఎన్నిసార్లు ప్రయత్నించినా రావడం లేదు. #cooking',
+    likeCount: 6,
+  },
+  {
+    author: 'anjali',
+    ageHours: 40,
+    text: 'Tea gardens all the way to the edge of the map. #munnar',
+    photos: ['Rows of tea on a slope'],
+    likeCount: 6,
+  },
+  {
+    author: 'harleen',
+    ageHours: 47,
+    text: 'Four hundred kilometres, one playlist, no regrets. #sunset',
+    photos: ['Sunset from the highway'],
+    isPortrait: true,
+    likeCount: 5,
+  },
+  {
+    author: 'harleen',
+    ageHours: 58,
+    text: 'Call your grandmother. Ask for the recipe. Write it down.',
+    likeCount: 10,
+    reposters: ['meera'],
+  },
+  {
+    author: 'priya_das',
+    ageHours: 66,
+    text: 'Twenty years of dancing, and the first step still takes courage. #odissi',
+    likeCount: 8,
+  },
+];
