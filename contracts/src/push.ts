@@ -12,6 +12,8 @@ export const pushMessageSchema = z.object({
   targetId: idSchema,
   /** The display name of the member or community that caused the push. */
   sourceName: z.string().nullable(),
+  /** Present when `kind` is `community`. */
+  communityEvent: z.enum(['join_requested', 'join_approved']).optional(),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 

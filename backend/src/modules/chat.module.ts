@@ -1,5 +1,38 @@
+import { EVERY_MINUTE } from '../jobs/jobWorker';
+import { createCommunityRouter } from '../services/communities/community.routes';
+import { handOverCommunities } from '../services/communities/communityDeletion.service';
+import { removeAccountFromConversations } from '../services/conversations/accountRemoval.service';
+import { createConversationRouter } from '../services/conversations/conversation.routes';
+import { publishTyping } from '../services/conversations/membership.service';
+import { createLetterRouter } from '../services/letters/letter.routes';
+import { deliverDueLetters } from '../services/letters/letterDelivery.service';
+import { createMessageRouter } from '../services/messages/message.routes';
+import { messageReportTarget } from '../services/messages/messageReportTarget';
+import { markDelivered } from '../services/messages/receipt.service';
+import { deleteFinishedPhotos } from '../services/messages/viewOnce.service';
 import type { FeatureModule } from './featureModule';
 
 export const chatModule: FeatureModule = {
-  createRouters: () => [],
+  createRouters: (context) => [
+    createMessageRouter(context),
+    createConversationRouter(context),
+    createLetterRouter(context),
+    createCommunityRouter(context),
+  ],
+  scheduledJobs: [
+    { name: 'deliver_due_letters', cronSchedule: EVERY_MINUTE, run: deliverDueLetters },
+    { name: 'delete_view_once_photos', cronSchedule: EVERY_MINUTE, run: deleteFinishedPhotos },
+  ],
+  reportTargets: [messageReportTarget],
+  async handleClientEvent(context, userId, event) {
+    if (event.type === 'typing') {
+      await publishTyping(context, { conversationId: event.conversationId, userId });
+    } else if (event.type === 'message.delivered') {
+      await markDelivered(context, { conversationId: event.conversationId, userId }, event.sequenceNumber);
+    }
+  },
+  async prepareAccountDeletion(context, userId) {
+    await handOverCommunities(context, userId);
+    await removeAccountFromConversations(context, userId);
+  },
 };

@@ -14,15 +14,22 @@ export function isVisibleTo(viewerId: string, userIdColumn: string): RawBuilder<
   )`;
 }
 
-/** Throws 404 when `userId` is not a member, and 403 when a block exists between the two, in either direction. */
-export async function assertUserVisible(db: Database, viewerId: string, userId: string): Promise<void> {
-  const user = await db
+/** Throws 404 when one of `userIds` is not a member, and 403 when a block exists with one, in either direction. */
+export async function assertUsersVisible(db: Database, viewerId: string, userIds: string[]): Promise<void> {
+  const users = await db
     .selectFrom('users')
-    .select(isVisibleTo(viewerId, 'users.id').as('isVisible'))
-    .where('id', '=', userId)
+    .select(['id', isVisibleTo(viewerId, 'users.id').as('isVisible')])
+    .where('id', '=', sql<string>`any(${userIds}::uuid[])`)
     .where('handle', 'is not', null)
-    .executeTakeFirst();
-  if (!user) throw new NotFoundError('user', userId);
-  if (!user.isVisible)
-    throw new ForbiddenError(`user ${userId} is not available to the caller`, 'user_blocked');
+    .execute();
+  for (const userId of userIds) {
+    const user = users.find(({ id }) => id === userId);
+    if (!user) throw new NotFoundError('user', userId);
+    if (!user.isVisible)
+      throw new ForbiddenError(`user ${userId} is not available to the caller`, 'user_blocked');
+  }
+}
+
+export function assertUserVisible(db: Database, viewerId: string, userId: string): Promise<void> {
+  return assertUsersVisible(db, viewerId, [userId]);
 }

@@ -1,0 +1,31 @@
+import type { Context } from '../../context';
+import { deleteConversationMessages } from '../messages/messageDeletion.service';
+import * as conversationRepository from './conversation.repository';
+import { deleteConversationWithMedia, leaveGroup } from './group.service';
+import * as memberRepository from './member.repository';
+import { publishConversationChange, type MemberKey } from './membership.service';
+
+async function deleteDirectChat(context: Context, conversationId: string): Promise<void> {
+  const memberIds = await memberRepository.listMemberIds(context.db, conversationId);
+  await context.db
+    .transaction()
+    .execute((transaction) => deleteConversationWithMedia(context, transaction, conversationId));
+  await publishConversationChange(context, conversationId, memberIds);
+}
+
+async function leaveGroupWithMessages(context: Context, key: MemberKey): Promise<void> {
+  const { conversationId, userId } = key;
+  await context.db.transaction().execute(async (transaction) => {
+    await conversationRepository.resetRevision(transaction, conversationId);
+    await deleteConversationMessages(context, transaction, { conversationId, senderId: userId });
+  });
+  await leaveGroup(context, key);
+}
+
+/** Before an account is deleted: hands over its groups, and removes its messages from the other members' phones. */
+export async function removeAccountFromConversations(context: Context, userId: string): Promise<void> {
+  for (const { id, type } of await memberRepository.listConversationsOfUser(context.db, userId)) {
+    if (type === 'direct') await deleteDirectChat(context, id);
+    else await leaveGroupWithMessages(context, { conversationId: id, userId });
+  }
+}
