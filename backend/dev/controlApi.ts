@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import { z } from 'zod';
 import { createErrorHandler } from '../src/middleware/errorHandler';
 import { fakeServiceSchema, faultSchema } from './fakes/fakeState';
+import { indexPage, webPageSchema } from './fakes/search/pageIndex';
 import type { DevControls } from './startDevBackend';
 import { signInTestLogin, testLoginSchema } from './testLogins';
 
@@ -30,6 +31,14 @@ export function createControlApi({ context, fakes, fakeServiceNames, setCurrentT
 
   app.put('/model/next-response', (request, response) => {
     fakes.state.nextModelResponse = z.object({ text: z.string() }).parse(request.body).text;
+    response.json({});
+  });
+
+  app.put('/search/pages', (request, response) => {
+    fakes.state.searchPages = z
+      .object({ pages: z.array(webPageSchema) })
+      .parse(request.body)
+      .pages.map(indexPage);
     response.json({});
   });
 

@@ -11,6 +11,7 @@ export interface ListenAddress {
 
 export interface RunningServer {
   url: string;
+  address: AddressInfo;
   stop(): Promise<void>;
 }
 
@@ -24,8 +25,10 @@ export async function startHttpServer(
       `Cannot start a development server (${error.message}). Set DEV_CONTROL_PORT to another port.`,
     );
   });
+  const address = server.address() as AddressInfo;
   return {
-    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    url: `http://${host}:${address.port}`,
+    address,
     async stop() {
       const closed = once(server.close(), 'close');
       server.closeAllConnections();

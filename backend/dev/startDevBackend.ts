@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { createSettings, parseEnvironment } from '../src/config/environment';
 import type { Context } from '../src/context';
 import { createIntegrations } from '../src/integrations/integrations';
+import { isPublicAddress } from '../src/integrations/pages/addressRules';
 import { startBackend } from '../src/startBackend';
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock';
 import { createControlApi } from './controlApi';
@@ -69,7 +70,10 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   const previewOrigins = new RegExp(`^http://(localhost|${host.replaceAll('.', '\\.')}):\\d+$`);
   const backend = await startBackend({
     settings: { ...createSettings(environment), allowedOrigins: [previewOrigins] },
-    integrations: await createIntegrations(environment),
+    integrations: await createIntegrations(
+      environment,
+      options.environment.SEARCH_URL ? isPublicAddress : fakes.isPageServerAddress,
+    ),
     clock,
     logger,
   });

@@ -5,6 +5,9 @@ import { DEV_SETTINGS } from './devSettings';
 import { seedIfEmpty } from './seed/seed';
 import { startDevBackend, type DevBackend } from './startDevBackend';
 
+// About 30 words a second, like a real model. Seeding and tests run with no delay.
+const TOKEN_DELAY_MS = 30;
+
 /** The backend of `npm run dev`: creates, migrates and seeds the database at `DATABASE_URL` if needed. */
 export async function startSeededBackend(): Promise<DevBackend> {
   const databaseUrl = DEV_SETTINGS.DATABASE_URL;
@@ -19,6 +22,7 @@ export async function startSeededBackend(): Promise<DevBackend> {
     environment: process.env,
     prepareData: seedIfEmpty,
   });
+  backend.fakes.state.tokenDelayMs = TOKEN_DELAY_MS;
   console.log(`API          ${backend.apiUrl}\nControl API  ${backend.controlUrl}`);
   return backend;
 }

@@ -27,6 +27,8 @@ export function createApp(context: Context, modules: FeatureModule[]): Express {
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ origin: settings.allowedOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
   app.use(integrations.storage.router);
+  for (const router of modules.flatMap((module) => module.createPublicRouters?.(context) ?? []))
+    app.use(router);
 
   // A phone's HTTP cache would otherwise write decrypted responses to disk.
   app.use((_request, response, next) => {

@@ -24,6 +24,8 @@ export interface RateLimits {
 export interface Settings {
   host: string;
   port: number;
+  /** The address at which phones reach the API. */
+  publicUrl: string;
   databaseUrl: string;
   tokenSecret: string;
   /** The first key wraps new data keys; the others only unwrap, during a rotation. */

@@ -1,6 +1,7 @@
 import { createSettings, parseEnvironment } from './config/environment';
 import { exitOnStartupError } from './config/startupError';
 import { createIntegrations } from './integrations/integrations';
+import { isPublicAddress } from './integrations/pages/addressRules';
 import { createLogger } from './logger';
 import { stopOnSignal } from './shutdown';
 import { startBackend } from './startBackend';
@@ -11,7 +12,7 @@ try {
     settings: createSettings(environment),
     clock: { getCurrentTime: () => new Date() },
     logger: createLogger(environment.LOG_LEVEL),
-    integrations: await createIntegrations(environment),
+    integrations: await createIntegrations(environment, isPublicAddress),
   });
   await backend.acceptRequests();
   stopOnSignal(backend.stop);

@@ -1,5 +1,8 @@
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
+import type { ServerBehavior } from './model/serverBehavior';
+import { DEFAULT_PAGES } from './search/defaultPages';
+import type { IndexedPage } from './search/pageIndex';
 
 const MAX_RECORDED_REQUEST_COUNT = 2000;
 
@@ -22,10 +25,25 @@ export interface FakeState {
   nextModelResponse: string | undefined;
   /** The delay between two chunks of a free-text answer. */
   tokenDelayMs: number;
+  /** Replaces the fake model's next object of each schema name, once. */
+  nextModelObjects: Record<string, unknown>;
+  modelBehavior: ServerBehavior;
+  /** How many model responses the backend closed before their end. */
+  cancelledModelResponseCount: number;
+  searchPages: IndexedPage[];
 }
 
 export function createFakeState(): FakeState {
-  return { requests: [], faults: {}, nextModelResponse: undefined, tokenDelayMs: 0 };
+  return {
+    requests: [],
+    faults: {},
+    nextModelResponse: undefined,
+    tokenDelayMs: 0,
+    nextModelObjects: {},
+    modelBehavior: { server: 'llama.cpp' },
+    cancelledModelResponseCount: 0,
+    searchPages: DEFAULT_PAGES,
+  };
 }
 
 /** Records each request to `service`, and answers it with the fault that is set for that service, if any. */

@@ -1,8 +1,11 @@
+import type { AddressRule } from '../../src/integrations/pages/addressRules';
 import { startHttpServer, type ListenAddress } from '../httpServer';
 import { createFakeImages } from './fakeImages';
 import { startFakeIssuer, type FakeIssuer } from './fakeIssuer';
 import { createFakeState, type FakeState } from './fakeState';
+import { createFakeTranscription } from './fakeTranscription';
 import { createFakeModel } from './model/fakeModel';
+import { createFakeSearch } from './search/fakeSearch';
 
 export const TEST_PROVIDER = { id: 'test', displayName: 'Test ID', clientId: 'saanjh' };
 
@@ -11,6 +14,8 @@ export interface Fakes {
   issuer: FakeIssuer;
   /** The backend settings that point at the fakes. */
   environment: Record<string, string>;
+  /** Allows only the server of the fake search engine's pages. */
+  isPageServerAddress: AddressRule;
   stop(): Promise<void>;
 }
 
@@ -23,6 +28,8 @@ export async function startFakes(controlAddress: ListenAddress): Promise<Fakes> 
   const issuer = await startFakeIssuer(getAddress(1));
   const model = await startHttpServer(createFakeModel(state), getAddress(2));
   const images = await startHttpServer(createFakeImages(state), getAddress(3));
+  const search = await startHttpServer(createFakeSearch(state), getAddress(4));
+  const transcription = await startHttpServer(createFakeTranscription(state), getAddress(5));
 
   return {
     state,
@@ -32,9 +39,13 @@ export async function startFakes(controlAddress: ListenAddress): Promise<Fakes> 
       MODEL_URL: `${model.url}/v1`,
       MODEL_NAME: 'fake',
       IMAGES_URL: `${images.url}/v1`,
+      SEARCH_URL: search.url,
+      TRANSCRIPTION_URL: `${transcription.url}/v1`,
     },
+    isPageServerAddress: (address, port) =>
+      address === search.address.address && port === search.address.port,
     async stop() {
-      await Promise.all([issuer, model, images].map((server) => server.stop()));
+      await Promise.all([issuer, model, images, search, transcription].map((server) => server.stop()));
     },
   };
 }

@@ -49,6 +49,9 @@ const environmentSchema = z.object({
   TRANSCRIPTION_URL: httpUrlSchema.optional(),
   TRANSCRIPTION_MODEL_NAME: z.string().default('whisper-1'),
   TRANSCRIPTION_API_KEY: z.string().optional(),
+  SEARCH_URL: httpUrlSchema,
+  SEARCH_TIMEOUT_MS: countSchema.min(1).default(8000),
+  PAGE_TIMEOUT_MS: countSchema.min(1).default(6000),
 
   /** `file:///directory` or `s3://bucket`. */
   STORAGE_URL: z.url({ protocol: /^(file|s3)$/ }),
@@ -81,6 +84,7 @@ export function createSettings(environment: Environment): Settings {
   return {
     host: environment.HOST,
     port: environment.API_PORT,
+    publicUrl: environment.PUBLIC_URL,
     databaseUrl: environment.DATABASE_URL,
     tokenSecret: environment.TOKEN_SECRET,
     masterKeys: SECONDARY_MASTER_KEY ? [MASTER_KEY, SECONDARY_MASTER_KEY] : [MASTER_KEY],

@@ -2,7 +2,11 @@ import type { Environment } from '../config/environment';
 import { createIdentityVerifier, type IdentityVerifier } from './identityVerifier';
 import { createImageModel, type ImageModel } from './images/imageModel';
 import { createChatModel, type ChatModel } from './model/chatModel';
+import type { AddressRule } from './pages/addressRules';
+import { createPageFetcher, type PageFetcher } from './pages/pageFetcher';
+import { createWebSearch, type WebSearch } from './search/webSearch';
 import { createStorage, type Storage } from './storage/storage';
+import { createTranscriber, type Transcriber } from './transcription/transcriber';
 
 /** Clients for the servers outside the backend. */
 export interface Integrations {
@@ -10,9 +14,16 @@ export interface Integrations {
   imageModel: ImageModel;
   identityVerifier: IdentityVerifier;
   storage: Storage;
+  webSearch: WebSearch;
+  pageFetcher: PageFetcher;
+  /** Null when `TRANSCRIPTION_URL` is not set. */
+  transcriber: Transcriber | null;
 }
 
-export async function createIntegrations(environment: Environment): Promise<Integrations> {
+export async function createIntegrations(
+  environment: Environment,
+  isAddressAllowed: AddressRule,
+): Promise<Integrations> {
   return {
     chatModel: createChatModel({
       url: environment.MODEL_URL,
@@ -27,5 +38,13 @@ export async function createIntegrations(environment: Environment): Promise<Inte
     ),
     identityVerifier: createIdentityVerifier(),
     storage: await createStorage(environment),
+    webSearch: createWebSearch(environment.SEARCH_URL, environment.SEARCH_TIMEOUT_MS),
+    pageFetcher: createPageFetcher(isAddressAllowed, environment.PAGE_TIMEOUT_MS),
+    transcriber: environment.TRANSCRIPTION_URL
+      ? createTranscriber(
+          { url: environment.TRANSCRIPTION_URL, apiKey: environment.TRANSCRIPTION_API_KEY },
+          environment.TRANSCRIPTION_MODEL_NAME,
+        )
+      : null,
   };
 }

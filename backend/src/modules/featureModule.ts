@@ -8,6 +8,8 @@ import type { ReportTarget } from '../services/reports/reportTarget';
 export interface FeatureModule {
   /** Mounted behind authentication, for members who have finished profile setup. */
   createRouters(context: Context): Router[];
+  /** Mounted before authentication, for routes that check a URL signature instead. */
+  createPublicRouters?(context: Context): Router[];
   scheduledJobs?: ScheduledJob[];
   /** The kinds of this area's content that members can report. */
   reportTargets?: ReportTarget[];

@@ -14,6 +14,8 @@ export type AuthProvider = z.infer<typeof authProviderSchema>;
 export const appConfigSchema = z.object({
   providers: z.array(authProviderSchema),
   supportEmail: z.email(),
+  /** Whether `POST /vibe/transcriptions` is available. */
+  hasTranscription: z.boolean(),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
 

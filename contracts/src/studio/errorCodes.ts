@@ -1,1 +1,1 @@
-export const STUDIO_ERROR_CODES = ['images_unavailable'] as const;
+export const STUDIO_ERROR_CODES = ['images_unavailable', 'prompt_blocked'] as const;

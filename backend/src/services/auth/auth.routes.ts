@@ -15,7 +15,8 @@ export function createAuthRouter(context: Context): Router {
   );
 
   router.get('/config', (_request, response) => {
-    response.json({ providers: authProviders, supportEmail } satisfies AppConfig);
+    const hasTranscription = context.integrations.transcriber !== null;
+    response.json({ providers: authProviders, supportEmail, hasTranscription } satisfies AppConfig);
   });
 
   router.post('/auth/refresh', async (request, response) => {
