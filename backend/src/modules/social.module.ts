@@ -1,13 +1,25 @@
 import { EVERY_MINUTE } from '../jobs/jobWorker';
+import { createActivityRouter } from '../services/activity/activity.routes';
 import { aiImageReportTarget } from '../services/media/aiImageReportTarget';
 import { purgeDueMedia } from '../services/media/mediaPurge.service';
 import { createProfileRouter } from '../services/profiles/profile.routes';
 import { userReportTarget } from '../services/profiles/userReportTarget';
 import { createRelationshipRouter } from '../services/relationships/relationship.routes';
+import { createStatusRouter } from '../services/statuses/status.routes';
+import { statusReportTarget } from '../services/statuses/statusReportTarget';
+import { purgeExpiredStatuses } from '../services/statuses/statusWriting.service';
 import type { FeatureModule } from './featureModule';
 
 export const socialModule: FeatureModule = {
-  createRouters: (context) => [createProfileRouter(context), createRelationshipRouter(context)],
-  scheduledJobs: [{ name: 'purge_due_media', cronSchedule: EVERY_MINUTE, run: purgeDueMedia }],
-  reportTargets: [userReportTarget, aiImageReportTarget],
+  createRouters: (context) => [
+    createActivityRouter(context),
+    createProfileRouter(context),
+    createRelationshipRouter(context),
+    createStatusRouter(context),
+  ],
+  scheduledJobs: [
+    { name: 'purge_expired_statuses', cronSchedule: EVERY_MINUTE, run: purgeExpiredStatuses },
+    { name: 'purge_due_media', cronSchedule: EVERY_MINUTE, run: purgeDueMedia },
+  ],
+  reportTargets: [userReportTarget, statusReportTarget, aiImageReportTarget],
 };

@@ -1,6 +1,7 @@
 import type { MediaKind } from '@saanjh/contracts/media/media';
 import type { ActivityKind } from '@saanjh/contracts/social/activity';
 import type { ReportReason, ReportStatus, ReportTargetType } from '@saanjh/contracts/social/reports';
+import type { StatusBackground, StatusKind } from '@saanjh/contracts/social/statuses';
 import type { Generated } from 'kysely';
 
 export interface SocialTables {
@@ -49,4 +50,18 @@ export interface SocialTables {
     resolvedAt: Date | null;
     createdAt: Date;
   };
+  statuses: {
+    id: string;
+    authorId: string;
+    kind: StatusKind;
+    text: string;
+    attribution: string;
+    background: StatusBackground;
+    mediaKey: string | null;
+    highlighted: boolean;
+    highlightTitle: string;
+    expiresAt: Date;
+    createdAt: Date;
+  };
+  statusViews: { statusId: string; viewerId: string };
 }

@@ -11,11 +11,6 @@ export function releaseMedia(transaction: Database, keys: string[], purgeAt: Dat
   return mediaRepository.updateMedia(transaction, keys, { purgeAt });
 }
 
-/** Cancels `releaseMedia` for media that has not been purged yet. */
-export function retainMedia(transaction: Database, keys: string[]): Promise<void> {
-  return mediaRepository.updateMedia(transaction, keys, { purgeAt: null });
-}
-
 // Objects are deleted first, so that a storage failure leaves the rows for the next purge to retry.
 async function deleteObjectsAndRows(context: Context, db: Database, rows: MediaRow[]): Promise<void> {
   if (rows.length === 0) return;

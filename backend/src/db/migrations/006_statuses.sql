@@ -1,0 +1,24 @@
+create table statuses (
+  id uuid primary key,
+  author_id uuid not null references users on delete cascade,
+  kind text not null,
+  text text not null,
+  attribution text not null,
+  background text not null,
+  media_key uuid references media on delete cascade,
+  highlighted boolean not null,
+  highlight_title text not null,
+  expires_at timestamptz not null,
+  created_at timestamptz not null
+);
+create index on statuses (author_id, expires_at);
+create index on statuses (author_id, created_at, id) where highlighted;
+create index on statuses (expires_at) where not highlighted;
+create index on statuses (media_key);
+
+create table status_views (
+  status_id uuid not null references statuses on delete cascade,
+  viewer_id uuid not null references users on delete cascade,
+  primary key (status_id, viewer_id)
+);
+create index on status_views (viewer_id);
