@@ -39,6 +39,8 @@ create table journal_recap_weeks (
   due_date date,
   attempt_count integer not null default 0,
   retry_at timestamptz,
+  -- The first recap of a week sends a push; a rewritten one does not.
+  is_announced boolean not null default false,
   change_number bigint not null default 0,
   unique (user_id, week_start)
 );

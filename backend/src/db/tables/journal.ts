@@ -22,6 +22,7 @@ export interface JournalTables {
     dueDate: string | null;
     attemptCount: Generated<number>;
     retryAt: Date | null;
+    isAnnounced: Generated<boolean>;
     changeNumber: Generated<number>;
   };
   journalMessages: {

@@ -10,6 +10,7 @@ import { assertOwner, readJournal, writeJournal, type JournalWriteScope } from '
 import { assertAiEnabled } from '../privacy/settings.service';
 import { loadCover } from './coverStorage';
 import * as recapRepository from './recap.repository';
+import { writeRecapIfDue } from './recapJob.service';
 import { getRecapDueDate, isRecentWeek } from './recapSchedule';
 import * as weekRepository from './recapWeek.repository';
 
@@ -50,13 +51,14 @@ function scheduleImmediateRewrite(
 }
 
 /** Does nothing unless the recap has failed, so a repeated request is harmless. */
-export function retryRecap(context: Context, userId: string, recapId: string): Promise<void> {
-  return writeJournal(context, userId, async (scope) => {
+export async function retryRecap(context: Context, userId: string, recapId: string): Promise<void> {
+  await writeJournal(context, userId, async (scope) => {
     await assertOwner(scope, 'journalRecapWeeks', recapId);
     assertAiEnabled(scope.journal);
     const week = await weekRepository.findWeek(scope, { id: recapId });
     if (week?.status === 'failed') await scheduleImmediateRewrite(scope, week);
   });
+  context.backgroundTasks.startTask('retry_recap', () => writeRecapIfDue(context, userId, recapId));
 }
 
 export function scheduleRecap(

@@ -48,7 +48,7 @@ export function findWeek(
 export async function updateWeek(
   { db, journal }: JournalWriteScope,
   weekId: string,
-  changes: { status?: RecapStatus; dueDate?: null },
+  changes: { status: RecapStatus; dueDate?: null; isAnnounced?: true },
 ): Promise<void> {
   await db
     .updateTable('journalRecapWeeks')
@@ -86,11 +86,13 @@ export interface WeekClaim {
   latestDueDate: string;
   now: Date;
   retryAt: Date;
+  /** Limits the claim to one week. */
+  weekId?: string;
 }
 
 /** Takes one due week. `retryAt` hides it from other workers, and is also its retry if this process dies. */
 export function claimDueWeek(db: Database, claim: WeekClaim): Promise<RecapWeekRow | undefined> {
-  const dueWeekId = db
+  const dueWeeks = db
     .selectFrom('journalRecapWeeks as weeks')
     .innerJoin('users', 'users.id', 'weeks.userId')
     .select('weeks.id')
@@ -104,7 +106,7 @@ export function claimDueWeek(db: Database, claim: WeekClaim): Promise<RecapWeekR
   return db
     .updateTable('journalRecapWeeks')
     .set({ retryAt: claim.retryAt, attemptCount: sql`attempt_count + 1` })
-    .where('id', '=', dueWeekId)
+    .where('id', '=', claim.weekId ? dueWeeks.where('weeks.id', '=', claim.weekId) : dueWeeks)
     .returningAll()
     .executeTakeFirst();
 }
