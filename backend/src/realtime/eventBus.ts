@@ -14,6 +14,8 @@ export const BUS_RECONNECTED_TOPIC = 'bus.reconnected';
 export interface EventBus {
   /** Call this after the transaction has committed. */
   publish(topic: string, payload: unknown): void;
+  /** Resolves once the events published so far have left this process, so that a crash cannot lose them. */
+  waitUntilPublished(): Promise<void>;
   /** Returns a function that unsubscribes. */
   subscribe<Payload>(topic: string, listener: (payload: Payload) => void): () => void;
   stop(): Promise<void>;
@@ -25,19 +27,16 @@ export async function startEventBus(pool: pg.Pool, secret: string, logger: Logge
   const key = deriveKey(secret, 'event-bus');
   const emitter = new EventEmitter().setMaxListeners(0);
   const pendingEvents: Batch = [];
-  let activeFlush: Promise<void> | undefined;
+  let latestFlush = Promise.resolve();
   let listenerClient: pg.Client | undefined;
   let isStopped = false;
 
   // One NOTIFY statement is in flight at a time; events published meanwhile form the next batch.
   async function flushPendingEvents(): Promise<void> {
-    while (pendingEvents.length > 0) {
-      const fragments = encodeFragments(key, pendingEvents.splice(0));
-      await pool
-        .query('select pg_notify($1, fragment) from unnest($2::text[]) as fragment', [CHANNEL, fragments])
-        .catch((error: unknown) => logger.warn({ err: error }, 'Publishing events failed'));
-    }
-    activeFlush = undefined;
+    const fragments = encodeFragments(key, pendingEvents.splice(0));
+    await pool
+      .query('select pg_notify($1, fragment) from unnest($2::text[]) as fragment', [CHANNEL, fragments])
+      .catch((error: unknown) => logger.warn({ err: error }, 'Publishing events failed'));
   }
 
   async function connectListener(): Promise<void> {
@@ -70,15 +69,16 @@ export async function startEventBus(pool: pg.Pool, secret: string, logger: Logge
   return {
     publish(topic, payload) {
       pendingEvents.push([topic, payload]);
-      activeFlush ??= flushPendingEvents();
+      if (pendingEvents.length === 1) latestFlush = latestFlush.then(flushPendingEvents);
     },
+    waitUntilPublished: () => latestFlush,
     subscribe(topic, listener) {
       emitter.on(topic, listener);
       return () => emitter.off(topic, listener);
     },
     async stop() {
       isStopped = true;
-      await activeFlush;
+      await latestFlush;
       await listenerClient?.end();
     },
   };

@@ -4,7 +4,11 @@ import { isUniqueViolation } from '../../db/databaseErrors';
 import type { Database } from '../../db/schema';
 import { ConflictError, ForbiddenError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
-import { requireMembership, type MemberKey } from '../conversations/membership.service';
+import {
+  publishConversationChange,
+  requireMembership,
+  type MemberKey,
+} from '../conversations/membership.service';
 import { attachMedia, prepareMedia } from '../media/media.service';
 import { sendPush } from '../push/notification.service';
 import { createUserSummary } from '../users/userSummaries';
@@ -80,6 +84,8 @@ async function resolveUnstoredMessage(context: Context, key: MemberKey, messageI
   if (existing.senderId !== key.userId || existing.conversationId !== key.conversationId) {
     throw new ConflictError('conflict', `id ${messageId} is already in use`);
   }
+  // The process that stored the message may have stopped before it published the event.
+  await publishConversationChange(context, key.conversationId);
   return getMessage(context, key.userId, messageId);
 }
 
@@ -104,6 +110,8 @@ export async function publishMessage(context: Context, stored: StoredMessage): P
     targetId: message.conversationId,
     sourceName: stored.groupName ?? message.sender.displayName,
   });
+  // The sender retries until it has a response, so a crash before this point cannot lose the event.
+  await context.eventBus.waitUntilPublished();
   return message;
 }
 

@@ -37,7 +37,7 @@ describe('sending a message', () => {
     ]);
   });
 
-  it('stores one row and sends one event when the request is retried', async () => {
+  it('stores one row, and only prompts a resync, when the request is retried', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
     const message = await sendTestMessage(sender, chatId);
 
@@ -45,7 +45,7 @@ describe('sending a message', () => {
       sendTestMessage(sender, chatId, { id: message.id }),
     );
 
-    expect(events).toEqual([]);
+    expect(events).toEqual([{ type: 'conversation.changed', conversationId: chatId }]);
     expect(await fetchMessages(sender, chatId)).toEqual([message]);
   });
 

@@ -1,0 +1,55 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import getPort from 'get-port';
+
+const ENTRY_POINT = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+const HOST = '127.0.0.1';
+const READY_POLL_INTERVAL_MS = 100;
+
+export interface BackendProcess {
+  apiUrl: string;
+  /** Ends the process with SIGKILL, as a crash would. */
+  kill(): Promise<void>;
+  /** Kills the process if it is running, and starts another on the same port. */
+  restart(): Promise<void>;
+}
+
+function hasExited(child: ChildProcess): boolean {
+  return child.exitCode !== null || child.signalCode !== null;
+}
+
+async function spawnBackend(environment: NodeJS.ProcessEnv, apiUrl: string): Promise<ChildProcess> {
+  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT], {
+    env: environment,
+    stdio: 'inherit',
+  });
+  while (!hasExited(child)) {
+    const response = await fetch(`${apiUrl}/ready`).catch(() => undefined);
+    if (response?.ok) return child;
+    await sleep(READY_POLL_INTERVAL_MS);
+  }
+  throw new Error(`backend process exited with code ${child.exitCode} before it was ready`);
+}
+
+/** Runs the production entry point in its own process. Pass a test backend's `environment` to share its data. */
+export async function startBackendProcess(environment: NodeJS.ProcessEnv): Promise<BackendProcess> {
+  const port = await getPort({ host: HOST });
+  const apiUrl = `http://${HOST}:${port}`;
+  const variables = { LOG_LEVEL: 'error', ...environment, HOST, API_PORT: String(port), PUBLIC_URL: apiUrl };
+  let child = await spawnBackend(variables, apiUrl);
+
+  async function kill(): Promise<void> {
+    if (hasExited(child)) return;
+    child.kill('SIGKILL');
+    await once(child, 'exit');
+  }
+
+  async function restart(): Promise<void> {
+    await kill();
+    child = await spawnBackend(variables, apiUrl);
+  }
+
+  return { apiUrl, kill, restart };
+}
