@@ -8,6 +8,8 @@ import type { Database, Tables } from './schema';
 
 const MAX_CONNECTION_COUNT = 16;
 const STATEMENT_TIMEOUT_MS = 15_000;
+// JIT compilation, or starting a parallel worker, takes longer than any of these short queries.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 // A calendar day stays a string: as a Date it would shift with the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
@@ -25,8 +27,7 @@ export async function openDatabase(
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    // JIT compilation takes longer than any of these short queries.
-    options: ownerRole ? `-c jit=off -c role=${ownerRole}` : '-c jit=off',
+    options: ownerRole ? `${PLANNER_OPTIONS} -c role=${ownerRole}` : PLANNER_OPTIONS,
   });
   // Without both listeners, a PostgreSQL restart raises an unhandled 'error' event.
   const logConnectionError = (error: Error): void =>

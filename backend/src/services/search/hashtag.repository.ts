@@ -6,7 +6,7 @@ import { createPage, decodeCursor } from '../../db/pagination';
 import type { Database } from '../../db/schema';
 import { isPostVisible } from '../posts/postVisibility';
 
-const POPULARITY_SAMPLE_SIZE = 2000;
+const POPULARITY_SAMPLE_SIZE = 500;
 
 const positionSchema = z.tuple([z.int(), z.string()]);
 
@@ -50,10 +50,12 @@ export async function listPopularHashtagRows(
   const { rows } = await sql<Hashtag>`
     select name, post_count from (
       select hashtag, count(distinct author_id) as author_count from (
-        select hashtag, author_id from post_hashtags join posts on posts.id = post_id
-        where post_hashtags.created_at > ${startTime} and ${isPostVisible(viewerId)}
-        order by post_hashtags.created_at desc limit ${POPULARITY_SAMPLE_SIZE}
+        select hashtag, post_id from post_hashtags
+        where created_at > ${startTime}
+        order by created_at desc limit ${POPULARITY_SAMPLE_SIZE}
       ) latest_uses
+      join posts on posts.id = post_id
+      where ${isPostVisible(viewerId)}
       group by hashtag order by author_count desc, hashtag limit ${limit}
     ) popular_hashtags
     join hashtags on name = hashtag
