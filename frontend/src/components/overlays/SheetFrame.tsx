@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FADE_DURATION_MS, SHEET_DURATION_MS } from '../../theme/motion';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../text/Text';
+
+// react-native-modal treats a duration of 0 as unset.
+const INSTANT_MS = 1;
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Called on a tap outside, a tap on the handle, or Android's back button. */
+  onClose(): void;
+  /** Called after the closing animation. iOS can present another sheet or a picker only then. */
+  onHidden?(): void;
+  title?: string;
+  /** Scrolls when it does not fit. */
+  children: ReactNode;
+  /** Stays visible under the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The bottom sheet itself. Screens use `Sheet`, which also shows dialogs and toasts above it. */
+export function SheetFrame({ isVisible, onClose, onHidden, title, children, footer, overlay }: SheetProps & { overlay?: ReactNode }): ReactNode {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+  const openingMs = isMotionReduced ? INSTANT_MS : SHEET_DURATION_MS;
+  const closingMs = isMotionReduced ? INSTANT_MS : FADE_DURATION_MS;
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      animationInTiming={openingMs}
+      animationOutTiming={closingMs}
+      backdropTransitionInTiming={openingMs}
+      backdropTransitionOutTiming={closingMs}
+      backdropColor={colors.mediaBackground}
+      backdropOpacity={0.5}
+      deviceHeight={frame.height}
+      deviceWidth={frame.width}
+      statusBarTranslucent
+      useNativeDriver
+      style={tw`m-0`}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={tw`flex-1`}>
+        <Pressable aria-hidden accessible={false} onPress={onClose} style={[tw`grow`, { minHeight: insets.top + 12 }]} />
+        <View onAccessibilityEscape={onClose} style={[tw`shrink rounded-t-sheet bg-background`, { paddingBottom: insets.bottom }]}>
+          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} hitSlop={10} style={tw`h-7 items-center pt-2`}>
+            <View style={tw`h-1 w-10 rounded-full bg-border`} />
+          </Pressable>
+          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 px-5 pb-3`}>
+            {title !== undefined && (
+              <Text role="heading" variant="headline">
+                {title}
+              </Text>
+            )}
+            {children}
+          </ScrollView>
+          {footer && <View style={tw`gap-2 px-5 pb-3 pt-1`}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../text/Text';
+
+interface CenteredMessageProps {
+  artwork: ReactNode;
+  title: string;
+  message: string;
+}
+
+export function CenteredMessage({ artwork, title, message }: CenteredMessageProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`w-full max-w-84 gap-2 self-center`}>
+      <View style={tw`mb-2 items-center`}>{artwork}</View>
+      <Text role="heading" variant="headline" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}

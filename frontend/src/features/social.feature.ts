@@ -1,0 +1,5 @@
+import type { AppFeature } from './appFeature';
+
+export const socialFeature: AppFeature = {
+  screens: {},
+};

@@ -1,0 +1,30 @@
+import './pluralRules';
+import type { LanguageCode } from '@saanjh/contracts/languages';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import english from './locales/en';
+import { formatNumber } from './numbers';
+import { TRANSLATION_LOADERS } from './translations';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+async function initializeI18next(): Promise<void> {
+  await i18next.use(initReactI18next).init({
+    resources: { en: { translation: english } },
+    fallbackLng: 'en',
+    // React Native renders strings as text, never as markup.
+    interpolation: { escapeValue: false },
+  });
+  i18next.services.formatter?.add('number', formatNumber);
+}
+
+export async function activateLanguage(language: LanguageCode): Promise<void> {
+  if (!i18next.isInitialized) await initializeI18next();
+  const translation = await TRANSLATION_LOADERS[language]?.();
+  if (translation) i18next.addResourceBundle(language, 'translation', translation.default);
+  await i18next.changeLanguage(language);
+}

@@ -1,0 +1,60 @@
+import BookHeart from 'lucide-react-native/icons/book-heart';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GradientFill } from '../components/artwork/GradientFill';
+import { Icon } from '../components/artwork/Icon';
+import { Touchable } from '../components/controls/Touchable';
+import { CountBadge } from '../components/text/CountBadge';
+import { Text } from '../components/text/Text';
+import { useTheme } from '../theme/ThemeProvider';
+import type { TabRoutes } from './routes';
+
+const TABS = {
+  Home: { icon: House, labelKey: 'common.tabs.home' },
+  Discover: { icon: Compass, labelKey: 'common.tabs.discover' },
+  Vibe: { icon: Sparkles, labelKey: 'common.tabs.vibe' },
+  Chronicle: { icon: BookHeart, labelKey: 'common.tabs.chronicle' },
+  Chats: { icon: MessageCircle, labelKey: 'common.tabs.chats' },
+} as const;
+
+interface TabBarItemProps {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  unreadCount: number;
+  onPress(): void;
+}
+
+export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarItemProps): ReactNode {
+  const { tw, gradient } = useTheme();
+  const { t } = useTranslation();
+  const label = t(TABS[name].labelKey);
+  const color = isSelected ? 'primary' : 'textSecondary';
+  const isAssistant = name === 'Vibe';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={unreadCount > 0 ? t('common.unreadCount', { label, amount: unreadCount }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={tw`flex-1 items-center gap-0.5 pb-1 pt-1.5`}
+    >
+      <View>
+        <View style={tw.style('h-8 w-13.5 items-center justify-center overflow-hidden rounded-pill', isSelected && 'bg-primarySubtle')}>
+          {isAssistant && <GradientFill colors={gradient.slice(1)} direction="downRight" />}
+          <Icon icon={TABS[name].icon} size={22} color={isAssistant ? 'onMedia' : color} />
+        </View>
+        <CountBadge count={unreadCount} style={tw`absolute -top-1 end-0`} />
+      </View>
+      <Text variant="micro" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,4 @@
+export type ChatRoutes = {
+  ChatRoom: { conversationId: string };
+  Letters: undefined;
+};

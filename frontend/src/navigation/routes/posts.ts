@@ -1,0 +1,5 @@
+export type PostRoutes = {
+  Composer: { initialText?: string } | undefined;
+  Hashtag: { hashtag: string };
+  PostDetail: { postId: string };
+};

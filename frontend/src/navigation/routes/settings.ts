@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  AppLanguage: undefined;
+  CommunityRules: undefined;
+  Settings: undefined;
+};

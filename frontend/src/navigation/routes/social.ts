@@ -1,0 +1,6 @@
+export type SocialRoutes = {
+  Activity: undefined;
+  BlockedUsers: undefined;
+  EditProfile: undefined;
+  Profile: { userId: string };
+};

@@ -1,0 +1,3 @@
+export type VibeRoutes = {
+  Memory: undefined;
+};

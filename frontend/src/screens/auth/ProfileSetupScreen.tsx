@@ -1,0 +1,53 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { FormikProvider, useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppMark } from '../../components/artwork/AppMark';
+import { Button } from '../../components/controls/Button';
+import { IdentityFields } from '../../components/identity/IdentityFields';
+import { validateIdentity } from '../../components/identity/identityValidation';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { InlineNotice } from '../../components/states/InlineNotice';
+import { Text } from '../../components/text/Text';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { reportUnexpectedError } from '../../services/errorReports';
+import { ACCOUNT_QUERY, updateAccount } from '../../services/session/account';
+import { signOut } from '../../services/session/authentication';
+import { getAppLanguage } from '../../store/preferences';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function ProfileSetupScreen(): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { data: account } = useQuery(ACCOUNT_QUERY);
+  const saveMutation = useMutation({ mutationFn: updateAccount, onError: reportUnexpectedError });
+  const form = useFormik({
+    initialValues: { displayName: account?.displayName ?? '', handle: '' },
+    validate: validateIdentity,
+    onSubmit: (values) => saveMutation.mutate({ ...values, appLanguage: getAppLanguage() }),
+  });
+
+  return (
+    <Screen>
+      <ScrollContent contentContainerStyle={tw`gap-5 px-6 pt-6`}>
+        <AppMark size={44} />
+        <View style={tw`gap-2`}>
+          <Text role="heading" variant="title">
+            {t('auth.setup.title')}
+          </Text>
+          <Text color="textSecondary">{t('auth.setup.subtitle')}</Text>
+        </View>
+        <FormikProvider value={form}>
+          <IdentityFields />
+        </FormikProvider>
+        <View style={tw`grow justify-end gap-2`}>
+          {saveMutation.error && <InlineNotice message={getErrorMessage(saveMutation.error)} />}
+          <Button label={t('common.continue')} isBusy={saveMutation.isPending} onPress={form.submitForm} />
+          <Button label={t('auth.setup.otherAccount')} variant="plain" onPress={signOut} />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { createPageSchema, type Page } from '@saanjh/contracts/common';
+import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { z } from 'zod';
+import { callApi } from './apiClient';
+
+export type PagedData<Item> = InfiniteData<Page<Item>>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  url: string;
+  params?: Record<string, string | number | undefined>;
+  itemSchema: z.ZodType<Item>;
+  meta?: { isPersisted: boolean };
+  enabled?: boolean;
+  staleTime?: number;
+}
+
+/** Reads a list route that answers `{items, nextCursor}`. */
+export function usePagedQuery<Item>({ url, params, itemSchema, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => callApi({ url, params: { ...params, cursor: pageParam }, signal }, createPageSchema(itemSchema)),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function getPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -1,0 +1,30 @@
+import { errorResponseSchema, type ErrorCode } from '@saanjh/contracts/errors';
+
+export type AppErrorCode = ErrorCode | 'offline' | 'unreachable' | 'timeout' | 'invalid_response';
+
+const TRANSIENT_STATUSES = [408, 429, 502, 503, 504];
+
+export class RequestError extends Error {
+  /** `status` is undefined when no response arrived. */
+  constructor(
+    readonly code: AppErrorCode,
+    readonly status?: number,
+  ) {
+    super(`request failed with code ${code} and status ${status ?? 'none'}`);
+    this.name = 'RequestError';
+  }
+}
+
+/** `body` is not the API's error format when a proxy answered. */
+export function createResponseError(status: number, body: unknown): RequestError {
+  return new RequestError(errorResponseSchema.safeParse(body).data?.error.code ?? 'service_unavailable', status);
+}
+
+export function getErrorCode(error: unknown): AppErrorCode {
+  return error instanceof RequestError ? error.code : 'internal_error';
+}
+
+/** True when the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof RequestError && (error.status === undefined || TRANSIENT_STATUSES.includes(error.status));
+}

@@ -1,0 +1,25 @@
+import { t } from 'i18next';
+import Bell from 'lucide-react-native/icons/bell';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
+import type { PermissionKind } from '../platform/permissions';
+import { getPlatform } from '../platform/platformServices';
+import { askConfirmation } from '../store/dialogs';
+
+const PERMISSION_ICONS = { camera: Camera, microphone: Mic, speech: Mic, photos: Images, notifications: Bell };
+
+/** Requests the permission. When it is denied, explains why it is needed and offers to open Settings. */
+export async function ensurePermission(kind: PermissionKind): Promise<boolean> {
+  const { permissions } = getPlatform();
+  if ((await permissions.requestPermission(kind)) === 'granted') return true;
+
+  const shouldOpenSettings = await askConfirmation({
+    icon: PERMISSION_ICONS[kind],
+    title: t(`common.permissions.${kind}.title`),
+    message: t(`common.permissions.${kind}.message`),
+    confirmLabel: t('common.permissions.openSettings'),
+  });
+  if (shouldOpenSettings) await permissions.openSettings();
+  return false;
+}

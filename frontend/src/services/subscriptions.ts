@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../platform/device';
+
+export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
