@@ -43,7 +43,7 @@ export function ProfileSetupScreen(): ReactNode {
           <IdentityFields />
         </FormikProvider>
         <View style={tw`grow justify-end gap-2`}>
-          {saveMutation.error && <InlineNotice message={getErrorMessage(saveMutation.error)} />}
+          {saveMutation.isError && <InlineNotice message={getErrorMessage(saveMutation.error)} />}
           <Button label={t('common.continue')} isBusy={saveMutation.isPending} onPress={form.submitForm} />
           <Button label={t('auth.setup.otherAccount')} variant="plain" onPress={signOut} />
         </View>

@@ -20,7 +20,7 @@ export function ProviderButtons(): ReactNode {
   if (configQuery.data) {
     return (
       <>
-        {signInMutation.error && <InlineNotice message={getErrorMessage(signInMutation.error)} />}
+        {signInMutation.isError && <InlineNotice message={getErrorMessage(signInMutation.error)} />}
         {configQuery.data.providers.map((provider, index) => {
           const isBusy = signInMutation.isPending && signInMutation.variables.id === provider.id;
           return (
