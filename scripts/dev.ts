@@ -12,8 +12,14 @@ const preview = await createServer({
   configFile: fileURLToPath(new URL('../frontend/dev/vite.config.mts', import.meta.url)),
   server: { host: '127.0.0.1', port: DEV_SETTINGS.PREVIEW_PORT, strictPort: true },
 });
-await preview.listen().catch((error: Error) => exitOnStartupError(new StartupError(`${error.message}. Set PREVIEW_PORT to another port.`)));
-console.log(`\nOpen http://127.0.0.1:${DEV_SETTINGS.PREVIEW_PORT} and sign in as Meera Iyer. Ctrl-C stops everything.`);
+await preview
+  .listen()
+  .catch((error: Error) =>
+    exitOnStartupError(new StartupError(`${error.message}. Set PREVIEW_PORT to another port.`)),
+  );
+console.log(
+  `\nOpen http://127.0.0.1:${DEV_SETTINGS.PREVIEW_PORT} and sign in as Meera Iyer. Ctrl-C stops everything.`,
+);
 
 stopOnSignal(async () => {
   await Promise.all([preview.close(), backend.stop()]);

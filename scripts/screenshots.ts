@@ -7,7 +7,10 @@ A variant joins any of a theme, a language, a width and a text scale with hyphen
 
 const { positionals, values } = parseArgs({
   allowPositionals: true,
-  options: { grep: { type: 'string', default: '.' }, variant: { type: 'string', multiple: true, default: [] } },
+  options: {
+    grep: { type: 'string', default: '.' },
+    variant: { type: 'string', multiple: true, default: [] },
+  },
 });
 const [outputDirectory, ...fileFilters] = positionals;
 if (!outputDirectory) {
@@ -15,12 +18,16 @@ if (!outputDirectory) {
   process.exit(1);
 }
 
-const { status } = spawnSync('playwright', ['test', '--config=e2e', '--project=screenshots', `--grep=${values.grep}`, ...fileFilters], {
-  stdio: 'inherit',
-  env: {
-    ...process.env,
-    SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory),
-    SCREENSHOT_VARIANTS: values.variant.join(','),
+const { status } = spawnSync(
+  'playwright',
+  ['test', '--config=e2e', '--project=screenshots', `--grep=${values.grep}`, ...fileFilters],
+  {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory),
+      SCREENSHOT_VARIANTS: values.variant.join(','),
+    },
   },
-});
+);
 process.exit(status ?? 1);

@@ -67,7 +67,9 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
     PUBLIC_URL: apiUrl,
   };
   const environment = parseEnvironment(variables);
-  const previewOrigins = new RegExp(`^http://(localhost|127\\.0\\.0\\.1|${host.replaceAll('.', '\\.')}):\\d+$`);
+  const previewOrigins = new RegExp(
+    `^http://(localhost|127\\.0\\.0\\.1|${host.replaceAll('.', '\\.')}):\\d+$`,
+  );
   const backend = await startBackend({
     settings: { ...createSettings(environment), allowedOrigins: [previewOrigins] },
     integrations: await createIntegrations(

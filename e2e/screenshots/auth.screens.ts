@@ -16,7 +16,10 @@ test('sign-in', async ({ openPhone }) => {
 });
 
 test('sign-in while loading and offline', async ({ openPhone }) => {
-  await captureScreen(await openPhone(null, { preparePage: (page) => stallRequests(page, /^\/config/) }), 'sign-in-loading');
+  await captureScreen(
+    await openPhone(null, { preparePage: (page) => stallRequests(page, /^\/config/) }),
+    'sign-in-loading',
+  );
   await captureScreen(await openPhone(null, { device: { isOnline: false } }), 'sign-in-offline');
 });
 

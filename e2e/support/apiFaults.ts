@@ -4,7 +4,11 @@ import type { Page } from '@playwright/test';
 export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
   await page.route(
     (url) => pathPattern.test(url.pathname),
-    (route) => route.fulfill({ status: 503, json: { error: { code: 'service_unavailable', message: 'injected fault' } } }),
+    (route) =>
+      route.fulfill({
+        status: 503,
+        json: { error: { code: 'service_unavailable', message: 'injected fault' } },
+      }),
   );
 }
 

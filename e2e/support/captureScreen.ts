@@ -14,16 +14,27 @@ async function applyVariant(phone: Phone, variant: string): Promise<void> {
   const language = LANGUAGE_CODES.find((code) => parts.includes(code)) ?? 'en';
   await phone.page.setViewportSize(parts.includes('320') ? SMALL_VIEWPORT : PHONE_VIEWPORT);
   await phone.setDevice({ fontScale: parts.includes('2x') ? 2 : 1 });
-  await phone.page.evaluate((appearance) => window.preview.setAppearance(appearance.themeId, appearance.language), { themeId, language });
+  await phone.page.evaluate(
+    (appearance) => window.preview.setAppearance(appearance.themeId, appearance.language),
+    { themeId, language },
+  );
 }
 
 async function waitForRendering({ page }: Phone): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.waitForFunction(() => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete || image.loading === 'lazy'));
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
 }
 
 /** Saves the current screen as `<variant>/<name>.png`. A main screen is also saved in Dusk and at 320 wide. */
-export async function captureScreen(phone: Phone, name: string, { isMainScreen = false } = {}): Promise<void> {
+export async function captureScreen(
+  phone: Phone,
+  name: string,
+  { isMainScreen = false } = {},
+): Promise<void> {
   const { SCREENSHOT_DIRECTORY = 'screenshots', SCREENSHOT_VARIANTS } = process.env;
   const defaultVariants = isMainScreen ? MAIN_SCREEN_VARIANTS : [DEFAULT_VARIANT];
   let appliedVariant = DEFAULT_VARIANT;

@@ -5,8 +5,11 @@ const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = COMMAND_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+  const candidates = COMMAND_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return executablePath;
 }

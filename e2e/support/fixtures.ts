@@ -17,7 +17,9 @@ export const test = baseTest.extend<TestFixtures, { backend: TemporaryBackend }>
     // Playwright requires a destructuring pattern as the first parameter.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide, { project }) => {
-      const backend = await startTemporaryBackend({ prepareData: project.name === 'screenshots' ? seedIfEmpty : undefined });
+      const backend = await startTemporaryBackend({
+        prepareData: project.name === 'screenshots' ? seedIfEmpty : undefined,
+      });
       await provide(backend);
       await backend.stop();
     },

@@ -44,7 +44,10 @@ export class Phone {
 
   async navigateTo(routeName: string, params?: object): Promise<void> {
     await this.page.waitForFunction(() => window.preview.navigationRef.isReady());
-    await this.page.evaluate((route) => window.preview.navigationRef.navigate(route.routeName, route.params), { routeName, params });
+    await this.page.evaluate(
+      (route) => window.preview.navigationRef.navigate(route.routeName, route.params),
+      { routeName, params },
+    );
   }
 
   async setDevice(settings: Partial<DeviceSettings>): Promise<void> {
@@ -52,7 +55,10 @@ export class Phone {
   }
 
   readDevice(): Promise<DeviceSettings & DeviceLog> {
-    return this.page.evaluate(() => ({ ...window.preview.settingsStore.getState(), ...window.preview.logStore.getState() }));
+    return this.page.evaluate(() => ({
+      ...window.preview.settingsStore.getState(),
+      ...window.preview.logStore.getState(),
+    }));
   }
 
   /** Sends the app to the background, sets the phone's clock, and brings the app back. */
@@ -69,14 +75,24 @@ export class Phone {
   }
 
   /** Presses the centre of `target`, moves by `offset`, runs `beforeRelease`, and lifts the finger. */
-  async dragFinger(target: Locator, offset: { x: number; y: number }, beforeRelease?: () => Promise<unknown>): Promise<void> {
+  async dragFinger(
+    target: Locator,
+    offset: { x: number; y: number },
+    beforeRelease?: () => Promise<unknown>,
+  ): Promise<void> {
     const box = await target.boundingBox();
     if (!box) throw new Error('target is not visible');
     const session = await this.page.context().newCDPSession(this.page);
     for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
       const fraction = step / SWIPE_STEP_COUNT;
-      const point = { x: box.x + box.width / 2 + offset.x * fraction, y: box.y + box.height / 2 + offset.y * fraction };
-      await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints: [point] });
+      const point = {
+        x: box.x + box.width / 2 + offset.x * fraction,
+        y: box.y + box.height / 2 + offset.y * fraction,
+      };
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [point],
+      });
     }
     await beforeRelease?.();
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
@@ -84,8 +100,18 @@ export class Phone {
 }
 
 /** Prepares a phone that is signed in as `user`, or signed out when `user` is null. */
-export async function createPhone(browser: Browser, apiUrl: string, user: TestUser | null, options: PhoneOptions): Promise<Phone> {
-  const device = { apiUrl, pickedPhotoCount: 1, permissions: { notifications: 'granted' }, ...options.device };
+export async function createPhone(
+  browser: Browser,
+  apiUrl: string,
+  user: TestUser | null,
+  options: PhoneOptions,
+): Promise<Phone> {
+  const device = {
+    apiUrl,
+    pickedPhotoCount: 1,
+    permissions: { notifications: 'granted' },
+    ...options.device,
+  };
   const localStorage = [{ name: 'fakeDevice', value: JSON.stringify({ state: device, version: 0 }) }];
   if (user) localStorage.push({ name: 'fakeKeychain.credentials', value: JSON.stringify(user.session) });
 

@@ -9,7 +9,6 @@
   <body>
     <div id="root"></div>
     <div id="splash" class="system-overlay"></div>
-    <div id="status-bar" aria-hidden="true">9:41</div>
     <div id="home-bar"></div>
     <script type="module" src="./preview/main.tsx"></script>
   </body>

@@ -11,14 +11,26 @@ const libraryOptions = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true
 
 export default defineConfig(({ mode }) => {
   const workletsPlugin = createWorkletsPlugin(resolvePath('../node_modules/.cache/worklets'));
-  const define = { __DEV__: String(mode === 'development'), global: 'globalThis', 'process.env.EXPO_OS': '"web"', 'process.env.JEST_WORKER_ID': 'undefined' };
+  const define = {
+    __DEV__: String(mode === 'development'),
+    global: 'globalThis',
+    'process.env.EXPO_OS': '"web"',
+    'process.env.JEST_WORKER_ID': 'undefined',
+  };
   return {
     root: resolvePath('.'),
     logLevel: 'error',
     plugins: [workletsPlugin],
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
-    optimizeDeps: { rolldownOptions: { ...libraryOptions, resolve: { extensions }, transform: { define }, plugins: [workletsPlugin] } },
+    optimizeDeps: {
+      rolldownOptions: {
+        ...libraryOptions,
+        resolve: { extensions },
+        transform: { define },
+        plugins: [workletsPlugin],
+      },
+    },
     build: {
       minify: false,
       reportCompressedSize: false,

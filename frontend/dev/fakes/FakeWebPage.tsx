@@ -6,5 +6,14 @@ export function FakeWebPage({ url, onLoadEnd, onError }: WebPageProps): ReactNod
   useEffect(() => {
     if (!useDeviceSettings.getState().isOnline) onError();
   }, [onError]);
-  return <iframe title="Web page" src={url} sandbox="allow-scripts" referrerPolicy="no-referrer" onLoad={onLoadEnd} style={{ flex: 1, border: 0 }} />;
+  return (
+    <iframe
+      title="Web page"
+      src={url}
+      sandbox="allow-scripts"
+      referrerPolicy="no-referrer"
+      onLoad={onLoadEnd}
+      style={{ flex: 1, border: 0 }}
+    />
+  );
 }

@@ -17,7 +17,10 @@ function getDeviceTimeMs(): number {
 export const fakeAudioRecorder: AudioRecorder = {
   async startRecording(onProgress) {
     recordingStartMs = getDeviceTimeMs();
-    progressTimer = window.setInterval(() => onProgress({ durationMs: getDeviceTimeMs() - recordingStartMs, level: Math.random() }), PROGRESS_INTERVAL_MS);
+    progressTimer = window.setInterval(
+      () => onProgress({ durationMs: getDeviceTimeMs() - recordingStartMs, level: Math.random() }),
+      PROGRESS_INTERVAL_MS,
+    );
   },
   async stopRecording() {
     clearInterval(progressTimer);

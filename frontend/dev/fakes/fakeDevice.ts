@@ -71,12 +71,18 @@ export const useDeviceLog = create<DeviceLog>(() => ({
 
 type DeviceLogLists = Omit<DeviceLog, 'listeningLanguage' | 'isContentProtected'>;
 
-export function appendToLog<Name extends keyof DeviceLogLists>(listName: Name, entry: DeviceLogLists[Name][number]): void {
+export function appendToLog<Name extends keyof DeviceLogLists>(
+  listName: Name,
+  entry: DeviceLogLists[Name][number],
+): void {
   useDeviceLog.setState((log) => ({ [listName]: [...log[listName], entry] }));
 }
 
 /** Calls `listener` with the setting now, and after each change. */
-export function watchSetting<Name extends keyof DeviceSettings>(name: Name, listener: (value: DeviceSettings[Name]) => void): () => void {
+export function watchSetting<Name extends keyof DeviceSettings>(
+  name: Name,
+  listener: (value: DeviceSettings[Name]) => void,
+): () => void {
   listener(useDeviceSettings.getState()[name]);
   return useDeviceSettings.subscribe((settings, previousSettings) => {
     if (settings[name] !== previousSettings[name]) listener(settings[name]);

@@ -5,7 +5,8 @@ const blobStore = createStore('fakeFiles', 'blobs');
 const urlsByFileName = new Map<string, string>();
 
 export async function loadFakeFiles(): Promise<void> {
-  for (const [fileName, blob] of await entries<string, Blob>(blobStore)) urlsByFileName.set(fileName, URL.createObjectURL(blob));
+  for (const [fileName, blob] of await entries<string, Blob>(blobStore))
+    urlsByFileName.set(fileName, URL.createObjectURL(blob));
 }
 
 export async function saveFakeFile(blob: Blob): Promise<LocalFile> {

@@ -41,7 +41,8 @@ export const fakeLocalNotifications: LocalNotifications = {
     appendToLog('scheduledNotifications', { ...notification, showAt: showAt.toISOString() });
   },
   cancelNotifications: async (ids) => removeNotifications(ids),
-  cancelAllNotifications: async () => useDeviceLog.setState({ shownNotifications: [], scheduledNotifications: [] }),
+  cancelAllNotifications: async () =>
+    useDeviceLog.setState({ shownNotifications: [], scheduledNotifications: [] }),
   onPress(listener) {
     pressListeners.add(listener);
     return () => void pressListeners.delete(listener);

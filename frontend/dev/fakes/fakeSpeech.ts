@@ -1,5 +1,10 @@
 import type { LanguageCode } from '@saanjh/contracts/languages';
-import type { RecognitionRequest, RecognitionResult, SpeechRecognizer, SpeechSynthesizer } from '../../src/platform/speech';
+import type {
+  RecognitionRequest,
+  RecognitionResult,
+  SpeechRecognizer,
+  SpeechSynthesizer,
+} from '../../src/platform/speech';
 import { appendToLog, useDeviceLog, useDeviceSettings } from './fakeDevice';
 import { saveFakeFile } from './fakeFiles';
 
@@ -14,12 +19,20 @@ function isLanguageSupported(language: LanguageCode): boolean {
 }
 
 /** Says `transcript` to the recogniser, if it is listening. The recorded "audio" is the transcript in UTF-8. */
-export async function speakToRecognizer(transcript: string, detectedLanguage: LanguageCode | null = null): Promise<void> {
+export async function speakToRecognizer(
+  transcript: string,
+  detectedLanguage: LanguageCode | null = null,
+): Promise<void> {
   if (!activeRecognition) return;
   const { request, resolve } = activeRecognition;
   request.onTranscript(transcript);
-  const audio = request.shouldRecordAudio ? await saveFakeFile(new Blob([transcript], { type: 'audio/wav' })) : null;
-  setTimeout(() => resolve({ outcome: 'recognized', transcript, detectedLanguage, audio }), END_OF_SPEECH_DELAY_MS);
+  const audio = request.shouldRecordAudio
+    ? await saveFakeFile(new Blob([transcript], { type: 'audio/wav' }))
+    : null;
+  setTimeout(
+    () => resolve({ outcome: 'recognized', transcript, detectedLanguage, audio }),
+    END_OF_SPEECH_DELAY_MS,
+  );
 }
 
 export const fakeSpeechRecognizer: SpeechRecognizer = {

@@ -4,7 +4,8 @@ import type { KeyValueStore, SecretStore } from '../../src/platform/storage';
 const itemStore = createStore('fakeAsyncStorage', 'items');
 
 export const fakeKeyValueStore: KeyValueStore = {
-  getItems: async (storageKeys) => (await getMany<string | undefined>(storageKeys, itemStore)).map((value) => value ?? null),
+  getItems: async (storageKeys) =>
+    (await getMany<string | undefined>(storageKeys, itemStore)).map((value) => value ?? null),
   setItems: (entries) => setMany(entries, itemStore),
   removeItems: (storageKeys) => delMany(storageKeys, itemStore),
   listKeys: () => keys<string>(itemStore),

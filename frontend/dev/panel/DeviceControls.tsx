@@ -13,7 +13,9 @@ export function DeviceControls({ settingsStore }: PreviewControls): ReactNode {
 
   // The backend's clock resets when it restarts, and the phone's follows it.
   useEffect(() => {
-    void controlApi.get('/clock').then(({ data }) => setSettings({ clockOffsetMs: Date.parse(data.now) - Date.now() }));
+    void controlApi
+      .get('/clock')
+      .then(({ data }) => setSettings({ clockOffsetMs: Date.parse(data.now) - Date.now() }));
   }, [setSettings]);
 
   async function moveClocks(offsetMs: number): Promise<void> {
@@ -26,10 +28,15 @@ export function DeviceControls({ settingsStore }: PreviewControls): ReactNode {
     <>
       <h2>Phone</h2>
       <label>
-        <input type="checkbox" checked={!isOnline} onChange={() => setSettings({ isOnline: !isOnline })} /> Offline
+        <input type="checkbox" checked={!isOnline} onChange={() => setSettings({ isOnline: !isOnline })} />{' '}
+        Offline
       </label>
       <label>
-        <input type="checkbox" checked={lifecycleState !== 'active'} onChange={({ target }) => setSettings({ lifecycleState: target.checked ? 'background' : 'active' })} />
+        <input
+          type="checkbox"
+          checked={lifecycleState !== 'active'}
+          onChange={({ target }) => setSettings({ lifecycleState: target.checked ? 'background' : 'active' })}
+        />
         In the background
       </label>
       <label>
@@ -44,7 +51,15 @@ export function DeviceControls({ settingsStore }: PreviewControls): ReactNode {
       <div className="row">
         {PERMISSION_KINDS.map((kind) => (
           <label key={kind}>
-            <input type="checkbox" checked={permissions[kind] === 'denied'} onChange={({ target }) => setSettings({ permissions: { ...permissions, [kind]: target.checked ? 'denied' : 'granted' } })} />
+            <input
+              type="checkbox"
+              checked={permissions[kind] === 'denied'}
+              onChange={({ target }) =>
+                setSettings({
+                  permissions: { ...permissions, [kind]: target.checked ? 'denied' : 'granted' },
+                })
+              }
+            />
             {kind}
           </label>
         ))}

@@ -11,7 +11,13 @@ export function DeviceOutput({ logStore, pressNotification, speakToRecognizer }:
     <>
       <h2>Microphone</h2>
       <form action={(form) => speakToRecognizer(String(form.get('speech')))}>
-        <input type="text" name="speech" size={28} disabled={!listeningLanguage} placeholder="In voice mode, type what you say" />
+        <input
+          type="text"
+          name="speech"
+          size={28}
+          disabled={!listeningLanguage}
+          placeholder="In voice mode, type what you say"
+        />
       </form>
       {shownNotifications.length > 0 && <h2>Notifications</h2>}
       {shownNotifications.slice(-SHOWN_ENTRY_COUNT).map(({ id, title, body, target }) => (

@@ -16,10 +16,17 @@ function PreviewPage(): ReactNode {
 
   return (
     <>
-      <iframe title="Saanjh" src="/phone.html" onLoad={({ currentTarget }) => setControls(currentTarget.contentWindow?.preview)} />
+      <iframe
+        title="Saanjh"
+        src="/phone.html"
+        onLoad={({ currentTarget }) => setControls(currentTarget.contentWindow?.preview)}
+      />
       <aside>
         <h1>Saanjh preview</h1>
-        <p>The phone app in a browser, on the real backend. These are fakes: {[...fakeServiceNames, 'sign-in'].join(', ')} and the phone’s hardware.</p>
+        <p>
+          The phone app in a browser, on the real backend. These are fakes:{' '}
+          {[...fakeServiceNames, 'sign-in'].join(', ')} and the phone’s hardware.
+        </p>
         {controls && <DeviceControls {...controls} />}
         {controls && <DeviceOutput {...controls} />}
       </aside>

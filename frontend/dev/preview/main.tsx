@@ -10,9 +10,11 @@ import { emulatePhone } from './phoneEmulation';
 import { previewControls } from './previewControls';
 
 // react-native-web resolves `start` and `end` from the nearest `dir` prop.
-const DirectionalView = View as ComponentType<ViewProps & { dir: string }>;
+const DirectionalView = View as ComponentType<ViewProps & { dir?: string }>;
 
-const platformServices = createFakePlatformServices(useDeviceSettings.getState().apiUrl ?? import.meta.env.VITE_API_URL);
+const platformServices = createFakePlatformServices(
+  useDeviceSettings.getState().apiUrl ?? import.meta.env.VITE_API_URL,
+);
 
 function Preview(): ReactNode {
   const isRightToLeft = useDeviceSettings((settings) => settings.isRightToLeft);
@@ -27,4 +29,6 @@ window.preview = previewControls;
 window.ononline = window.onoffline = () => useDeviceSettings.setState({ isOnline: navigator.onLine });
 useDeviceSettings.setState({ lifecycleState: 'active' });
 emulatePhone();
-void loadFakeFiles().then(() => createRoot(document.getElementById('root') as HTMLElement).render(<Preview />));
+void loadFakeFiles().then(() =>
+  createRoot(document.getElementById('root') as HTMLElement).render(<Preview />),
+);

@@ -1,26 +1,82 @@
-html, body, #root { height: 100%; margin: 0; }
-body { overflow: hidden; }
-#root { display: flex; flex-direction: column; }
-* { scrollbar-width: none; }
-input, textarea, [tabindex='-1'] { outline: none; }
-textarea { field-sizing: content; }
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+* {
+  scrollbar-width: none;
+}
+input,
+textarea,
+[tabindex='-1'] {
+  outline: none;
+}
+textarea {
+  field-sizing: content;
+}
 
 /* react-native-safe-area-context reads the insets from the padding of this probe. */
-body > [style*='safe-area-inset'] { padding: 44px 0 24px !important; }
+body > [style*='safe-area-inset'] {
+  padding: 44px 0 24px !important;
+}
 
 /* React Native mirrors the alignment of text in a right-to-left layout. */
-[dir='rtl'] :not(input, textarea)[style*='text-align: left'] { text-align: right !important; }
-[dir='rtl'] :not(input, textarea)[style*='text-align: right'] { text-align: left !important; }
+[dir='rtl'] :not(input, textarea)[style*='text-align: left'] {
+  text-align: right !important;
+}
+[dir='rtl'] :not(input, textarea)[style*='text-align: right'] {
+  text-align: left !important;
+}
 
 /* A covered screen keeps its size, as on a phone. At a size of zero, FlashList would mount every row. */
-[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 
-#status-bar, #home-bar { position: fixed; z-index: 99999; pointer-events: none; mix-blend-mode: difference; }
-#status-bar { top: 14px; left: 30px; color: #fff; font: 15px SchibstedGrotesk-SemiBold; }
-#home-bar { bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px; border-radius: 3px; background: #ddd; }
+#home-bar {
+  position: fixed;
+  z-index: 99999;
+  pointer-events: none;
+  mix-blend-mode: difference;
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: #ddd;
+}
 
-.system-overlay { position: fixed; inset: 0; width: 100%; height: 100%; border: 0; }
-.system-dialog { border: 0; border-radius: 14px; padding: 20px; }
-.system-dialog form { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
-.system-dialog input { grid-column: span 2; }
-.system-dialog input, .system-dialog button { padding: 10px; font: 16px system-ui; }
+.system-overlay {
+  position: fixed;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  border: 0;
+}
+.system-dialog {
+  border: 0;
+  border-radius: 14px;
+  padding: 20px;
+}
+.system-dialog form {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+.system-dialog input {
+  grid-column: span 2;
+}
+.system-dialog input,
+.system-dialog button {
+  padding: 10px;
+  font: 16px system-ui;
+}

@@ -1,7 +1,11 @@
 import { Dimensions, I18nManager } from 'react-native';
 import { useDeviceSettings, watchSetting } from '../fakes/fakeDevice';
 
-const FONT_URLS = import.meta.glob<string>('../../src/assets/fonts/*.ttf', { eager: true, query: '?url', import: 'default' });
+const FONT_URLS = import.meta.glob<string>('../../src/assets/fonts/*.ttf', {
+  eager: true,
+  query: '?url',
+  import: 'default',
+});
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
 function registerFonts(): void {
@@ -22,7 +26,8 @@ function scaleTextElements(): void {
 
 function emulateFontScale(): void {
   const observer = new MutationObserver(scaleTextElements);
-  const updateDimensions = (): void => void Object.assign(Dimensions.get('window'), { fontScale: useDeviceSettings.getState().fontScale });
+  const updateDimensions = (): void =>
+    void Object.assign(Dimensions.get('window'), { fontScale: useDeviceSettings.getState().fontScale });
   // Registered before the app's listeners, so that they read the scale too.
   Dimensions.addEventListener('change', updateDimensions);
 

@@ -6,10 +6,16 @@ import type { OutboxKind } from '../services/outbox/outboxItem';
 import type { Session } from '../store/session';
 
 /** Rises from the bottom but stays in the stack: on iOS, a native modal would cover the app's toasts and sheets. */
-export const MODAL_SCREEN_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', animationDuration: 300 };
+export const MODAL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 300,
+};
 
 export type ScreenDefinitions = {
-  [Name in keyof RootRoutes]?: { component: ComponentType<ScreenProps<Name>>; options?: NativeStackNavigationOptions };
+  [Name in keyof RootRoutes]?: {
+    component: ComponentType<ScreenProps<Name>>;
+    options?: NativeStackNavigationOptions;
+  };
 };
 
 /** What one area of the product adds to the app. */

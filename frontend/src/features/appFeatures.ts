@@ -7,4 +7,12 @@ import { socialFeature } from './social.feature';
 import { studioFeature } from './studio.feature';
 import { vibeFeature } from './vibe.feature';
 
-export const APP_FEATURES: AppFeature[] = [journalFeature, vibeFeature, studioFeature, postsFeature, socialFeature, chatFeature, settingsFeature];
+export const APP_FEATURES: AppFeature[] = [
+  journalFeature,
+  vibeFeature,
+  studioFeature,
+  postsFeature,
+  socialFeature,
+  chatFeature,
+  settingsFeature,
+];

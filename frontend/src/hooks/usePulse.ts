@@ -1,12 +1,22 @@
 import { useEffect } from 'react';
-import { cancelAnimation, useSharedValue, withRepeat, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { FADE_DURATION_MS, PULSE_DURATION_MS } from '../theme/motion';
 
 /** A value that moves slowly between 0 and 1 while `isActive`, and rests at 0 otherwise. */
 export function usePulse(isActive: boolean): SharedValue<number> {
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(isActive ? withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true) : withTiming(0, { duration: FADE_DURATION_MS }));
+    progress.set(
+      isActive
+        ? withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true)
+        : withTiming(0, { duration: FADE_DURATION_MS }),
+    );
     return () => cancelAnimation(progress);
   }, [isActive, progress]);
   return progress;

@@ -17,6 +17,12 @@ export function useRefreshControl(refresh: () => Promise<unknown>): ReactElement
   }
 
   return (
-    <RefreshControl refreshing={isRefreshing && isOnline} onRefresh={handleRefresh} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.surface} />
+    <RefreshControl
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
   );
 }

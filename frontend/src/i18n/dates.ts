@@ -29,7 +29,9 @@ export function formatWeekday(date: DateInput, width: 'long' | 'short' | 'narrow
 export function formatDate(date: DateInput, width: 'long' | 'short' = 'long'): string {
   const day = dayjs(date);
   const values = { day: day.date(), month: formatMonth(date, width), year: day.year() };
-  return day.isSame(getCurrentDayjs(), 'year') ? t('dates.dayMonth', values) : t('dates.dayMonthYear', values);
+  return day.isSame(getCurrentDayjs(), 'year')
+    ? t('dates.dayMonth', values)
+    : t('dates.dayMonthYear', values);
 }
 
 /** "Friday, 8 January". */
@@ -58,7 +60,9 @@ export function formatRelativeDay(date: DateInput, width: 'long' | 'short' = 'lo
   const elapsedDays = getCurrentDayjs().startOf('day').diff(dayjs(date).startOf('day'), 'day');
   if (elapsedDays === 0) return t('dates.today');
   if (elapsedDays === 1) return t('dates.yesterday');
-  return elapsedDays > 1 && elapsedDays < DAYS_PER_WEEK ? formatWeekday(date, width) : formatDate(date, width);
+  return elapsedDays > 1 && elapsedDays < DAYS_PER_WEEK
+    ? formatWeekday(date, width)
+    : formatDate(date, width);
 }
 
 /** "now", "5m", "2h" or "3d" within a week, and otherwise the date. */

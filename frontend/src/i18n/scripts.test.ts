@@ -6,5 +6,9 @@ it('takes the direction from the first letter, ignoring digits and emoji', () =>
 });
 
 it('splits text where the direction of a paragraph changes', () => {
-  expect(splitByDirection('Good evening\n\nشام بخیر\nسلام\nBye')).toEqual(['Good evening\n', 'شام بخیر\nسلام', 'Bye']);
+  expect(splitByDirection('Good evening\n\nشام بخیر\nسلام\nBye')).toEqual([
+    'Good evening\n',
+    'شام بخیر\nسلام',
+    'Bye',
+  ]);
 });

@@ -12,17 +12,28 @@ import { useSessionStore, type Session } from '../store/session';
 import { MemberApp } from './MemberApp';
 import { StackNavigator } from './StackNavigator';
 
-const SIGNED_OUT_SCREENS: ScreenDefinitions = Object.assign({ SignIn: { component: SignInScreen } }, ...APP_FEATURES.map((feature) => feature.publicScreens));
+const SIGNED_OUT_SCREENS: ScreenDefinitions = Object.assign(
+  { SignIn: { component: SignInScreen } },
+  ...APP_FEATURES.map((feature) => feature.publicScreens),
+);
 const SETUP_SCREENS: ScreenDefinitions = { ProfileSetup: { component: ProfileSetupScreen } };
 
 function SignedInNavigator({ session }: { session: Session }): ReactNode {
   const accountQuery = useQuery(ACCOUNT_QUERY);
   const account = accountQuery.data;
   if (!account) return <QueryFallback query={accountQuery} skeleton={<LaunchIndicator />} />;
-  return isMemberAccount(account) ? <MemberApp session={session} account={account} /> : <StackNavigator screens={SETUP_SCREENS} />;
+  return isMemberAccount(account) ? (
+    <MemberApp session={session} account={account} />
+  ) : (
+    <StackNavigator screens={SETUP_SCREENS} />
+  );
 }
 
 export function RootNavigator(): ReactNode {
   const session = useSessionStore((state) => state.session);
-  return session ? <SignedInNavigator key={session.userId} session={session} /> : <StackNavigator screens={SIGNED_OUT_SCREENS} />;
+  return session ? (
+    <SignedInNavigator key={session.userId} session={session} />
+  ) : (
+    <StackNavigator screens={SIGNED_OUT_SCREENS} />
+  );
 }

@@ -11,11 +11,19 @@ const Stack = createNativeStackNavigator();
 export function StackNavigator({ screens }: { screens: ScreenDefinitions }): ReactNode {
   const { colors, mode, isRightToLeft } = useTheme();
   const navigationTheme = useMemo(
-    () => ({ ...DefaultTheme, dark: mode === 'dark', colors: { ...DefaultTheme.colors, background: colors.background } }),
+    () => ({
+      ...DefaultTheme,
+      dark: mode === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
     [mode, colors],
   );
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} direction={isRightToLeft ? 'rtl' : 'ltr'}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      direction={isRightToLeft ? 'rtl' : 'ltr'}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, { component, options }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />

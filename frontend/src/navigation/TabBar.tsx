@@ -15,7 +15,10 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   }
 
   return (
-    <View role="tablist" style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => (
         <TabBarItem
           key={route.key}

@@ -46,7 +46,12 @@ export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarIte
       style={tw`flex-1 items-center gap-0.5 pb-1 pt-1.5`}
     >
       <View>
-        <View style={tw.style('h-8 w-13.5 items-center justify-center overflow-hidden rounded-pill', isSelected && 'bg-primarySubtle')}>
+        <View
+          style={tw.style(
+            'h-8 w-13.5 items-center justify-center overflow-hidden rounded-pill',
+            isSelected && 'bg-primarySubtle',
+          )}
+        >
           {isAssistant && <GradientFill colors={gradient.slice(1)} direction="downRight" />}
           <Icon icon={TABS[name].icon} size={22} color={isAssistant ? 'onMedia' : color} />
         </View>

@@ -16,7 +16,14 @@ type BaseRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 
-export type RootRoutes = BaseRoutes & ChatRoutes & JournalRoutes & PostRoutes & SettingsRoutes & SocialRoutes & StudioRoutes & VibeRoutes;
+export type RootRoutes = BaseRoutes &
+  ChatRoutes &
+  JournalRoutes &
+  PostRoutes &
+  SettingsRoutes &
+  SocialRoutes &
+  StudioRoutes &
+  VibeRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -7,7 +7,13 @@ import type { PermissionKind } from '../platform/permissions';
 import { getPlatform } from '../platform/platformServices';
 import { askConfirmation } from '../store/dialogs';
 
-const PERMISSION_ICONS = { camera: Camera, microphone: Mic, speech: Mic, photos: Images, notifications: Bell };
+const PERMISSION_ICONS = {
+  camera: Camera,
+  microphone: Mic,
+  speech: Mic,
+  photos: Images,
+  notifications: Bell,
+};
 
 /** Requests the permission. When it is denied, explains why it is needed and offers to open Settings. */
 export async function ensurePermission(kind: PermissionKind): Promise<boolean> {

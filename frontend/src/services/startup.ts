@@ -26,5 +26,8 @@ export function watchDeviceStatus(): Unsubscribe {
 
 /** Reads what the first screen needs from the phone. After a failed read the app opens on the sign-in screen. */
 export async function loadInitialState(): Promise<void> {
-  await Promise.all([loadPreferences().catch(reportUnexpectedError).then(applyAppLanguage), restoreSession().catch(reportUnexpectedError)]);
+  await Promise.all([
+    loadPreferences().catch(reportUnexpectedError).then(applyAppLanguage),
+    restoreSession().catch(reportUnexpectedError),
+  ]);
 }

@@ -19,6 +19,8 @@ export function startTimeUpdates(): Unsubscribe {
 }
 
 /** Re-renders when the primitive that `selectValue` derives from the time changes, such as today's date. */
-export function useTimeValue<Value extends string | number | boolean>(selectValue: (now: Date) => Value): Value {
+export function useTimeValue<Value extends string | number | boolean>(
+  selectValue: (now: Date) => Value,
+): Value {
   return useTimeStore(({ now }) => selectValue(now));
 }

@@ -43,7 +43,9 @@ export function closeDialog(answer: DialogAnswer = false): void {
 
 function openDialog(content: DialogContent): Promise<DialogAnswer> {
   closeDialog();
-  return new Promise((resolve) => useDialogStore.setState({ dialog: { ...content, id: ++dialogCount, resolve } }));
+  return new Promise((resolve) =>
+    useDialogStore.setState({ dialog: { ...content, id: ++dialogCount, resolve } }),
+  );
 }
 
 /** Asks in a sheet, and resolves once the sheet has closed. */

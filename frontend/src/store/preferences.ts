@@ -43,7 +43,9 @@ function isLanguageCode(code: string): code is LanguageCode {
 }
 
 export function getAppLanguage(): LanguageCode {
-  return getPreferences().language ?? getPlatform().device.getPreferredLanguages().find(isLanguageCode) ?? 'en';
+  return (
+    getPreferences().language ?? getPlatform().device.getPreferredLanguages().find(isLanguageCode) ?? 'en'
+  );
 }
 
 export function useAppLanguage(): LanguageCode {

@@ -13,7 +13,9 @@ const AVATAR_TINTS = [
   { background: '#FBD9C9', text: '#86331A' },
 ] as const;
 
-export type ThemeColors = ThemeTokens['colors'] & typeof MEDIA_COLORS & Record<'highlight' | 'dangerSubtle' | 'warningSubtle' | 'successSubtle', string>;
+export type ThemeColors = ThemeTokens['colors'] &
+  typeof MEDIA_COLORS &
+  Record<'highlight' | 'dangerSubtle' | 'warningSubtle' | 'successSubtle', string>;
 export type ColorName = keyof ThemeColors;
 
 export interface LandscapePalette {

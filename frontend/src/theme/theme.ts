@@ -9,7 +9,14 @@ const MAX_TILE_RADIUS = 14;
 const MAX_FIELD_RADIUS = 24;
 
 // twrnc has no utilities for the start and end edges, which mirror in a right-to-left layout.
-const LOGICAL_PROPERTIES = { ps: 'paddingStart', pe: 'paddingEnd', ms: 'marginStart', me: 'marginEnd', start: 'start', end: 'end' };
+const LOGICAL_PROPERTIES = {
+  ps: 'paddingStart',
+  pe: 'paddingEnd',
+  ms: 'marginStart',
+  me: 'marginEnd',
+  start: 'start',
+  end: 'end',
+};
 const LOGICAL_UTILITIES = Object.fromEntries(
   Object.entries(LOGICAL_PROPERTIES).flatMap(([prefix, property]) =>
     SPACING_STEPS.flatMap((step) => [
@@ -39,13 +46,22 @@ function createTheme(tokens: ThemeTokens): Theme {
   const tw = create({
     theme: {
       colors: { ...colors, transparent: 'transparent' },
-      extend: { borderRadius: Object.fromEntries(Object.entries(radii).map(([name, radius]) => [name, `${radius}px`])) },
+      extend: {
+        borderRadius: Object.fromEntries(
+          Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]),
+        ),
+      },
     },
     plugins: [
       plugin(({ addUtilities }) =>
         addUtilities({
           ...LOGICAL_UTILITIES,
-          card: { backgroundColor: colors.surface, borderRadius: radii.card, borderWidth: tokens.borderWidth, borderColor: colors.border },
+          card: {
+            backgroundColor: colors.surface,
+            borderRadius: radii.card,
+            borderWidth: tokens.borderWidth,
+            borderColor: colors.border,
+          },
           // A control keeps its outline in a theme whose cards have none.
           outlined: { borderWidth: Math.max(tokens.borderWidth, 1), borderColor: colors.border },
         }),

@@ -2,7 +2,8 @@ import type { ThemeId } from '@saanjh/contracts/account/users';
 import type { FontName } from './fonts';
 import themes from './themes.json';
 
-export type BackgroundPatternName = 'horizon' | 'garland' | 'rain' | 'petal' | 'vine' | 'rule' | 'feather' | 'blockPrint';
+export type BackgroundPatternName =
+  'horizon' | 'garland' | 'rain' | 'petal' | 'vine' | 'rule' | 'feather' | 'blockPrint';
 
 export interface ThemeTokens {
   id: ThemeId;
@@ -17,4 +18,7 @@ export interface ThemeTokens {
 }
 
 // TypeScript widens the strings and tuples of a JSON module, so the cast restores them.
-export const THEME_TOKENS = Object.fromEntries(themes.map((theme) => [theme.id, theme as unknown])) as Record<ThemeId, ThemeTokens>;
+export const THEME_TOKENS = Object.fromEntries(themes.map((theme) => [theme.id, theme as unknown])) as Record<
+  ThemeId,
+  ThemeTokens
+>;

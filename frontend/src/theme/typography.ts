@@ -49,7 +49,15 @@ export function getFontStyle({ fonts, fontScale }: ThemeContextValue, options: F
 
   if (options.isIndianScript) {
     const fontSize = typeStyle.face === 'display' ? size * INDIAN_SCRIPT_DISPLAY_SCALE : size;
-    return { fontSize, lineHeight: Math.ceil(fontSize * INDIAN_SCRIPT_LINE_HEIGHT), fontWeight: SYSTEM_FONT_WEIGHTS[weight] };
+    return {
+      fontSize,
+      lineHeight: Math.ceil(fontSize * INDIAN_SCRIPT_LINE_HEIGHT),
+      fontWeight: SYSTEM_FONT_WEIGHTS[weight],
+    };
   }
-  return { fontSize: size, lineHeight: typeStyle.lineHeight * scaleCorrection, fontFamily: FONT_FILES[fonts[typeStyle.face]][weight] };
+  return {
+    fontSize: size,
+    lineHeight: typeStyle.lineHeight * scaleCorrection,
+    fontFamily: FONT_FILES[fonts[typeStyle.face]][weight],
+  };
 }

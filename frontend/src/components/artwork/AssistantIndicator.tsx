@@ -17,7 +17,11 @@ interface AssistantIndicatorProps {
 }
 
 /** The gradient sun that stands for the AI. */
-export const AssistantIndicator = memo(function AssistantIndicator({ size, isWorking = false, hasHalo }: AssistantIndicatorProps): ReactNode {
+export const AssistantIndicator = memo(function AssistantIndicator({
+  size,
+  isWorking = false,
+  hasHalo,
+}: AssistantIndicatorProps): ReactNode {
   const { gradient, colors } = useTheme();
   const fillId = useId();
   const glowId = useId();

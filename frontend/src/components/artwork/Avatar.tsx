@@ -17,7 +17,10 @@ interface AvatarProps {
 
 /** Two initials, or one syllable in an Indian script, where two would read as a word. */
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, containsIndianScript(name) ? 1 : 2);
+  const words = name
+    .trim()
+    .split(/\s+/)
+    .slice(0, containsIndianScript(name) ? 1 : 2);
   return words.map((word) => truncateGraphemes(word, 1).toUpperCase()).join('');
 }
 
@@ -31,11 +34,19 @@ export const Avatar = memo(function Avatar({ name, imageUrl, size = 40 }: Avatar
   const { tw } = useTheme();
   const tint = getAvatarTint(name);
   return (
-    <View aria-hidden style={[tw`items-center justify-center overflow-hidden rounded-avatar`, { width: size, height: size, backgroundColor: tint.background }]}>
+    <View
+      aria-hidden
+      style={[
+        tw`items-center justify-center overflow-hidden rounded-avatar`,
+        { width: size, height: size, backgroundColor: tint.background },
+      ]}
+    >
       <Text variant={getInitialsVariant(size)} weight="semibold" maxScale={1} style={{ color: tint.text }}>
         {getInitials(name)}
       </Text>
-      {imageUrl ? <Image source={createImageSource(imageUrl)} recyclingKey={imageUrl} style={tw`absolute inset-0`} /> : null}
+      {imageUrl ? (
+        <Image source={createImageSource(imageUrl)} recyclingKey={imageUrl} style={tw`absolute inset-0`} />
+      ) : null}
     </View>
   );
 });

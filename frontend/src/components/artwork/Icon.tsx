@@ -15,7 +15,13 @@ export interface IconProps {
   isDirectional?: boolean;
 }
 
-export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text', isFilled, isDirectional }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled,
+  isDirectional,
+}: IconProps): ReactNode {
   const { colors, isRightToLeft } = useTheme();
   return (
     <View aria-hidden style={isDirectional && isRightToLeft ? MIRRORED_STYLE : undefined}>

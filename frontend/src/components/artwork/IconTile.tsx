@@ -13,7 +13,12 @@ interface IconTileProps {
 export function IconTile({ icon, size = 36, tone = 'primary' }: IconTileProps): ReactNode {
   const { tw, radii } = useTheme();
   return (
-    <View style={[tw`items-center justify-center bg-${tone}Subtle`, { width: size, height: size, borderRadius: Math.min(radii.card, size / 3) }]}>
+    <View
+      style={[
+        tw`items-center justify-center bg-${tone}Subtle`,
+        { width: size, height: size, borderRadius: Math.min(radii.card, size / 3) },
+      ]}
+    >
       <Icon icon={icon} size={size / 2} color={tone} />
     </View>
   );

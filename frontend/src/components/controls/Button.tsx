@@ -17,16 +17,46 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled
   isDisabled?: boolean;
 }
 
-export function Button({ label, icon, variant = 'primary', isCompact, isBusy, isDisabled, style, ...props }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact,
+  isBusy,
+  isDisabled,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
   const { tw, colors } = useTheme();
   const { classNames, contentColor } = BUTTON_VARIANTS[variant];
-  const shapeClassNames = isCompact ? 'min-h-9 rounded-pill px-3.5 py-1' : 'min-h-12 rounded-control px-4.5 py-2';
+  const shapeClassNames = isCompact
+    ? 'min-h-9 rounded-pill px-3.5 py-1'
+    : 'min-h-12 rounded-control px-4.5 py-2';
   return (
-    <Touchable aria-label={label} aria-busy={isBusy} disabled={isDisabled || isBusy} style={[tw`min-h-11 max-w-full justify-center`, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      style={[tw`min-h-11 max-w-full justify-center`, style]}
+      {...props}
+    >
       <View style={tw.style('justify-center', shapeClassNames, classNames, isDisabled && 'opacity-45')}>
-        <View style={tw.style('flex-row items-center justify-center', isCompact ? 'gap-1.5' : 'gap-2', isBusy && 'opacity-0')}>
+        <View
+          style={tw.style(
+            'flex-row items-center justify-center',
+            isCompact ? 'gap-1.5' : 'gap-2',
+            isBusy && 'opacity-0',
+          )}
+        >
           {icon && <Icon icon={icon} size={isCompact ? 16 : 18} color={contentColor} />}
-          <Text variant={isCompact ? 'secondary' : 'body'} weight="semibold" color={contentColor} align="center" maxScale={isCompact ? 1.5 : undefined} style={tw`shrink`}>
+          <Text
+            variant={isCompact ? 'secondary' : 'body'}
+            weight="semibold"
+            color={contentColor}
+            align="center"
+            maxScale={isCompact ? 1.5 : undefined}
+            style={tw`shrink`}
+          >
             {label}
           </Text>
         </View>

@@ -10,7 +10,12 @@ export interface ChoiceProps<Value> {
 }
 
 /** One choice among several, as pills that wrap. `label` names the group for a screen reader. */
-export function ChoiceChips<Value extends string | number>({ label, options, value, onChange }: ChoiceProps<Value> & { label: string }): ReactNode {
+export function ChoiceChips<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & { label: string }): ReactNode {
   const { tw } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-x-2`}>

@@ -24,21 +24,42 @@ interface ComposerBarProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** The input at the bottom of a conversation. It grows to about five lines, and then scrolls. */
-export function ComposerBar({ maxGraphemeCount, onSend, isSendDisabled, leadingButton, actionButton, ...inputProps }: ComposerBarProps): ReactNode {
+export function ComposerBar({
+  maxGraphemeCount,
+  onSend,
+  isSendDisabled,
+  leadingButton,
+  actionButton,
+  ...inputProps
+}: ComposerBarProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const text = inputProps.value.trim();
   const canSend = text !== '' && isWithinLength(text, maxGraphemeCount) && !isSendDisabled;
   return (
     <View style={tw`gap-1 px-4 py-2`}>
-      {!isWithinLength(text, maxGraphemeCount * COUNTER_THRESHOLD) && <LengthCounter text={text} maxGraphemeCount={maxGraphemeCount} />}
+      {!isWithinLength(text, maxGraphemeCount * COUNTER_THRESHOLD) && (
+        <LengthCounter text={text} maxGraphemeCount={maxGraphemeCount} />
+      )}
       <View style={tw`flex-row items-end gap-2`}>
-        <View style={tw.style('outlined min-h-12 flex-1 flex-row items-end rounded-field bg-surface pe-4', leadingButton ? 'ps-1' : 'ps-4')}>
+        <View
+          style={tw.style(
+            'outlined min-h-12 flex-1 flex-row items-end rounded-field bg-surface pe-4',
+            leadingButton ? 'ps-1' : 'ps-4',
+          )}
+        >
           {leadingButton}
           <TextInput multiline style={tw`max-h-34 flex-1 self-center py-3`} {...inputProps} />
         </View>
         {actionButton || (
-          <IconButton icon={ArrowUp} variant="primary" size={COMPOSER_BUTTON_SIZE} label={t('common.send')} isDisabled={!canSend} onPress={() => onSend(text)} />
+          <IconButton
+            icon={ArrowUp}
+            variant="primary"
+            size={COMPOSER_BUTTON_SIZE}
+            label={t('common.send')}
+            isDisabled={!canSend}
+            onPress={() => onSend(text)}
+          />
         )}
       </View>
     </View>

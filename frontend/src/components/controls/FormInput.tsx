@@ -18,7 +18,17 @@ export interface FormInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur
   onBlur?(): unknown;
 }
 
-export function FormInput({ label, error, hint, hintColor = 'textSecondary', prefix, maxGraphemeCount, onBlur, style, ...inputProps }: FormInputProps): ReactNode {
+export function FormInput({
+  label,
+  error,
+  hint,
+  hintColor = 'textSecondary',
+  prefix,
+  maxGraphemeCount,
+  onBlur,
+  style,
+  ...inputProps
+}: FormInputProps): ReactNode {
   const { tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
@@ -34,9 +44,17 @@ export function FormInput({ label, error, hint, hintColor = 'textSecondary', pre
         <Text weight="semibold" style={tw`shrink`}>
           {label}
         </Text>
-        {maxGraphemeCount !== undefined && <LengthCounter text={inputProps.value} maxGraphemeCount={maxGraphemeCount} />}
+        {maxGraphemeCount !== undefined && (
+          <LengthCounter text={inputProps.value} maxGraphemeCount={maxGraphemeCount} />
+        )}
       </View>
-      <View style={tw.style('outlined flex-row items-center gap-1 rounded-tile bg-surface px-4', isFocused && 'border-primary', error !== undefined && 'border-danger')}>
+      <View
+        style={tw.style(
+          'outlined flex-row items-center gap-1 rounded-tile bg-surface px-4',
+          isFocused && 'border-accent',
+          error !== undefined && 'border-danger',
+        )}
+      >
         {prefix !== undefined && <Text color="textSecondary">{prefix}</Text>}
         <TextInput
           {...inputProps}

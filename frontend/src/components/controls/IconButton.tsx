@@ -16,13 +16,40 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children' | 'disa
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, variant = 'outlined', size = 40, color, isFilled, isDirectional, isDisabled, style, ...props }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  variant = 'outlined',
+  size = 40,
+  color,
+  isFilled,
+  isDirectional,
+  isDisabled,
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
   const { tw } = useTheme();
   const { classNames, contentColor } = BUTTON_VARIANTS[variant];
   return (
-    <Touchable aria-label={label} disabled={isDisabled} style={[tw`min-h-11 min-w-11 items-center justify-center`, style]} {...props}>
-      <View style={[tw.style('items-center justify-center rounded-pill', classNames, isDisabled && 'opacity-45'), { width: size, height: size }]}>
-        <Icon icon={icon} size={Math.min(Math.round(size * 0.49), MAX_ICON_SIZE)} color={color ?? contentColor} isFilled={isFilled} isDirectional={isDirectional} />
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[tw`min-h-11 min-w-11 items-center justify-center`, style]}
+      {...props}
+    >
+      <View
+        style={[
+          tw.style('items-center justify-center rounded-pill', classNames, isDisabled && 'opacity-45'),
+          { width: size, height: size },
+        ]}
+      >
+        <Icon
+          icon={icon}
+          size={Math.min(Math.round(size * 0.49), MAX_ICON_SIZE)}
+          color={color ?? contentColor}
+          isFilled={isFilled}
+          isDirectional={isDirectional}
+        />
       </View>
     </Touchable>
   );

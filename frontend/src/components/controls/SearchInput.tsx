@@ -20,8 +20,23 @@ export function SearchInput({ style, ...inputProps }: SearchInputProps): ReactNo
   return (
     <View style={[tw`outlined flex-row items-center gap-2 rounded-field bg-surface ps-4`, style]}>
       <Icon icon={Search} size={18} color="textSecondary" />
-      <TextInput role="searchbox" returnKeyType="search" autoCapitalize="none" autoCorrect={false} style={tw`min-h-11 flex-1`} {...inputProps} />
-      {inputProps.value !== '' && <IconButton icon={X} variant="plain" size={34} label={t('common.clearSearch')} onPress={() => inputProps.onChangeText('')} />}
+      <TextInput
+        role="searchbox"
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        style={tw`min-h-11 flex-1`}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon={X}
+          variant="plain"
+          size={34}
+          label={t('common.clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
     </View>
   );
 }

@@ -13,7 +13,10 @@ export interface TextInputProps extends NativeTextInputProps {
 /** An undecorated input in the theme's font, aligned by the direction of what was typed. */
 export function TextInput({ variant = 'body', style, ...props }: TextInputProps): ReactNode {
   const theme = useTheme();
-  const { lineHeight, ...fontStyle } = getFontStyle(theme, { variant, isIndianScript: containsIndianScript(props.value || (props.placeholder ?? '')) });
+  const { lineHeight, ...fontStyle } = getFontStyle(theme, {
+    variant,
+    isIndianScript: containsIndianScript(props.value || (props.placeholder ?? '')),
+  });
   const isRightToLeft = isRightToLeftText(props.value) ?? theme.isRightToLeft;
   return (
     <NativeTextInput

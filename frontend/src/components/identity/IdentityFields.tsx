@@ -23,7 +23,8 @@ function useHandleAvailability(handle: string, savedHandle: string): boolean | u
 /** The name and handle inputs of a Formik form that validates with `validateIdentity`. */
 export function IdentityFields(): ReactNode {
   const { t } = useTranslation();
-  const { values, initialValues, errors, touched, setFieldValue, setFieldTouched } = useFormikContext<IdentityValues>();
+  const { values, initialValues, errors, touched, setFieldValue, setFieldTouched } =
+    useFormikContext<IdentityValues>();
   const isAvailable = useHandleAvailability(values.handle, initialValues.handle);
   const handleFormatError = touched.handle ? errors.handle : undefined;
   return (
@@ -46,7 +47,11 @@ export function IdentityFields(): ReactNode {
         keyboardType="ascii-capable"
         value={values.handle}
         error={isAvailable === false ? t('errors.handle_taken') : handleFormatError}
-        hint={isAvailable ? t('auth.setup.handleAvailable', { handle: formatHandle(values.handle) }) : getHandleRule()}
+        hint={
+          isAvailable
+            ? t('auth.setup.handleAvailable', { handle: formatHandle(values.handle) })
+            : getHandleRule()
+        }
         hintColor={isAvailable ? 'success' : 'textSecondary'}
         onChangeText={(text) => setFieldValue('handle', text.trim().toLowerCase())}
         onBlur={() => setFieldTouched('handle')}

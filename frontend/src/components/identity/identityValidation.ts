@@ -1,4 +1,10 @@
-import { displayNameSchema, handleSchema, MAX_DISPLAY_NAME_LENGTH, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from '@saanjh/contracts/account/users';
+import {
+  displayNameSchema,
+  handleSchema,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_HANDLE_LENGTH,
+  MIN_HANDLE_LENGTH,
+} from '@saanjh/contracts/account/users';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
 
@@ -14,7 +20,10 @@ export function getHandleRule(): string {
 export function validateIdentity({ displayName, handle }: IdentityValues): FormikErrors<IdentityValues> {
   const errors: FormikErrors<IdentityValues> = {};
   if (!displayNameSchema.safeParse(displayName).success) {
-    errors.displayName = displayName.trim() === '' ? t('auth.setup.nameRequired') : t('auth.setup.nameTooLong', { max: MAX_DISPLAY_NAME_LENGTH });
+    errors.displayName =
+      displayName.trim() === ''
+        ? t('auth.setup.nameRequired')
+        : t('auth.setup.nameTooLong', { max: MAX_DISPLAY_NAME_LENGTH });
   }
   if (!handleSchema.safeParse(handle).success) errors.handle = getHandleRule();
   return errors;

@@ -13,5 +13,13 @@ interface BackButtonProps extends Pick<IconButtonProps, 'variant' | 'style'> {
 export function BackButton({ isModal, ...props }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={isModal ? X : ArrowLeft} isDirectional label={t(isModal ? 'common.close' : 'common.back')} onPress={() => navigation.goBack()} {...props} />;
+  return (
+    <IconButton
+      icon={isModal ? X : ArrowLeft}
+      isDirectional
+      label={t(isModal ? 'common.close' : 'common.back')}
+      onPress={() => navigation.goBack()}
+      {...props}
+    />
+  );
 }

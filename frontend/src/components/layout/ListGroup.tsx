@@ -9,7 +9,13 @@ export function ListGroup({ title, children }: { title?: string; children: React
   return (
     <View style={tw`gap-2`}>
       {title !== undefined && (
-        <Text role="heading" variant="secondary" weight="semibold" color="textSecondary" style={tw`mt-2 px-1`}>
+        <Text
+          role="heading"
+          variant="secondary"
+          weight="semibold"
+          color="textSecondary"
+          style={tw`mt-2 px-1`}
+        >
           {title}
         </Text>
       )}

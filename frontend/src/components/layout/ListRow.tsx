@@ -19,12 +19,27 @@ export interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'role' | 
 }
 
 /** A row of a `ListGroup`. */
-export function ListRow({ title, subtitle, icon, trailing, isDestructive, isDisabled, ...touchableProps }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  trailing,
+  isDestructive,
+  isDisabled,
+  ...touchableProps
+}: ListRowProps): ReactNode {
   const { tw, isLargeText } = useTheme();
   const Container = touchableProps.onPress ? Touchable : View;
   const hasChevron = trailing === undefined && Boolean(touchableProps.onPress);
   return (
-    <Container {...touchableProps} disabled={isDisabled} style={tw.style('min-h-15 flex-row items-center gap-3 border-t border-border px-4 py-3', isDisabled && 'opacity-55')}>
+    <Container
+      {...touchableProps}
+      disabled={isDisabled}
+      style={tw.style(
+        'min-h-15 flex-row items-center gap-3 border-t border-border px-4 py-3',
+        isDisabled && 'opacity-55',
+      )}
+    >
       {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
       <View style={tw`flex-1`}>
         <Text weight="semibold" color={isDestructive ? 'danger' : 'text'}>

@@ -25,7 +25,8 @@ export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'>
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
-  if (query.isFetchingNextPage) return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={tw`py-4`} />;
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={tw`py-4`} />;
   if (!query.isFetchNextPageError) return null;
   return (
     <InlineNotice message={getErrorMessage(query.error)}>
@@ -35,7 +36,13 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode
 }
 
 /** A list over a cursor-paged query, with pull to refresh and its loading, empty, error and offline states. */
-export function PagedList<Item>({ query, items, skeleton, emptyState, ...listProps }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({
+  query,
+  items,
+  skeleton,
+  emptyState,
+  ...listProps
+}: PagedListProps<Item>): ReactNode {
   const { tw } = useTheme();
   const rows = useMemo(() => items ?? getPagedItems(query.data), [items, query.data]);
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));

@@ -19,8 +19,15 @@ export function Screen({ children, hasTopArtwork }: ScreenProps): ReactNode {
   const isFocused = useIsFocused();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <View style={[tw`flex-1 bg-background`, { paddingTop: hasTopArtwork ? 0 : insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
-      {isFocused && <StatusBar barStyle={hasTopArtwork || mode === 'dark' ? 'light-content' : 'dark-content'} />}
+    <View
+      style={[
+        tw`flex-1 bg-background`,
+        { paddingTop: hasTopArtwork ? 0 : insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom },
+      ]}
+    >
+      {isFocused && (
+        <StatusBar barStyle={hasTopArtwork || mode === 'dark' ? 'light-content' : 'dark-content'} />
+      )}
       <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={tw`flex-1`}>
         {children}
       </KeyboardAvoidingView>

@@ -26,11 +26,21 @@ export function ScreenHeader({ title, titleIcon, isModal, children }: ScreenHead
       </View>
       <View style={tw`shrink grow flex-row items-center justify-center gap-1.5`}>
         {titleIcon && <Icon icon={titleIcon} size={15} />}
-        <Text role="heading" variant="section" align="center" numberOfLines={2} maxScale={1.3} style={tw`shrink`}>
+        <Text
+          role="heading"
+          variant="section"
+          align="center"
+          numberOfLines={2}
+          maxScale={1.3}
+          style={tw`shrink`}
+        >
           {title}
         </Text>
       </View>
-      <View style={tw`min-w-11 max-w-1/2 flex-row items-center justify-end gap-1`} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={tw`min-w-11 max-w-1/2 flex-row items-center justify-end gap-1`}
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+      >
         {children}
       </View>
     </View>

@@ -8,5 +8,13 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  return <ListRow {...rowProps} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} trailing={<SwitchIndicator isOn={isOn} />} />;
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={<SwitchIndicator isOn={isOn} />}
+    />
+  );
 }

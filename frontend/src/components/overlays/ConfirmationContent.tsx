@@ -15,12 +15,27 @@ interface ConfirmationContentProps {
 export function ConfirmationContent({ confirmation, onAnswer }: ConfirmationContentProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { icon, title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive } = confirmation;
+  const {
+    icon,
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t('common.cancel'),
+    isDestructive,
+  } = confirmation;
   return (
     <>
-      <CenteredMessage artwork={<IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />} title={title} message={message} />
+      <CenteredMessage
+        artwork={<IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />}
+        title={title}
+        message={message}
+      />
       <View style={tw`mt-2 gap-2`}>
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
         <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
       </View>
     </>

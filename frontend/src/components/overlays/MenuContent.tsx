@@ -16,7 +16,16 @@ export function MenuContent({ menu, onSelect }: { menu: Menu; onSelect(item: Men
       {menu.message !== undefined && <Text color="textSecondary">{menu.message}</Text>}
       <ListGroup>
         {items.map((item) => (
-          <ListRow key={item.label} role="menuitem" icon={item.icon} title={item.label} subtitle={item.description} isDestructive={item.isDestructive} trailing={null} onPress={() => onSelect(item)} />
+          <ListRow
+            key={item.label}
+            role="menuitem"
+            icon={item.icon}
+            title={item.label}
+            subtitle={item.description}
+            isDestructive={item.isDestructive}
+            trailing={null}
+            onPress={() => onSelect(item)}
+          />
         ))}
       </ListGroup>
     </>

@@ -26,7 +26,15 @@ export interface SheetProps {
 }
 
 /** The bottom sheet itself. Screens use `Sheet`, which also shows dialogs and toasts above it. */
-export function SheetFrame({ isVisible, onClose, onHidden, title, children, footer, overlay }: SheetProps & { overlay?: ReactNode }): ReactNode {
+export function SheetFrame({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  children,
+  footer,
+  overlay,
+}: SheetProps & { overlay?: ReactNode }): ReactNode {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -53,12 +61,30 @@ export function SheetFrame({ isVisible, onClose, onHidden, title, children, foot
       style={tw`m-0`}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={tw`flex-1`}>
-        <Pressable aria-hidden accessible={false} onPress={onClose} style={[tw`grow`, { minHeight: insets.top + 12 }]} />
-        <View onAccessibilityEscape={onClose} style={[tw`shrink rounded-t-sheet bg-background`, { paddingBottom: insets.bottom }]}>
-          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} hitSlop={10} style={tw`h-7 items-center pt-2`}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={[tw`grow`, { minHeight: insets.top + 12 }]}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[tw`shrink rounded-t-sheet bg-background`, { paddingBottom: insets.bottom }]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            hitSlop={10}
+            style={tw`h-7 items-center pt-2`}
+          >
             <View style={tw`h-1 w-10 rounded-full bg-border`} />
           </Pressable>
-          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 px-5 pb-3`}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`gap-3 px-5 pb-3`}
+          >
             {title !== undefined && (
               <Text role="heading" variant="headline">
                 {title}

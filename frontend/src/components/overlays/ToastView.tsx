@@ -31,8 +31,17 @@ export function ToastView({ toast }: { toast: Toast }): ReactNode {
   }
 
   return (
-    <KeyboardStickyView style={[tw`absolute inset-x-4`, { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' }]}>
-      <Animated.View role="alert" entering={FadeInDown.duration(FADE_DURATION_MS)} style={tw`min-h-12 flex-row items-center rounded-tile bg-text`}>
+    <KeyboardStickyView
+      style={[
+        tw`absolute inset-x-4`,
+        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
+    >
+      <Animated.View
+        role="alert"
+        entering={FadeInDown.duration(FADE_DURATION_MS)}
+        style={tw`min-h-12 flex-row items-center rounded-tile bg-text`}
+      >
         <Text color="background" style={tw`flex-1 px-4 py-3`}>
           {message}
         </Text>

@@ -26,7 +26,9 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <View style={tw`h-34 w-30 overflow-hidden rounded-b-tile rounded-t-[60px]`}>
         <Landscape />
       </View>
-      <View style={tw`outlined absolute bottom-1.5 h-11 w-11 items-center justify-center rounded-pill bg-surface`}>
+      <View
+        style={tw`outlined absolute bottom-1.5 h-11 w-11 items-center justify-center rounded-pill bg-surface`}
+      >
         <Icon icon={icon} color="primary" />
       </View>
     </View>

@@ -17,6 +17,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
 
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
-    return <ErrorState title={t('common.crashTitle')} message={t('common.crashMessage')} onRetry={() => this.setState({ hasFailed: false })} />;
+    return (
+      <ErrorState
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}
+        onRetry={() => this.setState({ hasFailed: false })}
+      />
+    );
   }
 }

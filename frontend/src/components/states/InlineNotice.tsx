@@ -15,11 +15,18 @@ interface InlineNoticeProps {
 }
 
 /** An error or a remark inside a form, a conversation or a card. A screen reader announces it. */
-export function InlineNotice({ message, icon = CircleAlert, tone = 'danger', children }: InlineNoticeProps): ReactNode {
+export function InlineNotice({
+  message,
+  icon = CircleAlert,
+  tone = 'danger',
+  children,
+}: InlineNoticeProps): ReactNode {
   const { tw } = useTheme();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View style={tw`flex-row flex-wrap items-center justify-end gap-x-2 rounded-tile bg-${tone}Subtle px-3 py-1`}>
+    <View
+      style={tw`flex-row flex-wrap items-center justify-end gap-x-2 rounded-tile bg-${tone}Subtle px-3 py-1`}
+    >
       <View style={tw`shrink grow flex-row items-center gap-2.5 py-2`}>
         <Icon icon={icon} size={18} color={tone} />
         <Text variant="secondary" style={tw`shrink`}>

@@ -15,7 +15,20 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) return <ErrorState icon={WifiOff} title={t('common.needsInternet')} message={t('common.needsInternetMessage')} />;
+  if (!isOnline)
+    return (
+      <ErrorState
+        icon={WifiOff}
+        title={t('common.needsInternet')}
+        message={t('common.needsInternetMessage')}
+      />
+    );
   if (!query.error || query.isFetching) return skeleton;
-  return <ErrorState title={t('common.loadFailed')} message={getErrorMessage(query.error)} onRetry={query.refetch} />;
+  return (
+    <ErrorState
+      title={t('common.loadFailed')}
+      message={getErrorMessage(query.error)}
+      onRetry={query.refetch}
+    />
+  );
 }

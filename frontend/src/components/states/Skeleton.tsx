@@ -8,7 +8,13 @@ import { useTheme } from '../../theme/ThemeProvider';
 const ROW_TITLE_WIDTHS = ['w-2/5', 'w-3/5', 'w-1/3', 'w-1/2', 'w-2/5', 'w-3/5'];
 
 /** Pulses its children, which are `SkeletonShape`s laid out like the content that is loading. */
-export function Skeleton({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactNode {
+export function Skeleton({
+  children,
+  style,
+}: {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const { t } = useTranslation();
   const pulse = usePulse(true);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - pulse.get() * 0.35 }));

@@ -19,7 +19,12 @@ export function MemberText({ text, renderRun, style, ...textProps }: MemberTextP
       {splitByDirection(text).map((run, index) => {
         const isRightToLeft = isRightToLeftText(run) ?? theme.isRightToLeft;
         return (
-          <Text key={index} align={isRightToLeft === theme.isRightToLeft ? 'start' : 'end'} style={{ writingDirection: isRightToLeft ? 'rtl' : 'ltr' }} {...textProps}>
+          <Text
+            key={index}
+            align={isRightToLeft === theme.isRightToLeft ? 'start' : 'end'}
+            style={{ writingDirection: isRightToLeft ? 'rtl' : 'ltr' }}
+            {...textProps}
+          >
             {renderRun ? renderRun(run) : run}
           </Text>
         );

@@ -27,7 +27,16 @@ function hasIndianScript(node: ReactNode): boolean {
 }
 
 /** Text in the theme's fonts, or in the system font when it holds an Indian script. Nested text inherits. */
-export function Text({ variant, weight, color, align = 'start', maxScale, style, children, ...props }: TextProps): ReactNode {
+export function Text({
+  variant,
+  weight,
+  color,
+  align = 'start',
+  maxScale,
+  style,
+  children,
+  ...props
+}: TextProps): ReactNode {
   const theme = useTheme();
   const parentFont = useContext(ParentFontContext);
   const isIndianScript = parentFont?.isIndianScript || hasIndianScript(children);
@@ -43,7 +52,10 @@ export function Text({ variant, weight, color, align = 'start', maxScale, style,
   const paragraphStyle = !parentFont && { color: theme.colors.text, textAlign: TEXT_ALIGNMENTS[align] };
 
   return (
-    <NativeText {...props} style={[getFontStyle(theme, font), paragraphStyle, color && { color: theme.colors[color] }, style]}>
+    <NativeText
+      {...props}
+      style={[getFontStyle(theme, font), paragraphStyle, color && { color: theme.colors[color] }, style]}
+    >
       <ParentFontContext value={font}>{children}</ParentFontContext>
     </NativeText>
   );

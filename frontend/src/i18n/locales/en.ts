@@ -20,6 +20,30 @@ import socialErrors from './en/errors/social.json';
 import studioErrors from './en/errors/studio.json';
 import vibeErrors from './en/errors/vibe.json';
 
-const errors = { ...commonErrors, ...chatErrors, ...journalErrors, ...postsErrors, ...settingsErrors, ...socialErrors, ...studioErrors, ...vibeErrors };
+const errors = {
+  ...commonErrors,
+  ...chatErrors,
+  ...journalErrors,
+  ...postsErrors,
+  ...settingsErrors,
+  ...socialErrors,
+  ...studioErrors,
+  ...vibeErrors,
+};
 
-export default { common, dates, errors, auth, journal, vibe, actions, studio, posts, social, media, chat, settings, lock };
+export default {
+  common,
+  dates,
+  errors,
+  auth,
+  journal,
+  vibe,
+  actions,
+  studio,
+  posts,
+  social,
+  media,
+  chat,
+  settings,
+  lock,
+};

@@ -37,7 +37,8 @@ export function ProviderButtons(): ReactNode {
       </>
     );
   }
-  if (configQuery.isPaused) return <InlineNotice icon={WifiOff} tone="warning" message={t('common.needsInternet')} />;
+  if (configQuery.isPaused)
+    return <InlineNotice icon={WifiOff} tone="warning" message={t('common.needsInternet')} />;
   if (configQuery.error) {
     return (
       <>

@@ -31,7 +31,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <ScrollView bounces={false} contentContainerStyle={tw`grow`}>
         <View style={[tw`min-h-64 grow items-end px-4`, { paddingTop: insets.top + 8 }]}>
           <Landscape />
-          <Button isCompact variant="overMedia" icon={Languages} label={nativeName} aria-label={t('auth.changeLanguage', { language: nativeName })} onPress={() => navigation.navigate('AppLanguage')} />
+          <Button
+            isCompact
+            variant="overMedia"
+            icon={Languages}
+            label={nativeName}
+            aria-label={t('auth.changeLanguage', { language: nativeName })}
+            onPress={() => navigation.navigate('AppLanguage')}
+          />
         </View>
         <View style={tw`-mt-10 gap-3 rounded-t-sheet bg-background px-6 pb-2 pt-7`}>
           <View style={tw`flex-row items-center gap-3`}>
@@ -46,7 +53,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             {hasSessionExpired && <InlineNotice tone="warning" message={t('auth.sessionExpired')} />}
             <ProviderButtons />
           </View>
-          <Touchable role="link" onPress={() => navigation.navigate('CommunityRules')} style={tw`min-h-11 justify-center`}>
+          <Touchable
+            role="link"
+            onPress={() => navigation.navigate('CommunityRules')}
+            style={tw`min-h-11 justify-center`}
+          >
             <Text variant="caption" color="textSecondary" align="center" style={tw`underline`}>
               {t('auth.rulesNotice')}
             </Text>

@@ -6,6 +6,9 @@ import { sendRequest } from './httpClient';
 /** Sends an authenticated request, and checks the response body against `schema`. */
 export function callApi<Body = void>(config: AxiosRequestConfig, schema?: z.ZodType<Body>): Promise<Body> {
   return runWithAccessToken((accessToken) =>
-    sendRequest({ ...config, headers: { ...config.headers, Authorization: `Bearer ${accessToken}` } }, schema),
+    sendRequest(
+      { ...config, headers: { ...config.headers, Authorization: `Bearer ${accessToken}` } },
+      schema,
+    ),
   );
 }

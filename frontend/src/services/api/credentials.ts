@@ -51,7 +51,10 @@ function assertCurrent(holder: CredentialHolder | undefined): asserts holder is 
 async function refreshTokens(holder: CredentialHolder): Promise<void> {
   try {
     const { refreshToken } = holder.credentials;
-    const tokens = await sendRequest({ method: 'post', url: '/auth/refresh', data: { refreshToken } }, tokenPairSchema);
+    const tokens = await sendRequest(
+      { method: 'post', url: '/auth/refresh', data: { refreshToken } },
+      tokenPairSchema,
+    );
     assertCurrent(holder);
     holder.credentials = { ...holder.credentials, ...tokens };
     await saveCredentials(holder.credentials);
@@ -65,14 +68,17 @@ async function refreshTokens(holder: CredentialHolder): Promise<void> {
 }
 
 /** Calls `send` with the access token. After a 401 it joins the one shared refresh, and calls `send` once more. */
-export async function runWithAccessToken<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result> {
+export async function runWithAccessToken<Result>(
+  send: (accessToken: string) => Promise<Result>,
+): Promise<Result> {
   const holder = currentHolder;
   assertCurrent(holder);
   const { accessToken } = holder.credentials;
   const result = await send(accessToken).catch(async (error: unknown) => {
     if (!isUnauthorized(error)) throw error;
     assertCurrent(holder);
-    if (holder.credentials.accessToken === accessToken) await (holder.activeRefresh ??= refreshTokens(holder));
+    if (holder.credentials.accessToken === accessToken)
+      await (holder.activeRefresh ??= refreshTokens(holder));
     return send(holder.credentials.accessToken);
   });
   assertCurrent(holder);

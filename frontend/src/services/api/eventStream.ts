@@ -23,7 +23,10 @@ function createStreamError(request: XMLHttpRequest): RequestError {
 }
 
 // XMLHttpRequest is used directly because axios throttles progress events to three a second.
-function sendStreamRequest<Event>({ url, body, eventSchema, onEvent, signal }: EventStreamRequest<Event>, accessToken: string): Promise<void> {
+function sendStreamRequest<Event>(
+  { url, body, eventSchema, onEvent, signal }: EventStreamRequest<Event>,
+  accessToken: string,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const parser = createParser({

@@ -12,10 +12,18 @@ function throwRequestError(error: AxiosError): never {
 }
 
 /** Sends one request with no access token. Every failure is a `RequestError`. Without `schema`, the body is dropped. */
-export async function sendRequest<Body = void>(config: AxiosRequestConfig, schema?: z.ZodType<Body>): Promise<Body> {
+export async function sendRequest<Body = void>(
+  config: AxiosRequestConfig,
+  schema?: z.ZodType<Body>,
+): Promise<Body> {
   if (!isOnline()) throw new RequestError('offline');
   const response = await axios
-    .request({ baseURL: getPlatform().apiUrl, timeout: REQUEST_TIMEOUT_MS, transitional: { clarifyTimeoutError: true }, ...config })
+    .request({
+      baseURL: getPlatform().apiUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+      ...config,
+    })
     .catch(throwRequestError);
   if (!schema) return undefined as Body;
 

@@ -1,5 +1,10 @@
 import { createPageSchema, type Page } from '@saanjh/contracts/common';
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { z } from 'zod';
 import { callApi } from './apiClient';
 
@@ -17,10 +22,16 @@ interface PagedQueryOptions<Item> {
 }
 
 /** Reads a list route that answers `{items, nextCursor}`. */
-export function usePagedQuery<Item>({ url, params, itemSchema, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>({
+  url,
+  params,
+  itemSchema,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
-    queryFn: ({ pageParam, signal }) => callApi({ url, params: { ...params, cursor: pageParam }, signal }, createPageSchema(itemSchema)),
+    queryFn: ({ pageParam, signal }) =>
+      callApi({ url, params: { ...params, cursor: pageParam }, signal }, createPageSchema(itemSchema)),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });

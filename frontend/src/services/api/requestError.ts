@@ -17,7 +17,10 @@ export class RequestError extends Error {
 
 /** `body` is not the API's error format when a proxy answered. */
 export function createResponseError(status: number, body: unknown): RequestError {
-  return new RequestError(errorResponseSchema.safeParse(body).data?.error.code ?? 'service_unavailable', status);
+  return new RequestError(
+    errorResponseSchema.safeParse(body).data?.error.code ?? 'service_unavailable',
+    status,
+  );
 }
 
 export function getErrorCode(error: unknown): AppErrorCode {
@@ -26,5 +29,7 @@ export function getErrorCode(error: unknown): AppErrorCode {
 
 /** True when the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
-  return error instanceof RequestError && (error.status === undefined || TRANSIENT_STATUSES.includes(error.status));
+  return (
+    error instanceof RequestError && (error.status === undefined || TRANSIENT_STATUSES.includes(error.status))
+  );
 }

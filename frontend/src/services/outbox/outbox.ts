@@ -11,7 +11,10 @@ import { getOutboxItems, removeItem, saveItem } from './outboxStorage';
  * Queues a write, which is sent now or on reconnect. `id` must be new. Clear the draft right after this call:
  * storage operations run in order, so the text is on disk in one of the two at every moment.
  */
-export function enqueueItem<Payload>(kind: OutboxKind<Payload>, item: Pick<OutboxItem<Payload>, 'id' | 'queueName' | 'payload'>): void {
+export function enqueueItem<Payload>(
+  kind: OutboxKind<Payload>,
+  item: Pick<OutboxItem<Payload>, 'id' | 'queueName' | 'payload'>,
+): void {
   saveItem(getSession().store, {
     ...item,
     version: OUTBOX_VERSION,
@@ -33,10 +36,15 @@ export function discardItem<Payload>(kind: OutboxKind<Payload>, item: OutboxItem
 }
 
 /** The pending and failed items of `kind`, oldest first; with `queueName`, only those in that queue. */
-export function useOutboxItems<Payload>(kind: OutboxKind<Payload>, queueName?: string): OutboxItem<Payload>[] {
+export function useOutboxItems<Payload>(
+  kind: OutboxKind<Payload>,
+  queueName?: string,
+): OutboxItem<Payload>[] {
   return useOutboxStore(
     useShallow(({ items }) =>
-      items.filter((item) => isItemOfKind(item, kind)).filter((item) => queueName === undefined || item.queueName === queueName),
+      items
+        .filter((item) => isItemOfKind(item, kind))
+        .filter((item) => queueName === undefined || item.queueName === queueName),
     ),
   );
 }

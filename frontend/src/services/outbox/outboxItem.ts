@@ -39,6 +39,9 @@ export interface OutboxKind<Payload = unknown> {
 /** The signed-in account's unsent writes, oldest first. */
 export const useOutboxStore = create<{ items: OutboxItem[] }>(() => ({ items: [] }));
 
-export function isItemOfKind<Payload>(item: OutboxItem, kind: OutboxKind<Payload>): item is OutboxItem<Payload> {
+export function isItemOfKind<Payload>(
+  item: OutboxItem,
+  kind: OutboxKind<Payload>,
+): item is OutboxItem<Payload> {
   return item.kindName === kind.name;
 }

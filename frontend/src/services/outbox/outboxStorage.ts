@@ -23,7 +23,9 @@ export function unloadOutbox(): void {
 /** Adds or replaces `item` in memory at once, and resolves when it is on disk. */
 export function saveItem(store: EncryptedStore, item: OutboxItem): Promise<void> {
   const write = store.setItem(NAME_PREFIX + item.id, item);
-  useOutboxStore.setState({ items: sortItems([...getOutboxItems().filter(({ id }) => id !== item.id), item]) });
+  useOutboxStore.setState({
+    items: sortItems([...getOutboxItems().filter(({ id }) => id !== item.id), item]),
+  });
   return write;
 }
 

@@ -18,7 +18,9 @@ export function startSocket(): Unsubscribe {
     clearTimeout(reconnectTimer);
     activeController = new AbortController();
     const { signal } = activeController;
-    await runWithAccessToken((accessToken) => runSocketConnection(accessToken, signal)).catch(reportUnexpectedError);
+    await runWithAccessToken((accessToken) => runSocketConnection(accessToken, signal)).catch(
+      reportUnexpectedError,
+    );
     if (signal.aborted) return;
     activeController = undefined;
     reconnectTimer = setTimeout(connectSocket, getBackoffDelayMs(failureCount++));

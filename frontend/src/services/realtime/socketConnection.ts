@@ -1,4 +1,10 @@
-import { HEARTBEAT_INTERVAL_MS, REALTIME_PATH, serverEventSchema, UNAUTHORIZED_CLOSE_CODE, type ClientEvent } from '@saanjh/contracts/realtime';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  REALTIME_PATH,
+  serverEventSchema,
+  UNAUTHORIZED_CLOSE_CODE,
+  type ClientEvent,
+} from '@saanjh/contracts/realtime';
 import { getPlatform } from '../../platform/platformServices';
 import { RequestError } from '../api/requestError';
 import { dispatchServerEvent } from './serverEvents';

@@ -1,4 +1,9 @@
-import { accountSchema, handleAvailabilitySchema, type Account, type AccountUpdate } from '@saanjh/contracts/account/users';
+import {
+  accountSchema,
+  handleAvailabilitySchema,
+  type Account,
+  type AccountUpdate,
+} from '@saanjh/contracts/account/users';
 import { queryOptions } from '@tanstack/react-query';
 import { callApi } from '../api/apiClient';
 import { queryClient } from '../api/queryClient';

@@ -1,4 +1,9 @@
-import { appConfigSchema, signInResponseSchema, type AppConfig, type AuthProvider } from '@saanjh/contracts/account/auth';
+import {
+  appConfigSchema,
+  signInResponseSchema,
+  type AppConfig,
+  type AuthProvider,
+} from '@saanjh/contracts/account/auth';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getPlatform } from '../../platform/platformServices';
 import { isOnline } from '../../store/deviceStatus';
@@ -9,7 +14,10 @@ import { reportUnexpectedError } from '../errorReports';
 import { closeSession, openSession } from './sessionLifecycle';
 
 export function useAppConfigQuery(): UseQueryResult<AppConfig> {
-  return useQuery({ queryKey: ['config'], queryFn: ({ signal }) => sendRequest({ url: '/config', signal }, appConfigSchema) });
+  return useQuery({
+    queryKey: ['config'],
+    queryFn: ({ signal }) => sendRequest({ url: '/config', signal }, appConfigSchema),
+  });
 }
 
 export async function restoreSession(): Promise<void> {
@@ -38,6 +46,8 @@ export async function signIn(provider: AuthProvider): Promise<void> {
 
 /** Erases the account's data from this phone, unsent text included. It does not wait for the server. */
 export function signOut(): Promise<void> {
-  sendRequest({ method: 'post', url: '/auth/sign-out', data: { refreshToken: getRefreshToken() } }).catch(reportUnexpectedError);
+  sendRequest({ method: 'post', url: '/auth/sign-out', data: { refreshToken: getRefreshToken() } }).catch(
+    reportUnexpectedError,
+  );
   return closeSession('signed_out');
 }

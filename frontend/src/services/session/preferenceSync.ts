@@ -1,7 +1,13 @@
 import type { Unsubscribe } from '../../platform/device';
 import { getPlatform } from '../../platform/platformServices';
 import { subscribeToForeground } from '../../store/deviceStatus';
-import { getAppLanguage, getPreferences, getThemePreference, savePreferences, subscribeToPreferences } from '../../store/preferences';
+import {
+  getAppLanguage,
+  getPreferences,
+  getThemePreference,
+  savePreferences,
+  subscribeToPreferences,
+} from '../../store/preferences';
 import { queryClient } from '../api/queryClient';
 import { applyAppLanguage } from '../appearance';
 import { reportUnexpectedError } from '../errorReports';
@@ -21,7 +27,8 @@ function uploadPreferences(): void {
   const timeZone = getPlatform().device.getTimeZone();
   const appLanguage = getAppLanguage();
   const themeId = getThemePreference();
-  if (account?.timeZone === timeZone && account.appLanguage === appLanguage && account.themeId === themeId) return;
+  if (account?.timeZone === timeZone && account.appLanguage === appLanguage && account.themeId === themeId)
+    return;
   updateAccount({ timeZone, appLanguage, themeId }).catch(reportUnexpectedError);
 }
 

@@ -41,7 +41,9 @@ export function startSessionTraffic(store: EncryptedStore, outboxKinds: OutboxKi
     () => void sender.stop(),
     startSocket(),
     // The server is reachable again, so screens that show an error recover with no tap.
-    subscribeToServerEvent('ready', () => queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' })),
+    subscribeToServerEvent('ready', () =>
+      queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' }),
+    ),
   ]);
 }
 

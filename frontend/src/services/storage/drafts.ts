@@ -22,7 +22,8 @@ export function saveDraft(name: string, value: unknown): void {
   const store = useSessionStore.getState().session?.store;
   if (!store) return;
   useDraftStore.setState({ [name]: value });
-  const write = value === undefined ? store.removeItems([NAME_PREFIX + name]) : store.setItem(NAME_PREFIX + name, value);
+  const write =
+    value === undefined ? store.removeItems([NAME_PREFIX + name]) : store.setItem(NAME_PREFIX + name, value);
   write.catch(() => showToast(t('common.draftNotSaved')));
 }
 

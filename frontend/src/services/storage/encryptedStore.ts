@@ -44,13 +44,18 @@ export async function openEncryptedStore(userId: string): Promise<EncryptedStore
 
   async function encryptEntry([name, value]: [string, unknown]): Promise<[string, string]> {
     const storageKey = getStorageKey(name);
-    return [storageKey, FORMAT_PREFIX + (await cipher.encryptText(encryptionKey, JSON.stringify(value), storageKey))];
+    return [
+      storageKey,
+      FORMAT_PREFIX + (await cipher.encryptText(encryptionKey, JSON.stringify(value), storageKey)),
+    ];
   }
 
   // One damaged value reads as absent, so that it cannot keep the others from opening.
   async function decryptValue(storageKey: string, storedValue: string | null | undefined): Promise<unknown> {
     if (!storedValue?.startsWith(FORMAT_PREFIX)) return undefined;
-    return cipher.decryptText(encryptionKey, storedValue.slice(FORMAT_PREFIX.length), storageKey).then(JSON.parse, reportUnexpectedError);
+    return cipher
+      .decryptText(encryptionKey, storedValue.slice(FORMAT_PREFIX.length), storageKey)
+      .then(JSON.parse, reportUnexpectedError);
   }
 
   async function readValues(storageKeys: string[]): Promise<unknown[]> {
@@ -59,13 +64,17 @@ export async function openEncryptedStore(userId: string): Promise<EncryptedStore
   }
 
   async function listStorageKeys(namePrefix: string): Promise<string[]> {
-    return (await keyValueStore.listKeys()).filter((storageKey) => storageKey.startsWith(getStorageKey(namePrefix)));
+    return (await keyValueStore.listKeys()).filter((storageKey) =>
+      storageKey.startsWith(getStorageKey(namePrefix)),
+    );
   }
 
   async function readItems(namePrefix: string): Promise<Map<string, unknown>> {
     const storageKeys = await listStorageKeys(namePrefix);
     const values = await readValues(storageKeys);
-    const entries = storageKeys.map((storageKey, index) => [storageKey.slice(getStorageKey(namePrefix).length), values[index]] as const);
+    const entries = storageKeys.map(
+      (storageKey, index) => [storageKey.slice(getStorageKey(namePrefix).length), values[index]] as const,
+    );
     return new Map(entries.filter(([, value]) => value !== undefined));
   }
 

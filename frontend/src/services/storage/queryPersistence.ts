@@ -72,7 +72,9 @@ export function startQueryPersistence(store: EncryptedStore): Unsubscribe {
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    const hasDataChanged = event.type === 'removed' || (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+    const hasDataChanged =
+      event.type === 'removed' ||
+      (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
     if (!hasDataChanged || !event.query.meta?.isPersisted) return;
     changedQueries.add(event.query);
     writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
