@@ -12,6 +12,8 @@ export function logRequests(logger: Logger): RequestHandler {
     wrapSerializers: false,
     serializers: {
       err: serializeError,
+      // pino-http serialises `req` for a child logger even when it never logs it.
+      req: () => undefined,
       res: ({ req, statusCode }: Response) => ({ method: req.method, route: req.route?.path, statusCode }),
     },
   });

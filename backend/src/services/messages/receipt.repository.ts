@@ -2,18 +2,21 @@ import { MESSAGE_PAGE_SIZE, type ReceiptPositions } from '@saanjh/contracts/chat
 import type { Pool } from 'pg';
 import type { MemberKey } from '../conversations/membership.service';
 
-// Both statements run for every message that a member receives, so they are prepared.
+// These statements run for every message that a member receives, so they are prepared.
 
-/**
- * Moves the member's positions forward, never back or past the last message. Returns the other members who wrote
- * the messages that it passed, within one page, or undefined when neither position moved.
- */
+export interface AdvancedPositions extends ReceiptPositions {
+  isDirect: boolean;
+  /** The other members who wrote the messages that the positions passed, within one page. */
+  senderIds: string[];
+}
+
+/** Moves the member's positions forward, never past the last message. Returns undefined when neither moved. */
 export async function advancePositions(
   pool: Pool,
   key: MemberKey,
   positions: ReceiptPositions,
-): Promise<string[] | undefined> {
-  const { rows } = await pool.query<{ senderIds: string[] }>({
+): Promise<AdvancedPositions | undefined> {
+  const { rows } = await pool.query<AdvancedPositions>({
     name: 'advance_receipt_positions',
     text: `
       update conversation_members member
@@ -23,7 +26,8 @@ export async function advancePositions(
       where member.conversation_id = $1 and member.user_id = $2
         and previous.conversation_id = $1 and previous.user_id = $2 and conversations.id = $1
         and (member.delivered_sequence_number < $3 or member.read_sequence_number < $4)
-      returning array(
+      returning member.delivered_sequence_number as "deliveredSequenceNumber",
+        member.read_sequence_number as "openedSequenceNumber", type = 'direct' as "isDirect", array(
         select distinct sender_id from messages
         where conversation_id = $1 and sender_id <> $2 and sequence_number <= $3
           and sequence_number > greatest($3 - ${MESSAGE_PAGE_SIZE},
@@ -36,7 +40,7 @@ export async function advancePositions(
       positions.openedSequenceNumber,
     ],
   });
-  return rows[0]?.senderIds;
+  return rows[0];
 }
 
 /** For each of `userIds` who is still a member, the positions that all the other members have reached. */

@@ -1,5 +1,5 @@
 import type { PushKind } from '@saanjh/contracts/push';
-import { sql, type SqlBool } from 'kysely';
+import type { Pool } from 'pg';
 import type { Database, Tables } from '../../db/schema';
 import type { PushDevice } from './pushService';
 
@@ -11,18 +11,22 @@ export async function upsertDevice(db: Database, device: Tables['devices']): Pro
     .execute();
 }
 
-export function listSubscribedDevices(
-  db: Database,
+/**
+ * A prepared statement, because it runs for every chat message. The subquery hides the length of `userIds` from the
+ * planner, which would otherwise plan the statement again on each call.
+ */
+export async function listSubscribedDevices(
+  pool: Pool,
   userIds: string[],
   kind: PushKind,
 ): Promise<PushDevice[]> {
-  return db
-    .selectFrom('devices')
-    .innerJoin('users', 'users.id', 'devices.userId')
-    .select(['userId', 'token'])
-    .where('userId', '=', sql<string>`any(${userIds}::uuid[])`)
-    .where(sql<SqlBool>`${kind} <> all(users.disabled_push_kinds)`)
-    .execute();
+  const { rows } = await pool.query<PushDevice>({
+    name: 'list_subscribed_devices',
+    text: `select user_id as "userId", token from devices join users on users.id = user_id
+           where user_id = any((select $1::uuid[])::uuid[]) and $2 <> all(disabled_push_kinds)`,
+    values: [userIds, kind],
+  });
+  return rows;
 }
 
 export async function getDisabledKinds(db: Database, userId: string): Promise<PushKind[]> {
