@@ -24,7 +24,7 @@ export function createWorkletsPlugin(cacheDirectory: string): Plugin {
           filename,
           configFile: false,
           babelrc: false,
-          parserOpts: { plugins: ['jsx'] },
+          parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
           plugins: [['react-native-worklets/plugin', { disableSourceMaps: true, omitNativeOnlyData: true }]],
         });
         const transformedCode = result?.code ?? code;
