@@ -19,7 +19,7 @@ export interface Network {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-/** `inactive` covers the app switcher, an incoming call and system dialogs. */
+/** On iOS, `inactive` covers the app switcher, a call and system dialogs. Android reports `background` instead. */
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface Lifecycle {
@@ -32,6 +32,6 @@ export interface AppShell {
   setAppIcon(themeId: ThemeId): Promise<void>;
   /** Stores the layout direction and reloads the app, which is the only way to apply it. */
   restartWithDirection(isRightToLeft: boolean): Promise<void>;
-  /** While true, the app switcher shows no picture of the app. */
+  /** While true, the app switcher shows no picture of the app. Android also blocks screenshots. */
   setContentProtected(isProtected: boolean): Promise<void>;
 }

@@ -10,6 +10,6 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   /** Writes a temporary file, opens the share sheet, then deletes the file. Resolves with false on cancellation. */
   shareTextFile(file: TextFile): Promise<boolean>;
-  /** Opens an `https:`, `tel:` or `mailto:` URL in the app that handles it. */
+  /** Opens a web, `tel:` or `mailto:` URL in the app that handles it. */
   openExternalUrl(url: string): Promise<void>;
 }

@@ -28,7 +28,7 @@ export interface SpeechRecognizer {
 
 export interface SpeechSynthesizer {
   hasVoice(language: LanguageCode): Promise<boolean>;
-  /** Resolves when `text` has been spoken, or when `stopSpeaking` interrupts it. */
+  /** Resolves when `text` has been spoken, or when `stopSpeaking` interrupts it. Rejects without a voice. */
   speakText(text: string, language: LanguageCode): Promise<void>;
   stopSpeaking(): Promise<void>;
 }

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { WebPageProps } from '../components';
+
+// WebView hands a URL outside originWhitelist to the system, which would let a page open other apps.
+const ALL_ORIGINS = ['*'];
+
+// On Android the library grants a page's script the app's microphone and camera without a prompt.
+// The backend reads a source without running its scripts, so the cited text shows without them too.
+const IS_JAVASCRIPT_ENABLED = Platform.OS !== 'android';
+
+function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
+
+function SingleWindowWebView({ url, onNavigate, onLoadEnd, onError }: WebPageProps): ReactElement {
+  const [sourceUrl, setSourceUrl] = useState(url);
+  return (
+    <WebView
+      source={{ uri: sourceUrl }}
+      incognito
+      javaScriptEnabled={IS_JAVASCRIPT_ENABLED}
+      allowsBackForwardNavigationGestures
+      mediaCapturePermissionGrantType="deny"
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={(request) => isWebUrl(request.url)}
+      onOpenWindow={({ nativeEvent }) => {
+        if (isWebUrl(nativeEvent.targetUrl)) setSourceUrl(nativeEvent.targetUrl);
+      }}
+      onNavigationStateChange={(state) => {
+        if (isWebUrl(state.url)) onNavigate(state.url);
+      }}
+      onLoadEnd={() => onLoadEnd()}
+      onError={() => onError()}
+      onRenderProcessGone={() => onError()}
+      onContentProcessDidTerminate={() => onError()}
+    />
+  );
+}
+
+export function NativeWebPage(props: WebPageProps): ReactElement | null {
+  // Android does not call onShouldStartLoadWithRequest for the first load.
+  return isWebUrl(props.url) ? <SingleWindowWebView key={props.url} {...props} /> : null;
+}
