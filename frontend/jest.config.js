@@ -1,5 +1,17 @@
 // These packages publish ES modules, Flow or TypeScript.
-const TRANSFORMED_PACKAGE_PREFIXES = ['@expo', '@formatjs', '@react-native', '@react-navigation', '@shopify', 'expo', 'lucide-react-native', 'marked', 'react-native', 'remend', 'standard-navigation'];
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@formatjs',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'expo',
+  'lucide-react-native',
+  'marked',
+  'react-native',
+  'remend',
+  'standard-navigation',
+];
 
 function createProject(platform) {
   return {
@@ -12,7 +24,11 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     // remend's exports have no entry for require.
     moduleNameMapper: { '^remend$': '<rootDir>/../node_modules/remend/dist/index.js' },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/jest/hermesGlobals.ts', '<rootDir>/dev/jest/libraryMocks.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/dev/jest/hermesGlobals.ts',
+      '<rootDir>/dev/jest/libraryMocks.ts',
+    ],
     clearMocks: true,
   };
 }

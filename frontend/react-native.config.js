@@ -5,5 +5,7 @@ const hasIosFirebaseConfig = fs.existsSync(path.join(__dirname, 'ios/GoogleServi
 
 module.exports = {
   // Crashlytics' symbol upload phase fails the Xcode build when the config file is absent.
-  dependencies: hasIosFirebaseConfig ? {} : { '@react-native-firebase/crashlytics': { platforms: { ios: { scriptPhases: [] } } } },
+  dependencies: hasIosFirebaseConfig
+    ? {}
+    : { '@react-native-firebase/crashlytics': { platforms: { ios: { scriptPhases: [] } } } },
 };

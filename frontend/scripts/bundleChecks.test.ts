@@ -5,7 +5,9 @@ import { FRONTEND_DIRECTORY } from './projectFiles.mjs';
 
 describe('assertNoDevModules', () => {
   it.each(['dev/fakes/fakeDevice.ts', '../backend/dev/main.ts'])('rejects %s', (modulePath) => {
-    expect(() => assertNoDevModules([path.join(FRONTEND_DIRECTORY, modulePath)])).toThrow(path.basename(modulePath));
+    expect(() => assertNoDevModules([path.join(FRONTEND_DIRECTORY, modulePath)])).toThrow(
+      path.basename(modulePath),
+    );
   });
 
   it.each(['src/platform/device.ts', '../node_modules/library/dev/index.js'])('accepts %s', (modulePath) => {

@@ -35,5 +35,8 @@ export function buildLicenseList(): LicenseEntry[] {
   const packageNames = Object.keys({ ...frontendManifest.dependencies, ...contractsManifest.dependencies })
     .filter((packageName) => packageName !== contractsManifest.name)
     .sort();
-  return [...fontFamilies.map((name) => ({ name, version: null, license: FONT_LICENSE })), ...packageNames.map(readPackageEntry)];
+  return [
+    ...fontFamilies.map((name) => ({ name, version: null, license: FONT_LICENSE })),
+    ...packageNames.map(readPackageEntry),
+  ];
 }

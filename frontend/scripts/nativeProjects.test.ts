@@ -3,7 +3,13 @@ import path from 'node:path';
 import { LANGUAGE_CODES, LANGUAGES } from '@saanjh/contracts/languages';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_ICON_THEME_ID, getAndroidAliasName, getAndroidIconName, getIosIconName } from '../src/platform/native/appIconNames';
+import {
+  DEFAULT_ICON_THEME_ID,
+  getAndroidAliasName,
+  getAndroidIconName,
+  getIosIconName,
+} from '../src/platform/native/appIconNames';
+import { FONT_FILES, type FontName } from '../src/theme/fonts';
 import themes from '../src/theme/themes.json';
 import { FRONTEND_DIRECTORY, readProjectFile } from './projectFiles.mjs';
 
@@ -24,13 +30,18 @@ describe.each(themes)('the icon of $id', ({ id: themeId, gradient }) => {
   const androidIconName = getAndroidIconName(themeId);
 
   it('is an opaque 1024 px image in the iOS asset catalog', async () => {
-    const iconPath = path.join(FRONTEND_DIRECTORY, `ios/Saanjh/Images.xcassets/${iosIconName}.appiconset/icon.png`);
+    const iconPath = path.join(
+      FRONTEND_DIRECTORY,
+      `ios/Saanjh/Images.xcassets/${iosIconName}.appiconset/icon.png`,
+    );
 
     expect(await sharp(iconPath).metadata()).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
   });
 
   it('is compiled in both Xcode configurations', () => {
-    const compiledNames = findCaptures(xcodeProject, /APPICON_NAMES? = "?([^";]+)/g).flatMap((names) => names.split(' '));
+    const compiledNames = findCaptures(xcodeProject, /APPICON_NAMES? = "?([^";]+)/g).flatMap((names) =>
+      names.split(' '),
+    );
 
     expect(compiledNames.filter((name) => name === iosIconName)).toHaveLength(2);
   });
@@ -46,7 +57,9 @@ describe.each(themes)('the icon of $id', ({ id: themeId, gradient }) => {
   });
 
   it('has an activity alias, enabled only for the default icon', () => {
-    const alias = findCaptures(androidManifest, /<activity-alias([^>]+)>/g).find((attributes) => attributes.includes(`"${getAndroidAliasName(themeId)}"`));
+    const alias = findCaptures(androidManifest, /<activity-alias([^>]+)>/g).find((attributes) =>
+      attributes.includes(`"${getAndroidAliasName(themeId)}"`),
+    );
 
     expect(alias).toContain(`android:icon="@mipmap/${androidIconName}"`);
     expect(alias).toContain(`android:enabled="${themeId === DEFAULT_ICON_THEME_ID}"`);
@@ -54,7 +67,8 @@ describe.each(themes)('the icon of $id', ({ id: themeId, gradient }) => {
 });
 
 describe('fonts', () => {
-  const fontNames = FONTNAMES;
+  const families = themes.flatMap(({ fonts }) => [fonts.display, fonts.body]) as FontName[];
+  const fontNames = [...new Set(families.flatMap((family) => Object.values(FONT_FILES[family])))].sort();
 
   it.each(fontNames)('has a file for %s', (fontName) => {
     expect(existsSync(path.join(FRONTEND_DIRECTORY, `src/assets/fonts/${fontName}.ttf`))).toBe(true);
@@ -79,7 +93,9 @@ describe.each(LANGUAGE_CODES)('the iOS permission prompts in %s', (language) => 
   const strings = readProjectFile(`ios/${stringsPath}`);
 
   it('cover every usage description', () => {
-    expect(findCaptures(strings, /^"(\w+)"/gm)).toEqual(findCaptures(infoPlist, /<key>(\w+UsageDescription)</g));
+    expect(findCaptures(strings, /^"(\w+)"/gm)).toEqual(
+      findCaptures(infoPlist, /<key>(\w+UsageDescription)</g),
+    );
   });
 
   it("are in the language's script", () => {

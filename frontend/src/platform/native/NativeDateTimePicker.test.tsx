@@ -14,7 +14,21 @@ describe('NativeDateTimePicker', () => {
     ['2028-03-01T23:00Z', maximumDate],
   ])('keeps a picked time of %s within the range', (pickedTime, expectedDate) => {
     const onConfirm = jest.fn();
-    render(<NativeDateTimePicker isVisible isDark={false} mode="datetime" locale="en" confirmLabel="Done" cancelLabel="Cancel" value={minimumDate} minimumDate={minimumDate} maximumDate={maximumDate} onConfirm={onConfirm} onCancel={jest.fn()} />);
+    render(
+      <NativeDateTimePicker
+        isVisible
+        isDark={false}
+        mode="datetime"
+        locale="en"
+        confirmLabel="Done"
+        cancelLabel="Cancel"
+        value={minimumDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        onConfirm={onConfirm}
+        onCancel={jest.fn()}
+      />,
+    );
 
     fireEvent(screen.root, 'confirm', new Date(pickedTime));
 

@@ -23,7 +23,11 @@ describe('NativeWebPage', () => {
     expect(screen.toJSON()).toBeNull();
   });
 
-  it.each([['http://example.test', true], ['intent://scan', false], ['app.saanjh:/oauth/callback', false]])('allows navigation to %s: %s', (url, isAllowed) => {
+  it.each([
+    ['http://example.test', true],
+    ['intent://scan', false],
+    ['app.saanjh:/oauth/callback', false],
+  ])('allows navigation to %s: %s', (url, isAllowed) => {
     renderPage();
 
     expect(screen.root.props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);

@@ -34,7 +34,9 @@ export const nativeAppShell: AppShell = {
   setContentProtected(isProtected) {
     // Android's FLAG_SECURE blanks the app switcher, and blocks screenshots too.
     if (Platform.OS === 'android') {
-      return isProtected ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+      return isProtected
+        ? ScreenCapture.preventScreenCaptureAsync()
+        : ScreenCapture.allowScreenCaptureAsync();
     }
     return isProtected
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)

@@ -37,7 +37,11 @@ describe('the audio recorder', () => {
     expect(sound.startRecorder.mock.lastCall?.[0]).toMatch(/^\/.+\.m4a$/);
   });
 
-  it.each([[-160, 0], [-25, 0.5], [3, 1]])('reports %i dB as level %d', async (currentMetering, level) => {
+  it.each([
+    [-160, 0],
+    [-25, 0.5],
+    [3, 1],
+  ])('reports %i dB as level %d', async (currentMetering, level) => {
     const { onProgress } = await startRecording();
 
     emitRecordingProgress({ currentPosition: 100, currentMetering });
@@ -50,7 +54,11 @@ describe('the audio recorder', () => {
     emitRecordingProgress({ currentPosition: 4200.4 });
     emitRecordingProgress({ currentPosition: 0 });
 
-    expect(await recorder.stopRecording()).toMatchObject({ durationMs: 4200, contentType: 'audio/mp4', byteLength: 3 });
+    expect(await recorder.stopRecording()).toMatchObject({
+      durationMs: 4200,
+      contentType: 'audio/mp4',
+      byteLength: 3,
+    });
   });
 
   it('deletes the file when the recorder fails to finish it', async () => {

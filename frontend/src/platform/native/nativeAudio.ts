@@ -1,5 +1,10 @@
 import type { File } from 'expo-file-system';
-import { AudioEncoderAndroidType, createSound, OutputFormatAndroidType, type AudioSet } from 'react-native-nitro-sound';
+import {
+  AudioEncoderAndroidType,
+  createSound,
+  OutputFormatAndroidType,
+  type AudioSet,
+} from 'react-native-nitro-sound';
 import type { AudioPlayer, AudioRecorder } from '../audio';
 import { normalizeLevel } from './audioLevel';
 import { allocateStoredFile, deleteIfPresent, describeStoredFile } from './nativeFiles';

@@ -4,7 +4,13 @@ import { createNativeAuthBrowser } from './nativeAuthBrowser';
 
 jest.mock('react-native-app-auth', () => ({ authorize: jest.fn(async () => ({ idToken: 'id-token' })) }));
 
-const provider = { id: 'example', displayName: 'Example', issuer: 'https://issuer.test', clientId: 'saanjh', redirectUrl: 'app.saanjh:/oauth/callback' };
+const provider = {
+  id: 'example',
+  displayName: 'Example',
+  issuer: 'https://issuer.test',
+  clientId: 'saanjh',
+  redirectUrl: 'app.saanjh:/oauth/callback',
+};
 const authBrowser = createNativeAuthBrowser('https://api.test');
 
 describe('the auth browser', () => {
@@ -39,7 +45,10 @@ describe('the auth browser', () => {
     await expect(authBrowser.authorize(provider)).rejects.toThrow('-13');
   });
 
-  it.each([['https://api.test', false], ['http://127.0.0.1:4000', true]])('with apiUrl %s, allows an http issuer: %s', async (apiUrl, isAllowed) => {
+  it.each([
+    ['https://api.test', false],
+    ['http://127.0.0.1:4000', true],
+  ])('with apiUrl %s, allows an http issuer: %s', async (apiUrl, isAllowed) => {
     await createNativeAuthBrowser(apiUrl).authorize(provider);
 
     expect(jest.mocked(authorize).mock.lastCall?.[0].dangerouslyAllowInsecureHttpRequests).toBe(isAllowed);

@@ -37,7 +37,9 @@ describe('nativeBiometrics', () => {
 
 describeOnPlatform('ios', 'nativeBiometrics', () => {
   it('binds the credential to the current set of biometrics', () => {
-    expect(jest.mocked(Keychain.setGenericPassword).mock.lastCall?.[2]).toMatchObject({ accessControl: 'BiometryCurrentSet' });
+    expect(jest.mocked(Keychain.setGenericPassword).mock.lastCall?.[2]).toMatchObject({
+      accessControl: 'BiometryCurrentSet',
+    });
   });
 
   it('resolves with false when the prompt is cancelled', async () => {

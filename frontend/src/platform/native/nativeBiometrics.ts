@@ -27,7 +27,8 @@ const iosCredentialStore: CredentialStore = {
 // react-native-keychain's Android keys survive a new fingerprint, and the phone's own PIN unlocks them.
 const androidCredentialStore: CredentialStore = {
   createCredential: (keyAlias) => getBiometricKeyModule().createKey(keyAlias),
-  unlockCredential: (keyAlias, { title, cancelLabel }) => getBiometricKeyModule().unlockKey(keyAlias, title, cancelLabel),
+  unlockCredential: (keyAlias, { title, cancelLabel }) =>
+    getBiometricKeyModule().unlockKey(keyAlias, title, cancelLabel),
   deleteCredential: (keyAlias) => getBiometricKeyModule().deleteKey(keyAlias),
 };
 

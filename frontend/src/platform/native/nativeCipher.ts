@@ -1,6 +1,13 @@
 import { toByteArray } from 'base64-js';
 import {
-  aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESKeySize, AESSealedData, CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync,
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESKeySize,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
 } from 'expo-crypto';
 import type { Cipher } from '../storage';
 
@@ -17,7 +24,9 @@ export const nativeCipher: Cipher = {
 
   async encryptText(encodedKey, plaintext, associatedData) {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');
-    const sealedData = await aesEncryptAsync(encodeUtf8(plaintext), key, { additionalData: encodeUtf8(associatedData) });
+    const sealedData = await aesEncryptAsync(encodeUtf8(plaintext), key, {
+      additionalData: encodeUtf8(associatedData),
+    });
     return sealedData.combined('base64');
   },
 
@@ -25,9 +34,12 @@ export const nativeCipher: Cipher = {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');
     // The type of fromCombined allows base64, but its Android implementation accepts only bytes.
     const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-    const plaintextBytes = await aesDecryptAsync(sealedData, key, { additionalData: encodeUtf8(associatedData) });
+    const plaintextBytes = await aesDecryptAsync(sealedData, key, {
+      additionalData: encodeUtf8(associatedData),
+    });
     return new TextDecoder().decode(plaintextBytes);
   },
 
-  computeDigest: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 }),
+  computeDigest: (text) =>
+    digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 }),
 };

@@ -5,7 +5,8 @@ import { startCrashReporter } from './nativeCrashReporter';
 
 const defaultHandler = jest.fn<(error: Error, isFatal?: boolean) => void>();
 const crashlyticsHandler = jest.fn();
-const enablePromiseRejectionTracker = jest.fn<(options: { onUnhandled(id: number, reason: unknown): void }) => void>();
+const enablePromiseRejectionTracker =
+  jest.fn<(options: { onUnhandled(id: number, reason: unknown): void }) => void>();
 const errorWithMemberText = new SyntaxError('Cannot parse: I met Meera');
 
 function expectRedacted(error: Error | undefined): void {
@@ -33,9 +34,15 @@ describe('startCrashReporter', () => {
   });
 
   it('records the type, the code and the frames of a report', () => {
-    startCrashReporter().sendReport({ errorType: 'TypeError', code: 'E_IO', stackFrames: ['save (main:1:2)'] });
+    startCrashReporter().sendReport({
+      errorType: 'TypeError',
+      code: 'E_IO',
+      stackFrames: ['save (main:1:2)'],
+    });
 
-    expect(jest.mocked(recordError).mock.lastCall?.[1].stack).toBe('TypeError (E_IO)\n    at save (main:1:2)');
+    expect(jest.mocked(recordError).mock.lastCall?.[1].stack).toBe(
+      'TypeError (E_IO)\n    at save (main:1:2)',
+    );
   });
 
   it("keeps uncaught errors from Crashlytics' own handler", () => {

@@ -6,14 +6,20 @@ import { createNativeNetwork, nativeDevice, nativeLifecycle } from './nativeDevi
 
 describe('nativeDevice', () => {
   it('lists each preferred language once, in order', () => {
-    jest.mocked(getLocales).mockReturnValueOnce(['ta', 'en', 'en'].map((languageCode) => ({ languageCode }) as Locale));
+    jest
+      .mocked(getLocales)
+      .mockReturnValueOnce(['ta', 'en', 'en'].map((languageCode) => ({ languageCode }) as Locale));
 
     expect(nativeDevice.getPreferredLanguages()).toEqual(['ta', 'en']);
   });
 });
 
 describe('the network', () => {
-  it.each([[true, true], [null, true], [false, false]])('reports isConnected %s as isOnline %s', (isConnected, isOnline) => {
+  it.each([
+    [true, true],
+    [null, true],
+    [false, false],
+  ])('reports isConnected %s as isOnline %s', (isConnected, isOnline) => {
     const listener = jest.fn();
     createNativeNetwork().subscribe(listener);
 

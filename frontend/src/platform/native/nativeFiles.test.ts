@@ -7,7 +7,11 @@ describe('nativeFiles', () => {
   it('describes a stored file by its name rather than its directory', async () => {
     const file = await moveIntoStorage(createTemporaryFile('.jpg', 'abc').uri, 'image/jpeg');
 
-    expect(file).toEqual({ fileName: expect.stringMatching(/^[\w-]+\.jpg$/), contentType: 'image/jpeg', byteLength: 3 });
+    expect(file).toEqual({
+      fileName: expect.stringMatching(/^[\w-]+\.jpg$/),
+      contentType: 'image/jpeg',
+      byteLength: 3,
+    });
   });
 
   it('reads the bytes of a stored file', async () => {

@@ -1,4 +1,10 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
 import type { HapticKind, Haptics } from '../haptics';
 
 const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {

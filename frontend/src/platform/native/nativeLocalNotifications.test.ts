@@ -6,11 +6,19 @@ import type { LocalNotification } from '../notifications';
 import { createNativeLocalNotifications } from './nativeLocalNotifications';
 
 const target = { kind: 'letter', targetId: 'conversation-id' } as const;
-const notification: LocalNotification = { id: 'letter-1', title: 'Ira', body: 'A letter arrived', channelName: 'Letters', target };
+const notification: LocalNotification = {
+  id: 'letter-1',
+  title: 'Ira',
+  body: 'A letter arrived',
+  channelName: 'Letters',
+  target,
+};
 const launchPress = { notification: { data: target }, pressAction: { id: 'default' } };
 
 async function emitEvent(type: EventType, data: Record<string, string> = target): Promise<void> {
-  await jest.mocked(notifee.onBackgroundEvent).mock.lastCall?.[0]({ type, detail: { notification: { data } } });
+  await jest
+    .mocked(notifee.onBackgroundEvent)
+    .mock.lastCall?.[0]({ type, detail: { notification: { data } } });
 }
 
 beforeEach(() => {
@@ -21,7 +29,9 @@ describe('local notifications', () => {
   it('uses one translated channel for each kind', async () => {
     await createNativeLocalNotifications().showNotification(notification);
 
-    expect(notifee.createChannel).toHaveBeenCalledWith(expect.objectContaining({ id: 'letter', name: 'Letters' }));
+    expect(notifee.createChannel).toHaveBeenCalledWith(
+      expect.objectContaining({ id: 'letter', name: 'Letters' }),
+    );
   });
 
   it('schedules with an inexact alarm', async () => {

@@ -1,6 +1,13 @@
 import { PUSH_KINDS } from '@saanjh/contracts/push';
 import { Platform } from 'react-native';
-import notifee, { AlarmType, AndroidImportance, EventType, TriggerType, type Event, type Notification } from 'react-native-notify-kit';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
 import { z } from 'zod';
 import type { LocalNotification, LocalNotifications, NotificationTarget } from '../notifications';
 
@@ -14,7 +21,13 @@ function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-async function prepareNotification({ id, title, body, channelName, target }: LocalNotification): Promise<Notification> {
+async function prepareNotification({
+  id,
+  title,
+  body,
+  channelName,
+  target,
+}: LocalNotification): Promise<Notification> {
   // Creating an existing channel renames it, so its name follows the app language.
   const channelId = await notifee.createChannel({
     id: target.kind,

@@ -4,7 +4,13 @@ import { describeOnPlatform } from '../../../dev/jest/platformSuites';
 import { nativePermissions } from './nativePermissions';
 
 describe('nativePermissions', () => {
-  it.each([['granted', 'granted'], ['limited', 'granted'], ['denied', 'undetermined'], ['blocked', 'denied'], ['unavailable', 'denied']] as const)("maps the library's %s to %s", async (systemStatus, expectedStatus) => {
+  it.each([
+    ['granted', 'granted'],
+    ['limited', 'granted'],
+    ['denied', 'undetermined'],
+    ['blocked', 'denied'],
+    ['unavailable', 'denied'],
+  ] as const)("maps the library's %s to %s", async (systemStatus, expectedStatus) => {
     jest.mocked(check).mockResolvedValueOnce(systemStatus);
 
     expect(await nativePermissions.getStatus('camera')).toBe(expectedStatus);
@@ -21,7 +27,10 @@ describeOnPlatform('ios', 'the speech permission', () => {
   it('requests the microphone and then speech recognition', async () => {
     await nativePermissions.requestPermission('speech');
 
-    expect(jest.mocked(request).mock.calls.flat()).toEqual([PERMISSIONS.IOS.MICROPHONE, PERMISSIONS.IOS.SPEECH_RECOGNITION]);
+    expect(jest.mocked(request).mock.calls.flat()).toEqual([
+      PERMISSIONS.IOS.MICROPHONE,
+      PERMISSIONS.IOS.SPEECH_RECOGNITION,
+    ]);
   });
 
   it('does not request speech recognition after the microphone is refused', async () => {

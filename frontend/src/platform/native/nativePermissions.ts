@@ -1,7 +1,13 @@
 import { Platform } from 'react-native';
 import {
-  check, checkNotifications, openSettings, PERMISSIONS, request, requestNotifications,
-  type Permission, type PermissionStatus as SystemStatus,
+  check,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  request,
+  requestNotifications,
+  type Permission,
+  type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
 import type { PermissionKind, Permissions, PermissionStatus } from '../permissions';
 

@@ -5,14 +5,21 @@ import { createTemporaryFile } from '../../../dev/jest/testFiles';
 import { nativePhotoPicker } from './nativePhotoPicker';
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 
 function stubPickedPhotos({ width = 800, height = 600, photoCount = 1 } = {}) {
   const pickedFiles = Array.from({ length: photoCount }, () => createTemporaryFile('.heic'));
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: pickedFiles.map(({ uri }) => ({ uri })) });
 
   const saveAsync = jest.fn(async () => ({ uri: createTemporaryFile('.jpg').uri, width, height }));
-  const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => ({ width, height, saveAsync, release: jest.fn() }) };
+  const context = {
+    resize: jest.fn(),
+    release: jest.fn(),
+    renderAsync: async () => ({ width, height, saveAsync, release: jest.fn() }),
+  };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as unknown as ImageManipulatorContext);
   return { pickedFiles, resize: context.resize, saveAsync };
 }

@@ -20,11 +20,14 @@ describe('sharing', () => {
     expect(await createNativeSharing().shareTextFile(exportFile)).toBe(false);
   });
 
-  it.each(['https://example.test/%E0%A4%A8', 'tel:14416', 'mailto:help@example.test'])('opens %s unchanged', async (url) => {
-    await createNativeSharing().openExternalUrl(url);
+  it.each(['https://example.test/%E0%A4%A8', 'tel:14416', 'mailto:help@example.test'])(
+    'opens %s unchanged',
+    async (url) => {
+      await createNativeSharing().openExternalUrl(url);
 
-    expect(Linking.openURL).toHaveBeenCalledWith(url);
-  });
+      expect(Linking.openURL).toHaveBeenCalledWith(url);
+    },
+  );
 
   it.each(['intent://scan', 'file:///data', 'javascript:void(0)'])('refuses to open %s', async (url) => {
     await expect(createNativeSharing().openExternalUrl(url)).rejects.toThrow('scheme');

@@ -40,7 +40,8 @@ export function createNativeSharing(): Sharing {
     },
 
     async openExternalUrl(url) {
-      if (!EXTERNAL_URL_PATTERN.test(url)) throw new Error('url must use the http, https, tel or mailto scheme');
+      if (!EXTERNAL_URL_PATTERN.test(url))
+        throw new Error('url must use the http, https, tel or mailto scheme');
       await Linking.openURL(url);
     },
   };

@@ -8,7 +8,13 @@ import { createNativeSpeechRecognizer } from './nativeSpeechRecognizer';
 
 async function startRecognition(speechRecognizer = createNativeSpeechRecognizer()) {
   const controller = new AbortController();
-  const result = speechRecognizer.recognizeUtterance({ language: 'hi', shouldRecordAudio: true, onTranscript: jest.fn(), onLevel: jest.fn(), signal: controller.signal });
+  const result = speechRecognizer.recognizeUtterance({
+    language: 'hi',
+    shouldRecordAudio: true,
+    onTranscript: jest.fn(),
+    onLevel: jest.fn(),
+    signal: controller.signal,
+  });
   await flushPromises();
 
   function endRecognition() {
@@ -29,19 +35,35 @@ describe('the speech recognizer', () => {
     emitTranscript('नमस्ते');
     emitTranscript('');
 
-    expect(await endRecognition()).toEqual({ outcome: 'recognized', transcript: 'नमस्ते', detectedLanguage: null, audio: null });
+    expect(await endRecognition()).toEqual({
+      outcome: 'recognized',
+      transcript: 'नमस्ते',
+      detectedLanguage: null,
+      audio: null,
+    });
   });
 
-  it.each([['ta-IN', 1, 'ta'], ['ta-IN', 0.5, null], ['fr-FR', 1, null]])('reports %s detected with confidence %d as %s', async (detectedLanguage, confidence, expectedLanguage) => {
-    const { endRecognition } = await startRecognition();
+  it.each([
+    ['ta-IN', 1, 'ta'],
+    ['ta-IN', 0.5, null],
+    ['fr-FR', 1, null],
+  ])(
+    'reports %s detected with confidence %d as %s',
+    async (detectedLanguage, confidence, expectedLanguage) => {
+      const { endRecognition } = await startRecognition();
 
-    recognizer.emit('languagedetection', { detectedLanguage, confidence, topLocaleAlternatives: [] });
-    emitTranscript('வணக்கம்');
+      recognizer.emit('languagedetection', { detectedLanguage, confidence, topLocaleAlternatives: [] });
+      emitTranscript('வணக்கம்');
 
-    expect(await endRecognition()).toMatchObject({ detectedLanguage: expectedLanguage });
-  });
+      expect(await endRecognition()).toMatchObject({ detectedLanguage: expectedLanguage });
+    },
+  );
 
-  it.each([['no-speech', 'no_speech'], ['language-not-supported', 'language_unsupported'], ['network', 'failed']] as const)('maps the error %s to %s', async (error, outcome) => {
+  it.each([
+    ['no-speech', 'no_speech'],
+    ['language-not-supported', 'language_unsupported'],
+    ['network', 'failed'],
+  ] as const)('maps the error %s to %s', async (error, outcome) => {
     const { endRecognition } = await startRecognition();
 
     recognizer.emit('error', { error, message: '' });
@@ -85,7 +107,10 @@ describe('the speech recognizer', () => {
 });
 
 describeOnPlatform('android', 'the speech recognizer', () => {
-  it.each([[33, undefined], [34, 'balanced']])('at API level %i sets language switching to %s', async (apiLevel, expectedMode) => {
+  it.each([
+    [33, undefined],
+    [34, 'balanced'],
+  ])('at API level %i sets language switching to %s', async (apiLevel, expectedMode) => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
 
     await startRecognition();

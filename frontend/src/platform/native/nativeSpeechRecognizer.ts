@@ -54,7 +54,11 @@ function buildOptions({ language, shouldRecordAudio }: RecognitionRequest): Expo
     },
     androidIntentOptions: canSwitchLanguage ? LANGUAGE_SWITCH_OPTIONS : undefined,
     // The default mode, `measurement`, stays active afterwards and makes the spoken reply very quiet.
-    iosCategory: { category: 'playAndRecord', categoryOptions: ['defaultToSpeaker', 'allowBluetooth'], mode: 'default' },
+    iosCategory: {
+      category: 'playAndRecord',
+      categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+      mode: 'default',
+    },
   };
 }
 
@@ -68,9 +72,12 @@ async function captureUtterance(request: RecognitionRequest): Promise<Utterance>
       request.onTranscript(utterance.transcript);
     }),
     recognizer.addListener('languagedetection', ({ detectedLanguage, confidence }) => {
-      if (confidence >= MIN_LANGUAGE_CONFIDENCE) utterance.detectedLanguage = parseLocaleLanguage(detectedLanguage);
+      if (confidence >= MIN_LANGUAGE_CONFIDENCE)
+        utterance.detectedLanguage = parseLocaleLanguage(detectedLanguage);
     }),
-    recognizer.addListener('volumechange', ({ value }) => request.onLevel(normalizeLevel(value, VOLUME_RANGE))),
+    recognizer.addListener('volumechange', ({ value }) =>
+      request.onLevel(normalizeLevel(value, VOLUME_RANGE)),
+    ),
     recognizer.addListener('audioend', ({ uri }) => (utterance.audioUri = uri)),
     recognizer.addListener('error', ({ error }) => (utterance.errorCode = error)),
   ];

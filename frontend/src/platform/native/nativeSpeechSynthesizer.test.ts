@@ -18,7 +18,11 @@ jest.mocked(Speech.speak).mockImplementation((_text, options) => void options?.o
 const synthesizer = createNativeSpeechSynthesizer();
 
 describe('the speech synthesizer', () => {
-  it.each([['an Indian accent', 'en', 'indian'], ['the best on-device voice', 'hi', 'hindi-enhanced'], ['another region when it must', 'ur', 'pakistani']] as const)('selects %s', async (_description, language, expectedVoice) => {
+  it.each([
+    ['an Indian accent', 'en', 'indian'],
+    ['the best on-device voice', 'hi', 'hindi-enhanced'],
+    ['another region when it must', 'ur', 'pakistani'],
+  ] as const)('selects %s', async (_description, language, expectedVoice) => {
     await synthesizer.speakText('text', language);
 
     expect(jest.mocked(Speech.speak).mock.lastCall?.[1]?.voice).toBe(expectedVoice);

@@ -26,7 +26,13 @@ export function createNativeSpeechSynthesizer(): SpeechSynthesizer {
       if (!voice) throw new Error(`No voice is installed for language ${language}`);
       await new Promise<void>((resolve, reject) => {
         // On Android the library cannot parse a locale with a region, so the voice selects the accent.
-        Speech.speak(text, { language, voice: voice.identifier, onDone: resolve, onStopped: resolve, onError: reject });
+        Speech.speak(text, {
+          language,
+          voice: voice.identifier,
+          onDone: resolve,
+          onStopped: resolve,
+          onError: reject,
+        });
       });
     },
 

@@ -5,12 +5,19 @@ import { nativeKeyValueStore, nativeSecretStore } from './nativeStorage';
 
 describe('nativeKeyValueStore', () => {
   it('returns values in the order of the keys, with null for a missing one', async () => {
-    await nativeKeyValueStore.setItems([['a', '1'], ['b', '2']]);
+    await nativeKeyValueStore.setItems([
+      ['a', '1'],
+      ['b', '2'],
+    ]);
 
     expect(await nativeKeyValueStore.getItems(['b', 'missing', 'a'])).toEqual(['2', null, '1']);
   });
 
-  it.each([['getItems', 'multiGet'], ['setItems', 'multiSet'], ['removeItems', 'multiRemove']] as const)('%s does not pass an empty batch to %s', async (method, libraryMethod) => {
+  it.each([
+    ['getItems', 'multiGet'],
+    ['setItems', 'multiSet'],
+    ['removeItems', 'multiRemove'],
+  ] as const)('%s does not pass an empty batch to %s', async (method, libraryMethod) => {
     await nativeKeyValueStore[method]([]);
 
     expect(AsyncStorage[libraryMethod]).not.toHaveBeenCalled();

@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { subscribeToServerEvent } from '../../services/realtime/serverEvents';
+import { dispatchServerEvent } from '../../services/realtime/serverEvents';
 import { createSocketPushService } from './socketPushService';
 
 describe('the socket push service', () => {
@@ -14,7 +14,7 @@ describe('the socket push service', () => {
     const message = { kind: 'letter', targetId: 'conversation-id', sourceName: 'Ira' } as const;
     createSocketPushService().onMessage(listener);
 
-    subscribeToServerEvent({ type: 'push', message });
+    dispatchServerEvent({ type: 'push', message });
 
     expect(listener).toHaveBeenCalledWith(message);
   });

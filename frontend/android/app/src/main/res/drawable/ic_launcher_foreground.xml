@@ -2,6 +2,6 @@
 <vector xmlns:android="http://schemas.android.com/apk/res/android" xmlns:aapt="http://schemas.android.com/aapt"
   android:width="108dp" android:height="108dp" android:viewportWidth="108" android:viewportHeight="108">
   <group android:scaleX="1.0000" android:scaleY="1.0000" android:translateX="18" android:translateY="18">
-    <path android:fillColor="#FFFFFF" android:pathData="M21 33.5a15 15 0 0 1 30 0z M15.75 36.5h40.5a1.75 1.75 0 0 1 0 3.5h-40.5a1.75 1.75 0 0 1 0 -3.5z M23.75 43h24.5a1.75 1.75 0 0 1 0 3.5h-24.5a1.75 1.75 0 0 1 0 -3.5z M31.75 49.5h8.5a1.75 1.75 0 0 1 0 3.5h-8.5a1.75 1.75 0 0 1 0 -3.5z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M21 36.75a15 15 0 0 1 30 0z M15.75 40.75h40.5a1.75 1.75 0 0 1 0 3.5h-40.5a1.75 1.75 0 0 1 0 -3.5z M23.75 48h24.5a1.75 1.75 0 0 1 0 3.5h-24.5a1.75 1.75 0 0 1 0 -3.5z M31.75 55.25h8.5a1.75 1.75 0 0 1 0 3.5h-8.5a1.75 1.75 0 0 1 0 -3.5z" />
   </group>
 </vector>
