@@ -53,6 +53,12 @@ export async function askConfirmation(confirmation: Confirmation): Promise<boole
   return (await openDialog({ kind: 'confirmation', confirmation })) === true;
 }
 
+/** Resolves with the chosen item, without running it, or with undefined when the menu was dismissed. */
+export async function askMenuChoice(menu: Menu): Promise<MenuItem | undefined> {
+  const answer = await openDialog({ kind: 'menu', menu });
+  return typeof answer === 'object' ? answer : undefined;
+}
+
 export function showMenu(menu: Menu): void {
-  void openDialog({ kind: 'menu', menu }).then((answer) => typeof answer === 'object' && answer.onSelect());
+  void askMenuChoice(menu).then((item) => item?.onSelect());
 }

@@ -1,0 +1,97 @@
+import {
+  MAX_REPORT_NOTE_LENGTH,
+  REPORT_REASONS,
+  reportRequestSchema,
+  type ReportReason,
+} from '@saanjh/contracts/social/reports';
+import { useMutation } from '@tanstack/react-query';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { createId } from '../../services/ids';
+import { sendReport } from '../../services/social/reports';
+import { closeReportSheet, useReportSheetStore, type ReportSubject } from '../../store/reportSheet';
+import { showToast } from '../../store/toasts';
+import { Icon } from '../artwork/Icon';
+import { Button } from '../controls/Button';
+import { FormInput } from '../controls/FormInput';
+import { ListGroup } from '../layout/ListGroup';
+import { ListRow } from '../layout/ListRow';
+import { Sheet } from '../overlays/Sheet';
+import { InlineNotice } from '../states/InlineNotice';
+import { Text } from '../text/Text';
+
+function ReportSheet({ targetType, targetId, onSubmit, onFailure }: ReportSubject): ReactNode {
+  const { t } = useTranslation();
+  const [id] = useState(createId);
+  const [isVisible, setIsVisible] = useState(true);
+  const [reason, setReason] = useState<ReportReason>();
+  const [note, setNote] = useState('');
+  const report = reportRequestSchema.safeParse({ id, targetType, targetId, reason, note }).data;
+  const sendMutation = useMutation({
+    mutationFn: sendReport,
+    onMutate: () => onSubmit?.(),
+    onError: () => onFailure?.(),
+    onSuccess() {
+      setIsVisible(false);
+      showToast(t('social.report.sent'));
+    },
+  });
+
+  const footer = (
+    <>
+      {sendMutation.isError && <InlineNotice message={getErrorMessage(sendMutation.error)} />}
+      <Button
+        label={t('social.report.send')}
+        isDisabled={!report}
+        isBusy={sendMutation.isPending}
+        onPress={() => report && sendMutation.mutate(report)}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('social.report.title')}
+      footer={footer}
+      onClose={() => setIsVisible(false)}
+      onHidden={closeReportSheet}
+    >
+      <Text color="textSecondary">{t('social.report.notice')}</Text>
+      <ListGroup>
+        {REPORT_REASONS.map((option) => (
+          <ListRow
+            key={option}
+            role="radio"
+            aria-checked={option === reason}
+            title={t(`social.report.reasons.${option}`)}
+            trailing={
+              option === reason ? (
+                <Icon icon={CircleCheck} color="primary" />
+              ) : (
+                <Icon icon={Circle} color="textSecondary" />
+              )
+            }
+            onPress={() => setReason(option)}
+          />
+        ))}
+      </ListGroup>
+      {reason !== undefined && (
+        <FormInput
+          multiline
+          label={t('social.report.note')}
+          maxGraphemeCount={MAX_REPORT_NOTE_LENGTH}
+          value={note}
+          onChangeText={setNote}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function ReportSheetHost(): ReactNode {
+  const { subject } = useReportSheetStore();
+  return subject && <ReportSheet key={subject.targetId} {...subject} />;
+}
