@@ -3,4 +3,5 @@ export const ACCOUNT_ERROR_CODES = [
   'provider_unavailable',
   'handle_taken',
   'profile_required',
+  'pin_rejected',
 ] as const;

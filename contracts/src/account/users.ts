@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema, timeZoneSchema } from '../common';
 import { languageCodeSchema } from '../languages';
 import { createTextSchema } from '../text';
+import { appLockSchema } from './lock';
 
 export const MIN_HANDLE_LENGTH = 3;
 export const MAX_HANDLE_LENGTH = 20;
@@ -44,6 +45,8 @@ export const accountSchema = userSummarySchema.extend({
   themeId: themePreferenceSchema,
   memoryEnabled: z.boolean(),
   timeZone: z.string(),
+  /** Part of the account, so that the app never shows a screen without knowing whether it is locked. */
+  lock: appLockSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -6,6 +6,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { PermissionKind } from '../platform/permissions';
 import { getPlatform } from '../platform/platformServices';
 import { askConfirmation } from '../store/dialogs';
+import { runWithoutLocking } from './lock/autoLock';
 
 const PERMISSION_ICONS = {
   camera: Camera,
@@ -18,7 +19,7 @@ const PERMISSION_ICONS = {
 /** Requests the permission. When it is denied, explains why it is needed and offers to open Settings. */
 export async function ensurePermission(kind: PermissionKind): Promise<boolean> {
   const { permissions } = getPlatform();
-  if ((await permissions.requestPermission(kind)) === 'granted') return true;
+  if ((await runWithoutLocking(() => permissions.requestPermission(kind))) === 'granted') return true;
 
   const shouldOpenSettings = await askConfirmation({
     icon: PERMISSION_ICONS[kind],

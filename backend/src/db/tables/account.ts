@@ -28,5 +28,14 @@ export interface AccountTables {
     parentHash: Buffer | null;
     supersededAt: Date | null;
   };
+  appLocks: {
+    userId: string;
+    pinId: string;
+    encryptedPinHash: Buffer;
+    failedAttemptCount: number;
+    retryAt: Date | null;
+    resetAt: Date | null;
+  };
+  accountDeletions: { userId: string; nextAttemptAt: Date };
   devices: { sessionId: string; userId: string; token: string };
 }

@@ -5,11 +5,12 @@ import type { Context } from '../../context';
 import { isUniqueViolation } from '../../db/databaseErrors';
 import { ConflictError, NotFoundError } from '../../errors';
 import type { Identity } from '../../integrations/identityVerifier';
+import { getLock } from '../lock/lock.service';
 import { indexPerson } from '../search/search.service';
 import { createUserSummary } from '../users/userSummaries';
 import * as accountRepository from './account.repository';
 
-function createAccountResponse(context: Context, user: accountRepository.UserRow): Account {
+async function createAccountResponse(context: Context, user: accountRepository.UserRow): Promise<Account> {
   const { handle, bio, appLanguage, vibeLanguage, themeId, memoryEnabled, timeZone } = user;
   return {
     ...createUserSummary(context, user),
@@ -20,16 +21,17 @@ function createAccountResponse(context: Context, user: accountRepository.UserRow
     themeId,
     memoryEnabled,
     timeZone,
+    lock: await getLock(context, user.id),
     createdAt: user.createdAt.toISOString(),
   };
 }
 
-export function findOrCreateAccount(
+export async function findOrCreateAccount(
   context: Context,
   providerId: string,
   identity: Identity,
 ): Promise<Account> {
-  return context.db.transaction().execute(async (transaction) => {
+  const storedUser = await context.db.transaction().execute(async (transaction) => {
     const newUserId = randomUUID();
     const user = await accountRepository.upsertUser(transaction, {
       id: newUserId,
@@ -39,8 +41,9 @@ export function findOrCreateAccount(
       createdAt: context.clock.getCurrentTime(),
     });
     if (user.id === newUserId) await context.keyStore.createDataKey(transaction, newUserId);
-    return createAccountResponse(context, user);
+    return user;
   });
+  return createAccountResponse(context, storedUser);
 }
 
 export async function getAccount(context: Context, userId: string): Promise<Account> {

@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FADE_DURATION_MS, SHEET_DURATION_MS } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
+import { PrivacyCover } from '../lock/PrivacyCover';
 import { Text } from '../text/Text';
 
 // react-native-modal treats a duration of 0 as unset.
@@ -96,6 +97,7 @@ export function SheetFrame({
         </View>
       </KeyboardAvoidingView>
       {overlay}
+      <PrivacyCover />
     </Modal>
   );
 }

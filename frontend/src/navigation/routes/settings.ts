@@ -1,5 +1,7 @@
 export type SettingsRoutes = {
   AppLanguage: undefined;
   CommunityRules: undefined;
+  PinRemoval: undefined;
+  PinSetup: undefined;
   Settings: undefined;
 };

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import {
+  getPinRetryDelayMs,
+  PIN_RESET_DELAY_MS,
+  type AppLock,
+  type PinCheck,
+  type PinUpdate,
+} from '@saanjh/contracts/account/lock';
+import type { Context } from '../../context';
+import { ForbiddenError, NotFoundError } from '../../errors';
+import { sendToUsers } from '../../realtime/userEvents';
+import * as lockRepository from './lock.repository';
+import { createEncryptedPinHash, isMatchingPin } from './pinHash';
+
+const NO_FAILURES_OR_RESET = { failedAttemptCount: 0, retryAt: null, resetAt: null };
+
+function createLockResponse({ pinId, resetAt }: lockRepository.LockRow): AppLock {
+  return { pinId, resetAt: resetAt?.toISOString() ?? null };
+}
+
+function publishLockChange(context: Context, userIds: string[]): void {
+  sendToUsers(context.eventBus, userIds, { type: 'lock.changed' });
+}
+
+function getRemainingDelayMs({ retryAt }: lockRepository.LockRow, now: Date): number {
+  return retryAt ? Math.max(retryAt.getTime() - now.getTime(), 0) : 0;
+}
+
+function addFailedAttempt(lock: lockRepository.LockRow, now: Date): lockRepository.LockRow {
+  const failedAttemptCount = lock.failedAttemptCount + 1;
+  return {
+    ...lock,
+    failedAttemptCount,
+    retryAt: new Date(now.getTime() + getPinRetryDelayMs(failedAttemptCount)),
+  };
+}
+
+export async function getLock(context: Context, userId: string): Promise<AppLock | null> {
+  const lock = await lockRepository.findLock(context.db, userId);
+  return lock ? createLockResponse(lock) : null;
+}
+
+/** An accepted PIN cancels a pending reset. The row lock makes concurrent attempts count one by one. */
+export async function checkPin(context: Context, userId: string, pin: string): Promise<PinCheck> {
+  const cipher = await context.keyStore.getCipher(userId);
+  return context.db.transaction().execute(async (transaction) => {
+    let lock = await lockRepository.findLockForUpdate(transaction, userId);
+    if (!lock) return { isAccepted: true, retryDelayMs: 0, lock: null };
+
+    const now = context.clock.getCurrentTime();
+    let isAccepted = false;
+    if (getRemainingDelayMs(lock, now) === 0) {
+      isAccepted = await isMatchingPin(cipher, lock.encryptedPinHash, pin);
+      lock = isAccepted ? { ...lock, ...NO_FAILURES_OR_RESET } : addFailedAttempt(lock, now);
+      await lockRepository.upsertLock(transaction, lock);
+    }
+    return { isAccepted, retryDelayMs: getRemainingDelayMs(lock, now), lock: createLockResponse(lock) };
+  });
+}
+
+/** Throws 403 when the account has a lock that does not accept `currentPin`. */
+export async function assertCurrentPin(
+  context: Context,
+  userId: string,
+  currentPin: string | undefined,
+): Promise<void> {
+  const isAccepted =
+    currentPin === undefined
+      ? (await getLock(context, userId)) === null
+      : (await checkPin(context, userId, currentPin)).isAccepted;
+  if (!isAccepted)
+    throw new ForbiddenError(
+      'currentPin is missing, wrong, or was sent during a retry delay',
+      'pin_rejected',
+    );
+}
+
+export async function setPin(context: Context, userId: string, update: PinUpdate): Promise<AppLock> {
+  await assertCurrentPin(context, userId, update.currentPin);
+  const encryptedPinHash = await createEncryptedPinHash(await context.keyStore.getCipher(userId), update.pin);
+  const lock = { userId, pinId: randomUUID(), encryptedPinHash, ...NO_FAILURES_OR_RESET };
+  await lockRepository.upsertLock(context.db, lock);
+  publishLockChange(context, [userId]);
+  return createLockResponse(lock);
+}
+
+export async function removeLock(
+  context: Context,
+  userId: string,
+  currentPin: string | undefined,
+): Promise<void> {
+  await assertCurrentPin(context, userId, currentPin);
+  await lockRepository.deleteLock(context.db, userId);
+  publishLockChange(context, [userId]);
+}
+
+export async function requestPinReset(context: Context, userId: string): Promise<AppLock> {
+  const resetAt = new Date(context.clock.getCurrentTime().getTime() + PIN_RESET_DELAY_MS);
+  const lock = await lockRepository.scheduleReset(context.db, userId, resetAt);
+  if (!lock) throw new NotFoundError('lock of user', userId);
+  publishLockChange(context, [userId]);
+  return createLockResponse(lock);
+}
+
+export async function completeDuePinResets(context: Context): Promise<void> {
+  publishLockChange(
+    context,
+    await lockRepository.deleteLocksWithDueReset(context.db, context.clock.getCurrentTime()),
+  );
+}
