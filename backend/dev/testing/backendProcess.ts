@@ -10,6 +10,7 @@ const READY_POLL_INTERVAL_MS = 100;
 
 export interface BackendProcess {
   apiUrl: string;
+  getProcessId(): number;
   /** Ends the process with SIGKILL, as a crash would. */
   kill(): Promise<void>;
   /** Kills the process if it is running, and starts another on the same port. */
@@ -51,5 +52,5 @@ export async function startBackendProcess(environment: NodeJS.ProcessEnv): Promi
     child = await spawnBackend(variables, apiUrl);
   }
 
-  return { apiUrl, kill, restart };
+  return { apiUrl, getProcessId: () => Number(child.pid), kill, restart };
 }

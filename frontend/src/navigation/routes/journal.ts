@@ -1,6 +1,12 @@
 export type JournalRoutes = {
+  GetHelp: undefined;
+  JournalAccessRecords: undefined;
+  JournalCalendar: undefined;
   JournalEntry: { localDate: string };
-  JournalPrivacy: undefined;
   JournalExport: undefined;
+  JournalMessageEdit: { localDate: string; messageId: string };
+  JournalPrivacy: undefined;
+  JournalSearch: undefined;
   Recap: { recapId: string };
+  Recaps: undefined;
 };

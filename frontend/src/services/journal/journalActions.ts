@@ -1,0 +1,83 @@
+import type { Mood } from '@saanjh/contracts/journal/entries';
+import type { JournalSettingsUpdate } from '@saanjh/contracts/journal/privacy';
+import { getPlatform } from '../../platform/platformServices';
+import { callApi } from '../api/apiClient';
+import { createId } from '../ids';
+import { saveDraft, useDraftStore } from '../storage/drafts';
+import { discardWrites, enqueueWrite } from './journalOutbox';
+import { syncJournal } from './journalSync';
+import type { LocalEntry } from './journalWrite';
+import { getLocalDate } from './localDates';
+
+const DRAFT_PREFIX = 'journal/';
+/** One draft for every day, so that midnight does not replace what is being typed. */
+export const CHECK_IN_DRAFT_NAME = `${DRAFT_PREFIX}check-in`;
+
+export function getEditDraftName(messageId: string): string {
+  return `${DRAFT_PREFIX}edit/${messageId}`;
+}
+
+function getCurrentTimestamp(): string {
+  return getPlatform().clock.getCurrentTime().toISOString();
+}
+
+/** Returns the day that the message was stamped with. */
+export function saveMessage(text: string): string {
+  const { clock, device } = getPlatform();
+  const now = clock.getCurrentTime();
+  const localDate = getLocalDate(now);
+  enqueueWrite({
+    type: 'saveMessage',
+    messageId: createId(),
+    text,
+    localDate,
+    timeZone: device.getTimeZone(),
+    writtenAt: now.toISOString(),
+  });
+  return localDate;
+}
+
+export function saveMood(localDate: string, mood: Mood | null): void {
+  enqueueWrite({ type: 'saveMood', localDate, mood, chosenAt: getCurrentTimestamp() });
+}
+
+export function editMessage(localDate: string, messageId: string, text: string): void {
+  enqueueWrite({ type: 'editMessage', localDate, messageId, text, editedAt: getCurrentTimestamp() });
+}
+
+/** Text that is still in the outbox never leaves the phone. */
+export function deleteMessage(localDate: string, messageId: string): void {
+  discardWrites((write) => 'messageId' in write && write.messageId === messageId);
+  saveDraft(getEditDraftName(messageId), undefined);
+  enqueueWrite({ type: 'deleteMessage', localDate, messageId });
+}
+
+export function deleteEntry({ localDate, messages }: LocalEntry): void {
+  // A message from a phone whose clock is ahead can be later than now.
+  const writtenUntil = messages.reduce(
+    (latest, { writtenAt }) => (writtenAt > latest ? writtenAt : latest),
+    getCurrentTimestamp(),
+  );
+  discardWrites((write) => 'localDate' in write && write.localDate === localDate);
+  for (const { id } of messages) saveDraft(getEditDraftName(id), undefined);
+  enqueueWrite({ type: 'deleteEntry', localDate, writtenUntil });
+}
+
+export function updateJournalSettings(settings: JournalSettingsUpdate): void {
+  enqueueWrite({ type: 'updateSettings', settings });
+}
+
+export async function retryRecap(recapId: string): Promise<void> {
+  await callApi({ method: 'post', url: `/journal/recaps/${recapId}/retry` });
+  await syncJournal();
+}
+
+/** Not queued: a delayed erasure would also remove what another phone wrote in the meantime. */
+export async function eraseJournal(): Promise<void> {
+  discardWrites((write) => write.type !== 'updateSettings');
+  await callApi({ method: 'put', url: `/journal/erasures/${createId()}` });
+  for (const name of Object.keys(useDraftStore.getState())) {
+    if (name.startsWith(DRAFT_PREFIX)) saveDraft(name, undefined);
+  }
+  await syncJournal();
+}
