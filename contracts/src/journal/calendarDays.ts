@@ -48,3 +48,11 @@ export function getMonthRange(month: string): DateRange {
 export function getWeekRange(weekStart: string): DateRange {
   return { firstDate: weekStart, lastDate: getWeekEnd(weekStart) };
 }
+
+/** The Monday of each week that overlaps the range. */
+export function listWeekStarts({ firstDate, lastDate }: DateRange): string[] {
+  const weekStarts: string[] = [];
+  for (let date = getWeekStart(firstDate); date <= lastDate; date = addDays(date, DAYS_PER_WEEK))
+    weekStarts.push(date);
+  return weekStarts;
+}

@@ -36,6 +36,10 @@ export function isEntryEmpty({ mood, messages }: Pick<JournalEntry, 'mood' | 'me
   return mood === null && messages.length === 0;
 }
 
+export function hasMessages({ messages }: Pick<JournalEntry, 'messages'>): boolean {
+  return messages.length > 0;
+}
+
 /** The member's own words of one day, without the companion's. */
 export function joinMemberText({ messages }: Pick<JournalEntry, 'messages'>): string {
   return messages

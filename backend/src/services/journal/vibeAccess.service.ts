@@ -1,5 +1,5 @@
 import type { DateRange } from '@saanjh/contracts/journal/calendarDays';
-import { joinMemberText, type Mood } from '@saanjh/contracts/journal/entries';
+import { hasMessages, joinMemberText, type Mood } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../context';
 import { getAccount } from '../account/account.service';
 import { listEntries } from './entries/entry.repository';
@@ -32,14 +32,12 @@ export async function listDaysForVibe(
 ): Promise<JournalDay[]> {
   if (!(await isVibeAccessAllowed(context, userId))) return [];
   const entries = await readJournal(context, userId, (scope) => listEntries(scope, filter));
-  return entries
-    .filter((entry) => entry.messages.length > 0)
-    .map((entry) => ({
-      entryId: entry.id,
-      localDate: entry.localDate,
-      mood: entry.mood,
-      text: joinMemberText(entry),
-    }));
+  return entries.filter(hasMessages).map((entry) => ({
+    entryId: entry.id,
+    localDate: entry.localDate,
+    mood: entry.mood,
+    text: joinMemberText(entry),
+  }));
 }
 
 /** Call this before the text of `localDates`, or an answer written from it, goes to the model. */

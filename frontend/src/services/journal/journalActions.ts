@@ -2,11 +2,12 @@ import type { Mood } from '@saanjh/contracts/journal/entries';
 import type { JournalSettingsUpdate } from '@saanjh/contracts/journal/privacy';
 import { getPlatform } from '../../platform/platformServices';
 import { callApi } from '../api/apiClient';
+import { queryClient } from '../api/queryClient';
 import { createId } from '../ids';
 import { saveDraft, useDraftStore } from '../storage/drafts';
 import { discardWrites, enqueueWrite } from './journalOutbox';
 import { syncJournal } from './journalSync';
-import type { LocalEntry } from './journalWrite';
+import { getWriteDate, type LocalEntry } from './journalWrite';
 import { getLocalDate } from './localDates';
 
 const DRAFT_PREFIX = 'journal/';
@@ -58,7 +59,7 @@ export function deleteEntry({ localDate, messages }: LocalEntry): void {
     (latest, { writtenAt }) => (writtenAt > latest ? writtenAt : latest),
     getCurrentTimestamp(),
   );
-  discardWrites((write) => 'localDate' in write && write.localDate === localDate);
+  discardWrites((write) => getWriteDate(write) === localDate);
   for (const { id } of messages) saveDraft(getEditDraftName(id), undefined);
   enqueueWrite({ type: 'deleteEntry', localDate, writtenUntil });
 }
@@ -80,4 +81,5 @@ export async function eraseJournal(): Promise<void> {
     if (name.startsWith(DRAFT_PREFIX)) saveDraft(name, undefined);
   }
   await syncJournal();
+  await queryClient.resetQueries({ queryKey: ['journal'] });
 }

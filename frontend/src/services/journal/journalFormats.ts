@@ -1,8 +1,9 @@
 import { getDayNumber, getWeekEnd } from '@saanjh/contracts/journal/calendarDays';
 import { timeZoneSchema } from '@saanjh/contracts/common';
 import type { JournalMessage } from '@saanjh/contracts/journal/entries';
+import type { AccessRecord } from '@saanjh/contracts/journal/privacy';
 import { t } from 'i18next';
-import { formatDate, formatTime } from '../../i18n/dates';
+import { formatDate, formatRelativeDay, formatTime } from '../../i18n/dates';
 import { getPlatform } from '../../platform/platformServices';
 
 // Their count is not a multiple of seven, so a weekday does not always get the same prompt.
@@ -32,10 +33,10 @@ export function formatWrittenTime({ writtenAt, timeZone }: JournalMessage): stri
     minute: '2-digit',
     hourCycle: 'h23',
   });
-  return formatClockTime(clockTime);
+  return formatTime(`2000-01-01T${clockTime}`);
 }
 
-/** "8:42 pm" for `20:42`. */
-export function formatClockTime(clockTime: string): string {
-  return formatTime(`2000-01-01T${clockTime}`);
+/** "Today, 8:42 pm". */
+export function formatAccessTime({ createdAt }: AccessRecord): string {
+  return t('dates.dateTime', { date: formatRelativeDay(createdAt, 'short'), time: formatTime(createdAt) });
 }

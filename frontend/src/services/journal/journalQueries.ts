@@ -9,11 +9,9 @@ import { callApi } from '../api/apiClient';
 import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 import { COVER_PREFIX } from './journalCopy';
 
-export const ACCESS_RECORDS_QUERY_KEY = ['journal', 'accessRecords'];
-
 export function useAccessRecordsQuery(): PagedQuery<AccessRecord> {
   return usePagedQuery({
-    queryKey: ACCESS_RECORDS_QUERY_KEY,
+    queryKey: ['journal', 'accessRecords'],
     url: '/journal/access-records',
     itemSchema: accessRecordSchema,
     staleTime: 0,

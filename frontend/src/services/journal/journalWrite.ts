@@ -38,6 +38,11 @@ export function isJournalItem(item: OutboxItem): item is JournalOutboxItem {
   return item.kindName === JOURNAL_OUTBOX_NAME;
 }
 
+/** The day that `write` changes, or undefined for a change of settings. */
+export function getWriteDate(write: JournalWrite): string | undefined {
+  return write.type === 'updateSettings' ? undefined : write.localDate;
+}
+
 export function createEmptyEntry(localDate: string): LocalEntry {
   return { localDate, mood: null, messages: [] };
 }

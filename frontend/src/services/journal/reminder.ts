@@ -1,4 +1,5 @@
 import { addDays } from '@saanjh/contracts/journal/calendarDays';
+import { hasMessages } from '@saanjh/contracts/journal/entries';
 import dayjs from 'dayjs';
 import i18next, { t } from 'i18next';
 import { z } from 'zod';
@@ -29,7 +30,7 @@ export function updateReminder(changes: Partial<Reminder>): void {
 }
 
 function getLastWrittenDate({ entries }: JournalView): string | undefined {
-  return entries.find((entry) => entry.messages.length > 0)?.localDate;
+  return entries.find(hasMessages)?.localDate;
 }
 
 async function scheduleNotifications(): Promise<void> {

@@ -16,6 +16,7 @@ export interface EncryptedStore {
   setItem(name: string, value: unknown): Promise<void>;
   setItems(entries: [name: string, value: unknown][]): Promise<void>;
   removeItems(names: string[]): Promise<void>;
+  removeItemsWithPrefix(namePrefix: string): Promise<void>;
   /** Deletes the key and every item. */
   erase(): Promise<void>;
 }
@@ -87,6 +88,8 @@ export async function openEncryptedStore(userId: string): Promise<EncryptedStore
     setItem: (name, value) => setItems([[name, value]]),
     setItems,
     removeItems: (names) => runInOrder(() => keyValueStore.removeItems(names.map(getStorageKey))),
+    removeItemsWithPrefix: (namePrefix) =>
+      runInOrder(async () => keyValueStore.removeItems(await listStorageKeys(namePrefix))),
     erase: () =>
       runInOrder(async () => {
         await keyValueStore.removeItems(await listStorageKeys(''));

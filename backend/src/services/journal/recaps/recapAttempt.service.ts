@@ -1,4 +1,5 @@
 import { getWeekRange } from '@saanjh/contracts/journal/calendarDays';
+import { hasMessages } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../../context';
 import { sendPush } from '../../push/notification.service';
 import { listEntries } from '../entries/entry.repository';
@@ -43,7 +44,7 @@ async function writeRecapText(context: Context, week: RecapWeekRow): Promise<voi
   const allEntries = await readJournal(context, userId, (scope) =>
     listEntries(scope, getWeekRange(week.weekStart)),
   );
-  const entries = allEntries.filter((entry) => entry.messages.length > 0);
+  const entries = allEntries.filter(hasMessages);
   if (entries.length === 0) return;
 
   await recordAccess(

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { QueryFallback } from '../../components/states/QueryFallback';
+import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
+import { syncJournalInBackground, useJournalSyncStore } from '../../services/journal/journalSync';
+import { useTheme } from '../../theme/ThemeProvider';
+
+function CardsSkeleton(): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <Skeleton style={tw`gap-3`}>
+      {['w-2/5', 'w-1/2', 'w-1/3'].map((titleWidth) => (
+        <View key={titleWidth} style={tw`card gap-3 p-4`}>
+          <View style={tw`flex-row items-center gap-2.5`}>
+            <SkeletonShape style={tw`h-8 w-8 rounded-pill`} />
+            <SkeletonShape style={tw.style(titleWidth)} />
+          </View>
+          <SkeletonShape />
+          <SkeletonShape style={tw`w-4/5`} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** Shows `children` once the phone has a copy of the journal, so that a failed first sync never looks empty. */
+export function JournalBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { copy, isLoaded, isFetching, error } = useJournalSyncStore();
+  if (!isLoaded) return <CardsSkeleton />;
+  if (copy.changeNumber !== null) return children;
+  return (
+    <QueryFallback
+      query={{ error, isFetching, refetch: syncJournalInBackground }}
+      skeleton={<CardsSkeleton />}
+    />
+  );
+}

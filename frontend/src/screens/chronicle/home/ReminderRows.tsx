@@ -1,0 +1,67 @@
+import dayjs from 'dayjs';
+import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/layout/ListRow';
+import { SwitchRow } from '../../../components/layout/SwitchRow';
+import { Text } from '../../../components/text/Text';
+import { formatTime } from '../../../i18n/dates';
+import { getPlatform } from '../../../platform/platformServices';
+import { useToday } from '../../../services/journal/localDates';
+import { updateReminder, useReminderStore } from '../../../services/journal/reminder';
+import { ensurePermission } from '../../../services/permissions';
+import { useTheme } from '../../../theme/ThemeProvider';
+
+export function ReminderRows(): ReactNode {
+  const { mode } = useTheme();
+  const { t, i18n } = useTranslation();
+  const { isEnabled, clockTime } = useReminderStore();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { DateTimePicker } = getPlatform();
+  const reminderTime = dayjs(`${useToday()}T${clockTime}`).toDate();
+
+  async function toggleReminder(isOn: boolean): Promise<void> {
+    updateReminder({ isEnabled: isOn && (await ensurePermission('notifications')) });
+  }
+
+  function confirmTime(time: Date): void {
+    setIsPickerVisible(false);
+    updateReminder({ clockTime: dayjs(time).format('HH:mm') });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon={Bell}
+        title={t('journal.reminder.title')}
+        subtitle={t('journal.reminder.description')}
+        isOn={isEnabled}
+        onChange={toggleReminder}
+      />
+      {isEnabled && (
+        <ListRow
+          icon={Clock}
+          title={t('journal.reminder.time')}
+          trailing={
+            <Text weight="semibold" color="primary">
+              {formatTime(reminderTime)}
+            </Text>
+          }
+          onPress={() => setIsPickerVisible(true)}
+        />
+      )}
+      <DateTimePicker
+        isVisible={isPickerVisible}
+        mode="time"
+        value={reminderTime}
+        isDark={mode === 'dark'}
+        locale={i18n.language}
+        confirmLabel={t('common.done')}
+        cancelLabel={t('common.cancel')}
+        onConfirm={confirmTime}
+        onCancel={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}
