@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Span } from '../../services/markdown/markdownTypes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { MarkdownText } from './MarkdownText';
+
+const MIN_COLUMN_WIDTH = 104;
+
+/** Columns are equally wide, so that rows do not shift while they stream. A wide table scrolls sideways. */
+export function MarkdownTable({ rows }: { rows: Span[][][] }): ReactNode {
+  const { tw, fontScale } = useTheme();
+
+  return (
+    <ScrollView horizontal style={tw`outlined rounded-tile bg-surface`} contentContainerStyle={tw`grow`}>
+      <View role="table" style={tw`grow`}>
+        {rows.map((cells, rowIndex) => {
+          const isHeader = rowIndex === 0;
+          return (
+            <View
+              key={rowIndex}
+              role="row"
+              style={tw.style('flex-row', isHeader ? 'bg-surfaceMuted' : 'border-t border-border')}
+            >
+              {cells.map((spans, columnIndex) => (
+                <View
+                  key={columnIndex}
+                  role={isHeader ? 'columnheader' : 'cell'}
+                  style={[tw`grow px-3 py-2`, { width: MIN_COLUMN_WIDTH * fontScale }]}
+                >
+                  <MarkdownText
+                    spans={spans}
+                    variant="secondary"
+                    weight={isHeader ? 'semibold' : undefined}
+                  />
+                </View>
+              ))}
+            </View>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}

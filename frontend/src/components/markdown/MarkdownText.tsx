@@ -1,0 +1,57 @@
+import { Fragment, useContext, type ReactNode } from 'react';
+import { isRightToLeftText } from '../../i18n/scripts';
+import type { Span } from '../../services/markdown/markdownTypes';
+import { getSpanText } from '../../services/markdown/spans';
+import { CODE_FONT } from '../../theme/codeFont';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text, type TextProps } from '../text/Text';
+import { MarkdownContext } from './markdownContext';
+
+// Takes the place of the space before a citation, so that the line cannot break between it and its word.
+const WORD_JOINER = '\u2060';
+
+/** One paragraph, heading or table cell, aligned by its own direction. */
+export function MarkdownText({
+  spans,
+  ...textProps
+}: { spans: Span[] } & Omit<TextProps, 'style'>): ReactNode {
+  const theme = useTheme();
+  const { CitationComponent } = useContext(MarkdownContext);
+  const isRightToLeft = isRightToLeftText(getSpanText(spans)) ?? theme.isRightToLeft;
+
+  function renderSpan(span: Span, index: number): ReactNode {
+    if (span.type === 'citation') {
+      return (
+        <Fragment key={index}>
+          {WORD_JOINER}
+          {CitationComponent && <CitationComponent citation={span} />}
+        </Fragment>
+      );
+    }
+    const { text, isBold, isItalic, isStruck, isCode } = span;
+    return (
+      <Text
+        key={index}
+        weight={isBold ? 'semibold' : undefined}
+        style={[
+          theme.tw.style(isItalic && 'italic', isStruck && 'line-through', isCode && 'bg-surfaceMuted'),
+          isCode && CODE_FONT,
+        ]}
+      >
+        {spans[index + 1]?.type === 'citation' ? text.trimEnd() : text}
+      </Text>
+    );
+  }
+
+  return (
+    <Text
+      align={isRightToLeft === theme.isRightToLeft ? 'start' : 'end'}
+      style={{ writingDirection: isRightToLeft ? 'rtl' : 'ltr' }}
+      // Android's default strategy moves earlier line breaks whenever a word is added.
+      textBreakStrategy="simple"
+      {...textProps}
+    >
+      {spans.map(renderSpan)}
+    </Text>
+  );
+}

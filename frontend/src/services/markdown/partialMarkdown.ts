@@ -1,0 +1,29 @@
+import { removeIncompleteMarker } from '@saanjh/contracts/vibe/citationMarkers';
+import remend from 'remend';
+
+// Such a line may still become a heading, a list item, a rule, a fence or a table's delimiter row.
+const LAST_LINE_WITHOUT_WORDS = /(^|\n)[ \t\d.)#>*+=_`~|:-]*$/;
+const INCOMPLETE_IMAGE = /(^|\s)!$|!\[[^\]\n]*(\](\([^)\n]*)?)?$/;
+const LINK_LABEL_WITHOUT_URL = /\[([^\]\n]*[^\]\n\p{Nd}, ][^\]\n]*)\]$/u;
+const TRAILING_DELIMITERS = /[\s*_~`\\]+$/;
+const TABLE_HEADER_WITHOUT_DELIMITER_ROW = /(^|\n)[ \t]*\|[^\n]*\n?$/;
+
+/** Holds back the end of a growing text for as long as its meaning depends on what comes next. */
+export function removeAmbiguousEnding(markdownPrefix: string): string {
+  return removeIncompleteMarker(markdownPrefix.replace(INCOMPLETE_IMAGE, '')).replace(
+    LAST_LINE_WITHOUT_WORDS,
+    '',
+  );
+}
+
+/** Closes the emphasis, code span or link that is still open in the last block. */
+export function closeInlineSyntax(blockSource: string, blockType: string): string {
+  if (blockType === 'code' || blockType === 'hr') return blockSource;
+  const source =
+    blockType === 'paragraph' ? blockSource.replace(TABLE_HEADER_WITHOUT_DELIMITER_ROW, '') : blockSource;
+  // A trailing delimiter may open or close. Either way it can go, since remend closes whatever is left open.
+  return remend(source.replace(TRAILING_DELIMITERS, '').replace(LINK_LABEL_WITHOUT_URL, '$1'), {
+    katex: false,
+    linkMode: 'text-only',
+  });
+}
