@@ -1,5 +1,18 @@
-import type { AppFeature } from './appFeature';
+import { ComposerScreen } from '../screens/composer/ComposerScreen';
+import { HashtagScreen } from '../screens/discover/HashtagScreen';
+import { PostDetailScreen } from '../screens/post/PostDetailScreen';
+import { COMMENT_KIND } from '../services/posts/comments';
+import { POST_KIND } from '../services/posts/postOutbox';
+import { POST_TOGGLE_KIND } from '../services/posts/postToggles';
+import { startViewReporting } from '../services/posts/postViews';
+import { MODAL_SCREEN_OPTIONS, type AppFeature } from './appFeature';
 
 export const postsFeature: AppFeature = {
-  screens: {},
+  screens: {
+    Composer: { component: ComposerScreen, options: MODAL_SCREEN_OPTIONS },
+    Hashtag: { component: HashtagScreen },
+    PostDetail: { component: PostDetailScreen },
+  },
+  outboxKinds: [POST_KIND, COMMENT_KIND, POST_TOGGLE_KIND],
+  startSession: startViewReporting,
 };

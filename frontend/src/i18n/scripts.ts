@@ -33,3 +33,7 @@ export function isolateText(text: string): string {
 export function formatHandle(handle: string): string {
   return isolateText(`@${handle}`);
 }
+
+export function formatHashtag(hashtag: string): string {
+  return isolateText(`#${hashtag}`);
+}

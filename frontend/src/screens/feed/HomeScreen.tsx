@@ -1,13 +1,86 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityBell } from '../../components/activity/ActivityBell';
+import { Avatar } from '../../components/artwork/Avatar';
+import { Touchable } from '../../components/controls/Touchable';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { ComposeButton } from '../../components/posts/ComposeButton';
+import { PostList } from '../../components/posts/PostList';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { StatusRings } from '../../components/statuses/StatusRings';
+import { useAccount } from '../../hooks/useAccount';
+import { useFeedRefresh } from '../../hooks/useFeedRefresh';
+import { useOutboxItems } from '../../services/outbox/outbox';
+import { POST_KIND } from '../../services/posts/postOutbox';
+import { useHomeFeed } from '../../services/posts/postQueries';
+import { refreshStatuses } from '../../services/statuses/statusQueries';
+import { useTheme } from '../../theme/ThemeProvider';
+import { NotificationBanner } from './NotificationBanner';
+import { PendingPostCard } from './PendingPostCard';
+
+function FeedHeader(): ReactNode {
+  const pendingPosts = useOutboxItems(POST_KIND);
+  return (
+    <>
+      <StatusRings />
+      <NotificationBanner />
+      {pendingPosts.map((item) => <PendingPostCard key={item.id} item={item} />).reverse()}
+    </>
+  );
+}
 
 export function HomeScreen(): ReactNode {
+  const { tw } = useTheme();
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const feed = useHomeFeed();
+  const listRef = useFeedRefresh(feed);
+  const newestPendingPostId = useOutboxItems(POST_KIND).at(-1)?.id;
+
+  useEffect(() => {
+    if (newestPendingPostId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestPendingPostId, listRef]);
+
+  useEffect(() => {
+    if (feed.isRefetching) void refreshStatuses();
+  }, [feed.isRefetching]);
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.home')} />
+      <TabHeader title={t('common.appName')}>
+        <ActivityBell />
+        <Touchable
+          aria-label={t('posts.home.profile')}
+          onPress={() => navigation.navigate('Profile', { userId: account.id })}
+          style={tw`p-0.5`}
+        >
+          <Avatar name={account.displayName} imageUrl={account.avatarUrl} />
+        </Touchable>
+      </TabHeader>
+      <OfflineNotice />
+      <PostList
+        ref={listRef}
+        testID="home-feed"
+        query={feed}
+        ListHeaderComponent={FeedHeader}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            title={t('posts.home.emptyTitle')}
+            message={t('posts.home.emptyMessage')}
+            action={{
+              label: t('posts.home.explore'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+            }}
+          />
+        }
+      />
+      <ComposeButton />
     </Screen>
   );
 }

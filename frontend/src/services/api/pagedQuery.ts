@@ -3,10 +3,12 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type RefetchOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { callApi } from './apiClient';
+import { queryClient } from './queryClient';
 
 export type PagedData<Item> = InfiniteData<Page<Item>>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
@@ -28,13 +30,24 @@ export function usePagedQuery<Item>({
   itemSchema,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) =>
       callApi({ url, params: { ...params, cursor: pageParam }, signal }, createPageSchema(itemSchema)),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
+
+  // A pull to refresh would otherwise request every loaded page again, one after another.
+  function refetchFirstPage(refetchOptions?: RefetchOptions): ReturnType<PagedQuery<Item>['refetch']> {
+    queryClient.setQueryData<PagedData<Item>>(
+      options.queryKey,
+      (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    );
+    return query.refetch(refetchOptions);
+  }
+
+  return { ...query, refetch: refetchFirstPage };
 }
 
 export function getPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {

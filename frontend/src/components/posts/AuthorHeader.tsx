@@ -1,0 +1,48 @@
+import type { UserSummary } from '@saanjh/contracts/account/users';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatElapsedTime } from '../../i18n/dates';
+import { formatHandle } from '../../i18n/scripts';
+import { pushScreen } from '../../navigation/pushScreen';
+import { useTimeValue } from '../../store/currentTime';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Avatar } from '../artwork/Avatar';
+import { Touchable } from '../controls/Touchable';
+import { Text } from '../text/Text';
+
+interface AuthorHeaderProps {
+  author: UserSummary;
+  createdAt: string;
+  /** Shown at the end of the row, such as the menu button. */
+  children?: ReactNode;
+}
+
+export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps): ReactNode {
+  const { tw } = useTheme();
+  const elapsedTime = useTimeValue(() => formatElapsedTime(createdAt));
+  return (
+    <View style={tw`flex-row items-start justify-between gap-1`}>
+      <Touchable
+        onPress={() => pushScreen('Profile', { userId: author.id })}
+        style={tw`min-h-11 shrink flex-row gap-2.5`}
+      >
+        <Avatar name={author.displayName} imageUrl={author.avatarUrl} />
+        <View style={tw`shrink`}>
+          <Text weight="semibold">{author.displayName}</Text>
+          <View style={tw`flex-row flex-wrap gap-x-1`}>
+            <Text variant="secondary" color="textSecondary" style={tw`shrink`}>
+              {formatHandle(author.handle)}
+            </Text>
+            <Text aria-hidden variant="secondary" color="textSecondary">
+              ·
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {elapsedTime}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+}

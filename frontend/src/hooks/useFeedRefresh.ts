@@ -1,0 +1,57 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@saanjh/contracts/durations';
+import type { Post } from '@saanjh/contracts/posts/posts';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import type { TabRoutes } from '../navigation/routes';
+import type { Unsubscribe } from '../platform/device';
+import { getPlatform } from '../platform/platformServices';
+import type { PagedQuery } from '../services/api/pagedQuery';
+import { getErrorCode } from '../services/api/requestError';
+import { combineSubscriptions } from '../services/subscriptions';
+import { useDeviceStatus } from '../store/deviceStatus';
+
+const MAX_BACKGROUND_DURATION_MS = 30 * MINUTE_MS;
+
+function subscribeToLateForeground(listener: () => void): Unsubscribe {
+  let backgroundTime = Infinity;
+  return useDeviceStatus.subscribe(({ lifecycleState }, previousStatus) => {
+    if (lifecycleState === previousStatus.lifecycleState) return;
+    const now = getPlatform().clock.getCurrentTime().getTime();
+    if (now - backgroundTime > MAX_BACKGROUND_DURATION_MS) listener();
+    backgroundTime = lifecycleState === 'background' ? now : Infinity;
+  });
+}
+
+/**
+ * Returns the ref for a tab's ranked list. The list scrolls to its top and is ranked again when its tab is pressed a
+ * second time, when the app returns after half an hour, and when its cursor has expired.
+ */
+export function useFeedRefresh(query: PagedQuery<Post>): RefObject<FlashListRef<Post> | null> {
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const hasExpired = getErrorCode(query.error) === 'feed_expired';
+
+  const refreshFeed = useEffectEvent(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    void query.refetch();
+  });
+
+  useEffect(
+    () =>
+      combineSubscriptions([
+        subscribeToLateForeground(() => refreshFeed()),
+        navigation.addListener('tabPress', () => {
+          if (navigation.isFocused()) refreshFeed();
+        }),
+      ]),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (hasExpired) refreshFeed();
+  }, [hasExpired]);
+
+  return listRef;
+}

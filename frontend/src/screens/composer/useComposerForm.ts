@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormik, type FormikProps } from 'formik';
+import { t } from 'i18next';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useEffect, useEffectEvent } from 'react';
+import { useDraft } from '../../hooks/useDraft';
+import type { ComposerParams } from '../../navigation/routes/posts';
+import { getPlatform } from '../../platform/platformServices';
+import {
+  deleteDraftFiles,
+  EMPTY_POST_DRAFT,
+  hasDraftContent,
+  postDraftSchema,
+  type PostDraft,
+} from '../../services/posts/postDraft';
+import { enqueuePost } from '../../services/posts/postOutbox';
+import { askConfirmation } from '../../store/dialogs';
+import { hideToast, showToast } from '../../store/toasts';
+import { validateDraft } from './draftValidation';
+
+function confirmDraftReplacement(): Promise<boolean> {
+  return askConfirmation({
+    icon: PenLine,
+    title: t('posts.composer.replaceTitle'),
+    message: t('posts.composer.replaceMessage'),
+    confirmLabel: t('posts.composer.replace'),
+    cancelLabel: t('posts.composer.keepDraft'),
+    isDestructive: true,
+  });
+}
+
+/** The composer's form. Its values are saved on every change: one draft for new posts, and one for each quote. */
+export function useComposerForm({
+  initialText = '',
+  initialPhotos = [],
+  aiGenerated = false,
+  quotedPostId,
+}: ComposerParams): FormikProps<PostDraft> {
+  const navigation = useNavigation();
+  const draftName = quotedPostId ? `quote/${quotedPostId}` : 'post';
+  const [savedDraft, setSavedDraft] = useDraft(draftName, postDraftSchema, EMPTY_POST_DRAFT);
+  const requestedDraft: PostDraft = {
+    text: initialText,
+    photos: initialPhotos.map((source) => ({ source, altText: source.altText })),
+    poll: null,
+    quotedPostId: quotedPostId ?? null,
+    aiGenerated,
+  };
+
+  const form = useFormik({
+    initialValues: hasDraftContent(savedDraft) ? savedDraft : requestedDraft,
+    validate: validateDraft,
+    validateOnMount: true,
+    onSubmit(draft) {
+      enqueuePost(draft);
+      setSavedDraft(EMPTY_POST_DRAFT);
+      getPlatform().haptics.playHaptic('success');
+      navigation.goBack();
+    },
+  });
+
+  function discardDraft(): void {
+    setSavedDraft(EMPTY_POST_DRAFT);
+    deleteDraftFiles(form.values.photos);
+  }
+
+  const handleOpen = useEffectEvent(async () => {
+    // The toast of the previous visit could otherwise discard the draft that is being edited.
+    hideToast();
+    const hasTwoDrafts = hasDraftContent(savedDraft) && hasDraftContent(requestedDraft);
+    if (!hasTwoDrafts || !(await confirmDraftReplacement())) return;
+    discardDraft();
+    await form.setValues(requestedDraft);
+  });
+
+  const handleClose = useEffectEvent(() => {
+    if (form.isSubmitting || !hasDraftContent(form.values)) return;
+    const isUnedited = JSON.stringify(form.values) === JSON.stringify(requestedDraft);
+    if (isUnedited) discardDraft();
+    else showToast(t('posts.composer.draftSaved'), { label: t('common.discard'), onPress: discardDraft });
+  });
+
+  useEffect(() => {
+    void handleOpen();
+    return navigation.addListener('beforeRemove', () => handleClose());
+  }, [navigation]);
+
+  useEffect(() => {
+    setSavedDraft(hasDraftContent(form.values) ? form.values : EMPTY_POST_DRAFT);
+  }, [form.values, setSavedDraft]);
+
+  return form;
+}

@@ -1,0 +1,56 @@
+import { commentSchema, type Comment } from '@saanjh/contracts/posts/comments';
+import { z } from 'zod';
+import { callApi } from '../api/apiClient';
+import { prependCachedItem, updateCachedItems } from '../api/cacheUpdates';
+import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
+import { createId } from '../ids';
+import { enqueueItem, useOutboxItems } from '../outbox/outbox';
+import type { OutboxItem, OutboxKind } from '../outbox/outboxItem';
+import { refreshPostTotals } from './postApi';
+import { POST_KEYS } from './postCache';
+
+const commentPayloadSchema = z.object({ postId: z.string(), text: z.string() });
+type CommentPayload = z.infer<typeof commentPayloadSchema>;
+export type PendingComment = OutboxItem<CommentPayload>;
+
+function getQueueName(postId: string): string {
+  return `comments/${postId}`;
+}
+
+export const COMMENT_KIND: OutboxKind<CommentPayload> = {
+  name: 'comment',
+  payloadSchema: commentPayloadSchema,
+  async sendItem({ id, payload: { postId, text } }) {
+    const comment = await callApi(
+      { method: 'POST', url: `/posts/${postId}/comments`, data: { id, text } },
+      commentSchema,
+    );
+    prependCachedItem(POST_KEYS.comments(postId), comment);
+    refreshPostTotals(postId);
+  },
+};
+
+export function enqueueComment(postId: string, text: string): void {
+  enqueueItem(COMMENT_KIND, { id: createId(), queueName: getQueueName(postId), payload: { postId, text } });
+}
+
+export async function deleteComment({ id, postId }: Comment): Promise<void> {
+  await callApi({ method: 'DELETE', url: `/comments/${id}` });
+  updateCachedItems<Comment>(POST_KEYS.comments(postId), (comments) =>
+    comments.filter((comment) => comment.id !== id),
+  );
+  refreshPostTotals(postId);
+}
+
+export function useComments(postId: string): PagedQuery<Comment> {
+  return usePagedQuery({
+    queryKey: POST_KEYS.comments(postId),
+    url: `/posts/${postId}/comments`,
+    itemSchema: commentSchema,
+    staleTime: 0,
+  });
+}
+
+export function usePendingComments(postId: string): PendingComment[] {
+  return useOutboxItems(COMMENT_KIND, getQueueName(postId));
+}
