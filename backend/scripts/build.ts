@@ -10,6 +10,7 @@ const OUTPUT_DIRECTORY = path.join(BACKEND_DIRECTORY, 'dist');
 /** The bundle finds the worker and the migrations beside itself, as their importing modules do in src/. */
 const ENTRY_POINTS = {
   main: 'src/main.ts',
+  rotateKey: 'src/rotateKey.ts',
   'parseArticle.worker': 'src/integrations/pages/parseArticle.worker.js',
 };
 

@@ -14,6 +14,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('push'), message: pushMessageSchema }),
   z.object({ type: z.literal('lock.changed') }),
+  z.object({ type: z.literal('account.deleted') }),
   ...CHAT_SERVER_EVENTS,
   ...JOURNAL_SERVER_EVENTS,
   ...SOCIAL_SERVER_EVENTS,

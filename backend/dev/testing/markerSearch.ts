@@ -7,7 +7,7 @@ import type { TestSocket } from './testSocket';
 type ContentsByLocation = Record<string, string>;
 
 /** Every table of every schema, the job queue's included, with the rows that row-level security shows to `userId`. */
-function dumpTables(databaseUrl: string, userId: string): Promise<ContentsByLocation> {
+export function dumpTables(databaseUrl: string, userId: string): Promise<ContentsByLocation> {
   return runWithConnection(databaseUrl, async (client) => {
     await client.query(`select set_config('app.user_id', $1, false)`, [userId]);
     const tables = await client.query<{ name: string }>(

@@ -17,6 +17,8 @@ export interface KeyStore {
   createDataKey(transaction: Database, userId: string): Promise<void>;
   /** Call this before opening a transaction: on a cache miss it takes a pool connection of its own. */
   getCipher(userId: string): Promise<UserCipher>;
+  /** Removes the key from this process's cache. In other processes it expires. */
+  evictCipher(userId: string): void;
 }
 
 function getMasterKeyId(masterKey: Buffer): string {
@@ -54,6 +56,7 @@ export function createKeyStore(db: Database, masterKeys: MasterKeys): KeyStore {
       await transaction.insertInto('userKeys').values(row).execute();
     },
     getCipher: (userId) => ciphers.forceFetch(userId),
+    evictCipher: (userId) => ciphers.delete(userId),
   };
 }
 

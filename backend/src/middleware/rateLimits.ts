@@ -57,3 +57,7 @@ export async function consumeAiQuota(
 export async function deleteExpiredAiQuotas({ pool }: Context): Promise<void> {
   await pool.query('delete from rate_limits where expire < $1', [Date.now()]);
 }
+
+export async function deleteAiQuotasOfUser({ pool }: Context, userId: string): Promise<void> {
+  await pool.query('delete from rate_limits where key like $1', [`%:${userId}`]);
+}

@@ -1,16 +1,30 @@
 import { EVERY_HOUR, EVERY_MINUTE } from '../jobs/jobWorker';
 import { deleteExpiredAiQuotas } from '../middleware/rateLimits';
+import { createDeletionRouter } from '../services/account/deletion.routes';
+import { resumeAccountDeletions } from '../services/account/deletion.service';
 import { deleteExpiredSessions } from '../services/auth/session.service';
 import { createLockRouter } from '../services/lock/lock.routes';
 import { completeDuePinResets } from '../services/lock/lock.service';
 import { createPushRouter } from '../services/push/push.routes';
 import type { FeatureModule } from './featureModule';
 
-export const accountModule: FeatureModule = {
-  createRouters: (context) => [createPushRouter(context), createLockRouter(context)],
-  scheduledJobs: [
-    { name: 'delete_expired_sessions', cronSchedule: EVERY_HOUR, run: deleteExpiredSessions },
-    { name: 'delete_expired_ai_quotas', cronSchedule: EVERY_HOUR, run: deleteExpiredAiQuotas },
-    { name: 'complete_due_pin_resets', cronSchedule: EVERY_MINUTE, run: completeDuePinResets },
-  ],
-};
+/** `contentModules` are the areas that an account deletion must prepare. */
+export function createAccountModule(contentModules: FeatureModule[]): FeatureModule {
+  return {
+    createRouters: (context) => [
+      createPushRouter(context),
+      createLockRouter(context),
+      createDeletionRouter(context, contentModules),
+    ],
+    scheduledJobs: [
+      { name: 'delete_expired_sessions', cronSchedule: EVERY_HOUR, run: deleteExpiredSessions },
+      { name: 'delete_expired_ai_quotas', cronSchedule: EVERY_HOUR, run: deleteExpiredAiQuotas },
+      { name: 'complete_due_pin_resets', cronSchedule: EVERY_MINUTE, run: completeDuePinResets },
+      {
+        name: 'resume_account_deletions',
+        cronSchedule: EVERY_MINUTE,
+        run: (context) => resumeAccountDeletions(context, contentModules),
+      },
+    ],
+  };
+}

@@ -1,4 +1,4 @@
-import { accountModule } from './account.module';
+import { createAccountModule } from './account.module';
 import { chatModule } from './chat.module';
 import type { FeatureModule } from './featureModule';
 import { journalModule } from './journal.module';
@@ -7,12 +7,13 @@ import { socialModule } from './social.module';
 import { studioModule } from './studio.module';
 import { vibeModule } from './vibe.module';
 
-export const FEATURE_MODULES: FeatureModule[] = [
+const CONTENT_MODULES: FeatureModule[] = [
   journalModule,
   chatModule,
   vibeModule,
   postsModule,
   socialModule,
   studioModule,
-  accountModule,
 ];
+
+export const FEATURE_MODULES: FeatureModule[] = [...CONTENT_MODULES, createAccountModule(CONTENT_MODULES)];

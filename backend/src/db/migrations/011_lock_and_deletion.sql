@@ -12,5 +12,6 @@ create index on app_locks (reset_at) where reset_at is not null;
 -- Deletions that have started. There is no foreign key, because a row outlives its user until the files are gone.
 create table account_deletions (
   user_id uuid primary key,
-  next_attempt_at timestamptz not null
+  -- Until this time, a signed URL can still add a file.
+  uploads_expire_at timestamptz not null
 );

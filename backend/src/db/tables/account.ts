@@ -36,6 +36,6 @@ export interface AccountTables {
     retryAt: Date | null;
     resetAt: Date | null;
   };
-  accountDeletions: { userId: string; nextAttemptAt: Date };
+  accountDeletions: { userId: string; uploadsExpireAt: Date };
   devices: { sessionId: string; userId: string; token: string };
 }

@@ -30,3 +30,8 @@ export function updateUser(
 ): Promise<UserRow | undefined> {
   return db.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirst();
 }
+
+/** Cascades to every row of the user, the data key included. */
+export async function deleteUser(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+}

@@ -34,6 +34,10 @@ export async function deleteSession(db: Database, sessionId: string): Promise<vo
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+export async function deleteSessionsOfUser(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
 export async function deleteSessionsExpiredBefore(db: Database, time: Date): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<', time).execute();
 }

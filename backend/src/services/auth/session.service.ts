@@ -95,6 +95,11 @@ export async function signOut(context: Context, refreshToken: string): Promise<v
   if (token) await endSession(context, token);
 }
 
+export async function endAllSessions(context: Context, userId: string): Promise<void> {
+  await sessionRepository.deleteSessionsOfUser(context.db, userId);
+  closeSessionSockets(context.eventBus, { userId });
+}
+
 export async function deleteExpiredSessions({ db }: Context): Promise<void> {
   await sessionRepository.deleteSessionsExpiredBefore(db, new Date());
   await sessionRepository.deleteTokensSupersededBefore(db, new Date(Date.now() - SESSION_IDLE_LIFETIME_MS));

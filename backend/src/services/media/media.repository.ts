@@ -88,3 +88,14 @@ export async function deleteMediaRows(db: Database, keys: string[]): Promise<voi
     .where('key', '=', sql<string>`any(${keys}::uuid[])`)
     .execute();
 }
+
+export async function hasUnprocessedMedia(db: Database, ownerId: string): Promise<boolean> {
+  const media = await db
+    .selectFrom('media')
+    .select('key')
+    .where('ownerId', '=', ownerId)
+    .where('isProcessed', '=', false)
+    .limit(1)
+    .executeTakeFirst();
+  return media !== undefined;
+}

@@ -4,9 +4,10 @@ import {
   type UploadRequest,
   type UploadResponse,
 } from '@saanjh/contracts/media/media';
-import { DAY_MS } from '@saanjh/contracts/durations';
+import { DAY_MS, SECOND_MS } from '@saanjh/contracts/durations';
 import type { Context } from '../../context';
 import { ConflictError, HttpError } from '../../errors';
+import { UPLOAD_URL_LIFETIME_SECONDS } from '../../integrations/storage/objectStore';
 import * as mediaRepository from './media.repository';
 import type { MediaRow } from './media.repository';
 import { getObjectKeys } from './objectKeys';
@@ -46,4 +47,11 @@ export async function createUploadUrl(
     key,
     ...(await storage.createUploadTarget(getObjectKeys(media).upload, { contentType, byteLength })),
   };
+}
+
+/** The time by which the URL of every unfinished upload of `userId` has expired. */
+export async function getUploadExpiryTime(context: Context, userId: string): Promise<Date> {
+  const now = context.clock.getCurrentTime();
+  const hasUnfinishedUpload = await mediaRepository.hasUnprocessedMedia(context.db, userId);
+  return hasUnfinishedUpload ? new Date(now.getTime() + UPLOAD_URL_LIFETIME_SECONDS * SECOND_MS) : now;
 }
