@@ -1,5 +1,8 @@
+import { storyReportTarget } from '../services/studio/story.service';
+import { createStudioRouter } from '../services/studio/studio.routes';
 import type { FeatureModule } from './featureModule';
 
 export const studioModule: FeatureModule = {
-  createRouters: () => [],
+  createRouters: (context) => [createStudioRouter(context)],
+  reportTargets: [storyReportTarget],
 };

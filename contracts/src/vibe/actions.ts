@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../account/users';
-import { letterBodySchema } from '../chat/letters';
-import { messageBodySchema } from '../chat/messages';
+import { letterBodySchema, MAX_LETTER_LENGTH } from '../chat/letters';
+import { MAX_MESSAGE_LENGTH, messageBodySchema } from '../chat/messages';
 import { idSchema, timestampSchema } from '../common';
 import { errorCodeSchema } from '../errors';
 import { photoSchema } from '../media/media';
-import { newPollSchema, postTextSchema } from '../posts/posts';
-import { imagePromptSchema } from '../studio/images';
+import { MAX_POST_LENGTH, newPollSchema, postTextSchema } from '../posts/posts';
+import { imagePromptSchema, MAX_IMAGE_PROMPT_LENGTH } from '../studio/images';
 
 export const MAX_RECIPIENT_COUNT = 10;
 
@@ -26,6 +26,16 @@ export const ACTION_CONTENT_SCHEMAS = {
   letter: z.object({ text: letterBodySchema, deliverAt: timestampSchema }),
   image: z.object({ prompt: imagePromptSchema }),
 } satisfies Record<ActionType, z.ZodType>;
+
+/** The limit on `text`, or on the `prompt` of an image. */
+export const MAX_ACTION_TEXT_LENGTHS: Record<ActionType, number> = {
+  post: MAX_POST_LENGTH,
+  poll: MAX_POST_LENGTH,
+  message: MAX_MESSAGE_LENGTH,
+  multi_send: MAX_MESSAGE_LENGTH,
+  letter: MAX_LETTER_LENGTH,
+  image: MAX_IMAGE_PROMPT_LENGTH,
+};
 
 export const recipientSchema = z.object({
   /** The name as the member wrote it. */

@@ -2,7 +2,7 @@ import { normalizeWords } from '../../../src/services/vibe/sources/passages';
 
 const STOP_WORDS = new Set(
   normalizeWords(`
-    a about all also am an and any are as at be been best better but by can could d describe did do does else explain
+    a about all also am an and any are as at be been best but by can could d describe did do does else explain
     find for from get give go good had has have he help her here him his how i if in into is it its just know let like
     ll look m many me more much my need not of ok okay on or our out please quick re s say says search she should show
     so some summarise summarize t tell than thanks that the their them then there these they this tips to up us ve want
@@ -31,4 +31,16 @@ export function extractKeywords(text: string): string[] {
 
 export function extractStems(text: string): string[] {
   return extractKeywords(text).map(getStem);
+}
+
+// Words that say what is asked about a subject, and name no subject themselves.
+const ASPECT_STEMS = new Set(
+  extractStems(
+    'better visit see first next time long day reach stay pack cost make start celebrate work mean detail place photo picture',
+  ),
+);
+
+/** The keywords of `text` that name a subject: `hampi` in "what should I see first in Hampi". */
+export function extractSubjectWords(text: string): string[] {
+  return extractKeywords(text).filter((word) => !ASPECT_STEMS.has(getStem(word)));
 }

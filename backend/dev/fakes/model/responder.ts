@@ -7,3 +7,8 @@ import type { ChatMessage } from '../../../src/integrations/model/chatModel';
 export type Responder =
   | { schemaName: string; createObject(messages: ChatMessage[]): unknown }
   | { systemPromptPrefix: string; createText(messages: ChatMessage[]): string };
+
+/** Reads the input of messages that `createTaskMessages` built. */
+export function parseTaskInput<Input>(messages: ChatMessage[]): Input {
+  return JSON.parse(messages.at(-1)?.content ?? '');
+}

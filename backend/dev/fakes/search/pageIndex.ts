@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { normalizeWords } from '../../../src/services/vibe/sources/passages';
-import { extractStems } from '../language/keywords';
+import { extractStems, extractSubjectWords } from '../language/keywords';
 
 const TITLE_WEIGHT = 2;
 const MIN_QUERY_SHARE = 0.5;
@@ -50,7 +50,7 @@ function scorePage({ titleStems, stems }: IndexedPage, queryStems: string[]): nu
 
 /** Best first. */
 export function searchPages(pages: IndexedPage[], query: string): IndexedPage[] {
-  const queryStems = [...new Set(extractStems(query))];
+  const queryStems = [...new Set(extractStems(extractSubjectWords(query).join(' ') || query))];
   const scoredPages = pages
     .map((page) => ({ page, score: scorePage(page, queryStems) }))
     .sort((first, second) => second.score - first.score);

@@ -1,1 +1,3 @@
-export type StudioTables = Record<never, never>;
+export interface StudioTables {
+  stories: { id: string; userId: string; ciphertext: Buffer; createdAt: Date };
+}

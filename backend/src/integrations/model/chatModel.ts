@@ -85,6 +85,8 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
       }
       // The client ends its iteration silently when the connection closes or the signal aborts.
       if (!hasFinishReason) throw new Error('stream ended without a finish_reason');
+      // A reasoning model can spend all of max_tokens before its first word.
+      if (yieldedLength === 0) throw new Error('stream ended without any text');
     } catch (cause) {
       request.signal?.throwIfAborted();
       throw new UpstreamError('model_unavailable', 'model server failed or timed out', { cause });

@@ -1,14 +1,11 @@
 import { fileURLToPath } from 'node:url';
-import { DAY_MS } from '@saanjh/contracts/durations';
 import { Router } from 'express';
 import type { Environment } from '../../config/environment';
 import { StartupError } from '../../config/startupError';
 import { UpstreamError } from '../../errors';
 import { createDirectoryStore } from './directoryStore';
 import type { ObjectStore } from './objectStore';
-import { createUrlSigner, FILE_ROUTE, type UrlSigner } from './urlSigner';
-
-const DOWNLOAD_URL_LIFETIME_DAYS = 2;
+import { createUrlSigner, FILE_ROUTE, getDownloadUrlExpiry, type UrlSigner } from './urlSigner';
 
 export interface Storage extends Omit<ObjectStore, 'sendObject' | 'uploadRouter'> {
   /** Anyone who holds the URL can read the object for one to two days. It is constant within a UTC day. */
@@ -52,10 +49,7 @@ export async function createStorage(environment: Environment): Promise<Storage> 
 
   return {
     router,
-    createDownloadUrl(key) {
-      const expiresAtMs = (Math.floor(Date.now() / DAY_MS) + DOWNLOAD_URL_LIFETIME_DAYS) * DAY_MS;
-      return urlSigner.createUrl(key, 'GET', expiresAtMs);
-    },
+    createDownloadUrl: (key) => urlSigner.createUrl(key, 'GET', getDownloadUrlExpiry()),
     createUploadTarget: store.createUploadTarget,
     putObject: (key, bytes, contentType) => store.putObject(key, bytes, contentType).catch(throwStorageError),
     getObject: (key) => store.getObject(key).catch(throwStorageError),

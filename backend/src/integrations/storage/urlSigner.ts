@@ -1,9 +1,12 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { DAY_MS } from '@saanjh/contracts/durations';
 import type { Request } from 'express';
 import { deriveKey } from '../../encryption/envelope';
 import { ForbiddenError } from '../../errors';
 
 export const FILE_ROUTE = '/files/*key';
+
+const DOWNLOAD_URL_LIFETIME_DAYS = 2;
 
 export type FileRequest = Request<{ key: string[] }>;
 
@@ -12,6 +15,11 @@ export interface UrlSigner {
   createUrl(key: string, scope: string, expiresAtMs: number): string;
   /** Returns the object key of `request`. Throws 403 unless its signature matches `scope` and has not expired. */
   verifyRequest(request: FileRequest, scope: string): string;
+}
+
+/** Constant within a UTC day, so that a download URL can be cached. */
+export function getDownloadUrlExpiry(): number {
+  return (Math.floor(Date.now() / DAY_MS) + DOWNLOAD_URL_LIFETIME_DAYS) * DAY_MS;
 }
 
 export function createUrlSigner(publicUrl: string, secret: string): UrlSigner {

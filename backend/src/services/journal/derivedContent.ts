@@ -1,4 +1,9 @@
 import type { Context } from '../../context';
+import {
+  deleteJournalAnswers,
+  publishAnswerDeletions,
+  type DeletedAnswer,
+} from '../vibe/threads/journalAnswers.service';
 import { writeJournal, type JournalWriteScope } from './journalScope';
 import { deleteCovers } from './recaps/coverStorage';
 import { deleteRecaps } from './recaps/recap.repository';
@@ -19,13 +24,16 @@ export async function removeJournalText(
   remove: (scope: RemovalScope) => Promise<void>,
 ): Promise<void> {
   const unusedCoverKeys: string[] = [];
+  const deletedAnswers: DeletedAnswer[] = [];
   await writeJournal(context, userId, (scope) => {
     async function discardDerivedContent(removedText: RemovedText): Promise<void> {
       const coverKeys =
         removedText === 'all' ? await deleteRecaps(scope) : await discardRecap(scope, removedText.localDate);
       unusedCoverKeys.push(...coverKeys);
+      deletedAnswers.push(...(await deleteJournalAnswers(scope, removedText)));
     }
     return remove({ ...scope, discardDerivedContent });
   });
   deleteCovers(context, userId, unusedCoverKeys);
+  publishAnswerDeletions(context, userId, deletedAnswers);
 }

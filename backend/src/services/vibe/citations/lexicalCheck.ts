@@ -35,8 +35,8 @@ export function computeTrigramCoverage({ trigrams }: ClaimTerms, normalizedText:
   return trigrams.filter((trigram) => normalizedText.includes(trigram)).length / (trigrams.length || 1);
 }
 
-function containsNumbers({ label, text }: Passage, numbers: string[]): boolean {
-  const passageNumbers = extractNumbers(`${label} ${text}`);
+function containsNumbers({ title, heading, text }: Passage, numbers: string[]): boolean {
+  const passageNumbers = extractNumbers(`${title} ${heading} ${text}`);
   return numbers.every((number) => passageNumbers.includes(number));
 }
 

@@ -8,10 +8,11 @@ const WORD_RUN = new RegExp(`\\S.{0,${MAX_PASSAGE_LENGTH - 1}}(?=\\s|$)|\\S{${MA
 
 /** The unit of ranking and of the citation check: a few sentences under one heading. */
 export interface Passage {
-  /** The document's title and the heading, which often name a subject that `text` leaves out. */
-  label: string;
+  /** The title of the document. It and `heading` often name a subject that `text` leaves out. */
+  title: string;
+  heading: string;
   text: string;
-  /** `label` and `text` after `normalizeWords`. */
+  /** All three after `normalizeWords`. */
   normalizedText: string;
 }
 
@@ -35,8 +36,8 @@ export function getCharacterGrams(text: string, gramLength: number): string[] {
   );
 }
 
-export function createPassage(text: string, label = ''): Passage {
-  return { label, text, normalizedText: normalizeWords(`${label} ${text}`) };
+export function createPassage(text: string, title = '', heading = ''): Passage {
+  return { title, heading, text, normalizedText: normalizeWords(`${title} ${heading} ${text}`) };
 }
 
 function splitLongBlock(text: string): string[] {
@@ -57,5 +58,5 @@ export function splitIntoPassages(title: string, blocks: PageBlock[]): Passage[]
       }
     }
   }
-  return groups.map(({ heading, text }) => createPassage(text, heading ? `${title} › ${heading}` : title));
+  return groups.map(({ heading, text }) => createPassage(text, title, heading));
 }

@@ -1,0 +1,24 @@
+import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
+import { Router } from 'express';
+import type { Context } from '../../../context';
+import { clearMemories, deleteMemory, listMemories } from './memory.service';
+
+export function createMemoryRouter(context: Context): Router {
+  const router = Router();
+
+  router.get('/vibe/memories', async (request, response) => {
+    response.json(await listMemories(context, request.userId, pageQuerySchema.parse(request.query)));
+  });
+
+  router.delete('/vibe/memories', async (request, response) => {
+    await clearMemories(context, request.userId);
+    response.status(204).end();
+  });
+
+  router.delete('/vibe/memories/:id', async (request, response) => {
+    await deleteMemory(context, request.userId, idParamsSchema.parse(request.params).id);
+    response.status(204).end();
+  });
+
+  return router;
+}
