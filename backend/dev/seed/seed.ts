@@ -4,6 +4,7 @@ import { CHAT_SEED_STEPS } from './chat/steps';
 import { JOURNAL_SEED_STEPS } from './journal/steps';
 import { seedPeople } from './people';
 import { POSTS_SEED_STEPS } from './posts/steps';
+import { markOldActivityRead } from './social/activity';
 import { SOCIAL_SEED_STEPS } from './social/steps';
 import { STUDIO_SEED_STEPS } from './studio/steps';
 import { VIBE_SEED_STEPS } from './vibe/steps';
@@ -11,6 +12,7 @@ import { VIBE_SEED_STEPS } from './vibe/steps';
 const SEED_STEPS = [
   ...SOCIAL_SEED_STEPS,
   ...POSTS_SEED_STEPS,
+  markOldActivityRead,
   ...CHAT_SEED_STEPS,
   ...JOURNAL_SEED_STEPS,
   ...VIBE_SEED_STEPS,

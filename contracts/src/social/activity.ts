@@ -10,6 +10,10 @@ export type MemberActivityKind = (typeof MEMBER_ACTIVITY_KINDS)[number];
 export const MODERATION_ACTIVITY_KINDS = ['report_actioned', 'report_dismissed', 'content_hidden'] as const;
 export type ModerationActivityKind = (typeof MODERATION_ACTIVITY_KINDS)[number];
 
+export function isModerationKind(kind: ActivityKind): kind is ModerationActivityKind {
+  return MODERATION_ACTIVITY_KINDS.some((moderationKind) => moderationKind === kind);
+}
+
 export const activityKindSchema = z.enum([...MEMBER_ACTIVITY_KINDS, ...MODERATION_ACTIVITY_KINDS]);
 export type ActivityKind = z.infer<typeof activityKindSchema>;
 

@@ -7,10 +7,13 @@ import {
 } from '@saanjh/contracts/account/users';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
+import type { LocalPhoto } from '../../platform/files';
 
 export interface IdentityValues {
   displayName: string;
   handle: string;
+  /** Undefined keeps the saved avatar, and null removes it. */
+  avatar?: LocalPhoto | null;
 }
 
 export function getHandleRule(): string {

@@ -1,6 +1,7 @@
 import type { Photo as PhotoRecord } from '@saanjh/contracts/media/media';
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -13,10 +14,21 @@ import { MediaLabel } from '../text/MediaLabel';
 
 interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'onLoadEnd'> {
   photo: PhotoRecord;
-  /** A thumbnail has at most 640 px a side, enough for half the screen's width. */
-  size?: 'thumbnail' | 'full';
+  /** A thumbnail has at most 640 px a side, enough for half the screen's width. An icon is too small for a text label. */
+  size?: 'icon' | 'thumbnail' | 'full';
   /** Must give the photo a size, so that the layout is final before it loads. */
   style?: StyleProp<ViewStyle>;
+}
+
+function AiLabel({ isIcon }: { isIcon: boolean }): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  if (!isIcon) return <MediaLabel label={t('common.aiGenerated')} style={tw`bottom-2 start-2`} />;
+  return (
+    <View aria-label={t('common.aiGenerated')} style={tw`absolute bottom-1 rounded-full bg-scrim p-1`}>
+      <Icon icon={Sparkles} size={10} color="onMedia" />
+    </View>
+  );
 }
 
 /** A stored photo over its blur placeholder, with the "AI-generated" label when it applies. */
@@ -55,7 +67,7 @@ export function Photo({
           <Icon icon={ImageOff} color="onMedia" />
         </View>
       )}
-      {photo.aiGenerated && <MediaLabel label={t('common.aiGenerated')} style={tw`bottom-2 start-2`} />}
+      {photo.aiGenerated && <AiLabel isIcon={size === 'icon'} />}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppMark } from '../../components/artwork/AppMark';
 import { Button } from '../../components/controls/Button';
+import { AvatarField } from '../../components/identity/AvatarField';
 import { IdentityFields } from '../../components/identity/IdentityFields';
 import { validateIdentity } from '../../components/identity/identityValidation';
 import { Screen } from '../../components/layout/Screen';
@@ -13,8 +13,9 @@ import { InlineNotice } from '../../components/states/InlineNotice';
 import { Text } from '../../components/text/Text';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { reportUnexpectedError } from '../../services/errorReports';
-import { ACCOUNT_QUERY, updateAccount } from '../../services/session/account';
+import { ACCOUNT_QUERY } from '../../services/session/account';
 import { signOut } from '../../services/session/authentication';
+import { saveProfile } from '../../services/social/profileWrites';
 import { getAppLanguage } from '../../store/preferences';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -22,7 +23,7 @@ export function ProfileSetupScreen(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { data: account } = useQuery(ACCOUNT_QUERY);
-  const saveMutation = useMutation({ mutationFn: updateAccount, onError: reportUnexpectedError });
+  const saveMutation = useMutation({ mutationFn: saveProfile, onError: reportUnexpectedError });
   const form = useFormik({
     initialValues: { displayName: account?.displayName ?? '', handle: '' },
     validate: validateIdentity,
@@ -32,7 +33,6 @@ export function ProfileSetupScreen(): ReactNode {
   return (
     <Screen>
       <ScrollContent contentContainerStyle={tw`gap-5 px-6 pt-6`}>
-        <AppMark size={44} />
         <View style={tw`gap-2`}>
           <Text role="heading" variant="title">
             {t('auth.setup.title')}
@@ -40,6 +40,7 @@ export function ProfileSetupScreen(): ReactNode {
           <Text color="textSecondary">{t('auth.setup.subtitle')}</Text>
         </View>
         <FormikProvider value={form}>
+          <AvatarField savedUrl={account?.avatarUrl} />
           <IdentityFields />
         </FormikProvider>
         <View style={tw`grow justify-end gap-2`}>

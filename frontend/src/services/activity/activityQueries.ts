@@ -6,12 +6,14 @@ import {
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../platform/device';
 import { callApi } from '../api/apiClient';
+import { updateCachedItems } from '../api/cacheUpdates';
 import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { subscribeToServerEvent } from '../realtime/serverEvents';
 import { combineSubscriptions } from '../subscriptions';
 
 const ACTIVITY_KEY = ['activity'];
+const ITEMS_KEY = [...ACTIVITY_KEY, 'items'];
 // Larger than other pages, because several items can merge into one row.
 const PAGE_SIZE = 50;
 
@@ -26,7 +28,7 @@ export function useUnreadActivityCount(): number {
 
 export function useActivityItems(): PagedQuery<ActivityItem> {
   return usePagedQuery({
-    queryKey: [...ACTIVITY_KEY, 'items'],
+    queryKey: ITEMS_KEY,
     url: '/activity',
     params: { limit: PAGE_SIZE },
     itemSchema: activityItemSchema,
@@ -46,6 +48,9 @@ export async function markActivityRead(until: string): Promise<void> {
   );
   await queryClient.cancelQueries(UNREAD_QUERY);
   queryClient.setQueryData(UNREAD_QUERY.queryKey, unreadActivity);
+  updateCachedItems<ActivityItem>(ITEMS_KEY, (items) =>
+    items.map((item) => (item.createdAt <= until ? { ...item, isRead: true } : item)),
+  );
 }
 
 export function watchActivity(): Unsubscribe {

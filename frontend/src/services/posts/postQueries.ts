@@ -17,16 +17,15 @@ export function useForYouFeed(): PagedQuery<Post> {
   return usePagedQuery({ ...RANKED_LIST_OPTIONS, queryKey: POST_KEYS.forYou, url: '/feed/for-you' });
 }
 
-export function useAuthorPosts(userId: string, listName: AuthorListName): PagedQuery<Post> {
-  return usePagedQuery({
-    ...PERSISTED_LIST_OPTIONS,
-    queryKey: POST_KEYS.author(userId, listName),
-    url: `/users/${userId}/${listName}`,
-  });
-}
+export type ProfileListName = AuthorListName | 'bookmarks';
 
-export function useBookmarkedPosts(): PagedQuery<Post> {
-  return usePagedQuery({ ...PERSISTED_LIST_OPTIONS, queryKey: POST_KEYS.bookmarks, url: '/bookmarks' });
+/** `bookmarks` are always the signed-in member's own. */
+export function useProfilePosts(userId: string, listName: ProfileListName): PagedQuery<Post> {
+  const source =
+    listName === 'bookmarks'
+      ? { queryKey: POST_KEYS.bookmarks, url: '/bookmarks' }
+      : { queryKey: POST_KEYS.author(userId, listName), url: `/users/${userId}/${listName}` };
+  return usePagedQuery({ ...PERSISTED_LIST_OPTIONS, ...source });
 }
 
 export function useHashtagPosts(hashtag: string): PagedQuery<Post> {

@@ -6,9 +6,11 @@ import { askConfirmation } from '../../store/dialogs';
 import { showErrorToast, showToast } from '../../store/toasts';
 import { callApi } from '../api/apiClient';
 import { queryClient } from '../api/queryClient';
+import { removeAuthorPosts } from '../posts/postCache';
 
 async function setBlocked(userId: string, isBlocked: boolean): Promise<void> {
   await callApi({ method: isBlocked ? 'put' : 'delete', url: `/users/${userId}/block` });
+  if (isBlocked) removeAuthorPosts(userId);
   // A block changes what the server returns in every area: posts, comments, search, statuses and chats.
   await queryClient.invalidateQueries();
 }

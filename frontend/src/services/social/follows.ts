@@ -2,15 +2,18 @@ import type { ProfileSummary } from '@saanjh/contracts/social/profiles';
 import { useMutation } from '@tanstack/react-query';
 import { callApi } from '../api/apiClient';
 import { updateCachedItems } from '../api/cacheUpdates';
+import { PEOPLE_SEARCH_KEY } from '../search/searchQueries';
 import { FOLLOW_LISTS_KEY, refreshPeople } from './profileQueries';
 
 export type FollowTarget = Pick<ProfileSummary, 'id' | 'isFollowing'> & Partial<ProfileSummary>;
 
 async function setFollowing(userId: string, isFollowing: boolean): Promise<void> {
   await callApi({ method: isFollowing ? 'put' : 'delete', url: `/users/${userId}/follow` });
-  updateCachedItems<ProfileSummary>(FOLLOW_LISTS_KEY, (people) =>
-    people.map((person) => (person.id === userId ? { ...person, isFollowing } : person)),
-  );
+  for (const queryKey of [FOLLOW_LISTS_KEY, PEOPLE_SEARCH_KEY]) {
+    updateCachedItems<FollowTarget>(queryKey, (people) =>
+      people.map((person) => (person.id === userId ? { ...person, isFollowing } : person)),
+    );
+  }
   await refreshPeople();
 }
 

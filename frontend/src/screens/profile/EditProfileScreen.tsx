@@ -1,0 +1,88 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { bioSchema, MAX_BIO_LENGTH } from '@saanjh/contracts/account/users';
+import { useMutation } from '@tanstack/react-query';
+import { FormikProvider, useFormik } from 'formik';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { FormInput } from '../../components/controls/FormInput';
+import { AvatarField } from '../../components/identity/AvatarField';
+import { IdentityFields } from '../../components/identity/IdentityFields';
+import { validateIdentity, type IdentityValues } from '../../components/identity/identityValidation';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { useAccount } from '../../hooks/useAccount';
+import type { ScreenProps } from '../../navigation/routes';
+import { saveProfile } from '../../services/social/profileWrites';
+import { askConfirmation } from '../../store/dialogs';
+import { useTheme } from '../../theme/ThemeProvider';
+
+interface ProfileValues extends IdentityValues {
+  bio: string;
+}
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { displayName, handle, bio, avatarUrl } = useAccount();
+  const saveMutation = useMutation({ mutationFn: saveProfile });
+  const form = useFormik<ProfileValues>({
+    initialValues: { displayName, handle, bio },
+    validate: (values) => ({
+      ...validateIdentity(values),
+      ...(!bioSchema.safeParse(values.bio).success && {
+        bio: t('auth.setup.nameTooLong', { max: MAX_BIO_LENGTH }),
+      }),
+    }),
+    onSubmit: (values) => saveMutation.mutate(values),
+  });
+
+  usePreventRemove(form.dirty && !saveMutation.isSuccess, async ({ data }) => {
+    const shouldDiscard = await askConfirmation({
+      icon: Trash,
+      title: t('social.profile.discardTitle'),
+      message: t('social.profile.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+    if (shouldDiscard) navigation.dispatch(data.action);
+  });
+
+  // Leaves in an effect, because removal is prevented until the render that follows the save.
+  useEffect(() => {
+    if (saveMutation.isSuccess) navigation.goBack();
+  }, [saveMutation.isSuccess, navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('social.profile.edit')}>
+        <Button
+          isCompact
+          label={t('common.save')}
+          isDisabled={!form.dirty}
+          isBusy={saveMutation.isPending}
+          onPress={form.submitForm}
+        />
+      </ScreenHeader>
+      <OfflineNotice message={t('common.needsInternet')} />
+      <ScrollContent contentContainerStyle={tw`gap-5 pt-3`}>
+        <FormikProvider value={form}>
+          <AvatarField savedUrl={avatarUrl} />
+          <IdentityFields />
+        </FormikProvider>
+        <FormInput
+          multiline
+          label={t('social.profile.bio')}
+          placeholder={t('social.profile.bioPlaceholder')}
+          maxGraphemeCount={MAX_BIO_LENGTH}
+          value={form.values.bio}
+          error={form.errors.bio}
+          onChangeText={form.handleChange('bio')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
