@@ -1,5 +1,24 @@
-import type { AppFeature } from './appFeature';
+import { HistoryScreen } from '../screens/vibe/history/HistoryScreen';
+import { MemoryScreen } from '../screens/vibe/memory/MemoryScreen';
+import { SourcePageScreen } from '../screens/vibe/sources/SourcePageScreen';
+import { VoiceScreen } from '../screens/vibe/voice/VoiceScreen';
+import { combineSubscriptions } from '../services/subscriptions';
+import { startAnswerRecovery } from '../services/vibe/answerRecovery';
+import { useCurrentThread } from '../services/vibe/currentThread';
+import { useLiveTurns } from '../services/vibe/liveTurns';
+import { MODAL_SCREEN_OPTIONS, type AppFeature } from './appFeature';
+
+function clearVibeState(): void {
+  useCurrentThread.setState(useCurrentThread.getInitialState());
+  useLiveTurns.setState({}, true);
+}
 
 export const vibeFeature: AppFeature = {
-  screens: {},
+  screens: {
+    Memory: { component: MemoryScreen },
+    SourcePage: { component: SourcePageScreen, options: MODAL_SCREEN_OPTIONS },
+    VibeHistory: { component: HistoryScreen },
+    VoiceMode: { component: VoiceScreen, options: MODAL_SCREEN_OPTIONS },
+  },
+  startSession: () => combineSubscriptions([startAnswerRecovery(), clearVibeState]),
 };

@@ -1,9 +1,9 @@
 import { Fragment, useContext, type ReactNode } from 'react';
-import { isRightToLeftText } from '../../i18n/scripts';
 import type { Span } from '../../services/markdown/markdownTypes';
 import { getSpanText } from '../../services/markdown/spans';
 import { CODE_FONT } from '../../theme/codeFont';
 import { useTheme } from '../../theme/ThemeProvider';
+import { Paragraph } from '../text/Paragraph';
 import { Text, type TextProps } from '../text/Text';
 import { MarkdownContext } from './markdownContext';
 
@@ -15,9 +15,8 @@ export function MarkdownText({
   spans,
   ...textProps
 }: { spans: Span[] } & Omit<TextProps, 'style'>): ReactNode {
-  const theme = useTheme();
+  const { tw } = useTheme();
   const { CitationComponent } = useContext(MarkdownContext);
-  const isRightToLeft = isRightToLeftText(getSpanText(spans)) ?? theme.isRightToLeft;
 
   function renderSpan(span: Span, index: number): ReactNode {
     if (span.type === 'citation') {
@@ -34,7 +33,7 @@ export function MarkdownText({
         key={index}
         weight={isBold ? 'semibold' : undefined}
         style={[
-          theme.tw.style(isItalic && 'italic', isStruck && 'line-through', isCode && 'bg-surfaceMuted'),
+          tw.style(isItalic && 'italic', isStruck && 'line-through', isCode && 'bg-surfaceMuted'),
           isCode && CODE_FONT,
         ]}
       >
@@ -43,15 +42,10 @@ export function MarkdownText({
     );
   }
 
+  // Android's default break strategy moves earlier line breaks whenever a word is added.
   return (
-    <Text
-      align={isRightToLeft === theme.isRightToLeft ? 'start' : 'end'}
-      style={{ writingDirection: isRightToLeft ? 'rtl' : 'ltr' }}
-      // Android's default strategy moves earlier line breaks whenever a word is added.
-      textBreakStrategy="simple"
-      {...textProps}
-    >
+    <Paragraph text={getSpanText(spans)} textBreakStrategy="simple" {...textProps}>
       {spans.map(renderSpan)}
-    </Text>
+    </Paragraph>
   );
 }

@@ -1,13 +1,40 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
-import { TabHeader } from '../../components/layout/TabHeader';
+import { LockGate } from '../../components/lock/LockGate';
+import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { useCurrentThread } from '../../services/vibe/currentThread';
+import { stopReadingAloud } from '../../services/voice/readAloud';
+import { Greeting } from './Greeting';
+import { ThreadView } from './ThreadView';
+import { VibeComposer } from './VibeComposer';
+import { VibeHeader } from './VibeHeader';
 
-export function VibeScreen(): ReactNode {
+function VibeContent(): ReactNode {
   const { t } = useTranslation();
+  const threadId = useCurrentThread((thread) => thread.threadId);
+  const inputRef = useRef<TextInput>(null);
+  const greeting = <Greeting onStartTyping={() => inputRef.current?.focus()} />;
+
+  useFocusEffect(useCallback(() => stopReadingAloud, []));
+  useEffect(() => stopReadingAloud, [threadId]);
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.vibe')} />
+      <VibeHeader />
+      <OfflineNotice message={t('common.needsInternet')} />
+      {threadId === null ? greeting : <ThreadView key={threadId} threadId={threadId} emptyState={greeting} />}
+      <VibeComposer inputRef={inputRef} />
     </Screen>
+  );
+}
+
+export function VibeScreen(): ReactNode {
+  return (
+    <LockGate>
+      <VibeContent />
+    </LockGate>
   );
 }

@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+import type { LanguageCode } from '@saanjh/contracts/languages';
+import type { Phone } from './phone';
+
+export async function sendToVibe(phone: Phone, text: string): Promise<void> {
+  await phone.openTab('Vibe');
+  await phone.page.getByRole('textbox', { name: 'Ask Vibe anything' }).fill(text);
+  await phone.getButton('Send').click();
+}
+
+/** Sends `text`, and waits until the answer has ended. */
+export async function askVibeOnPhone(phone: Phone, text: string): Promise<void> {
+  await sendToVibe(phone, text);
+  await expect(phone.getButton('Voice mode')).toBeVisible({ timeout: 30_000 });
+}
+
+export async function askInNewThread(phone: Phone, text: string): Promise<void> {
+  await phone.openTab('Vibe');
+  await phone.getButton('New conversation').click();
+  await askVibeOnPhone(phone, text);
+}
+
+export async function openVoiceMode(phone: Phone): Promise<void> {
+  await phone.openTab('Vibe');
+  await phone.getButton('Voice mode').click();
+}
+
+export async function waitUntilListening(phone: Phone, language: LanguageCode): Promise<void> {
+  await expect
+    .poll(async () => (await phone.readDevice()).listeningLanguage, { timeout: 30_000 })
+    .toBe(language);
+}
+
+/** Waits until the recognizer listens in `recognizerLanguage`, and then says `transcript`. */
+export async function speakToVibe(
+  phone: Phone,
+  recognizerLanguage: LanguageCode,
+  transcript: string,
+): Promise<void> {
+  await waitUntilListening(phone, recognizerLanguage);
+  const questionRequest = phone.page.waitForRequest(/\/vibe\/stream/);
+  await phone.page.evaluate((text) => window.preview.speakToRecognizer(text), transcript);
+  await questionRequest;
+}

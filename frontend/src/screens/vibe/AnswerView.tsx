@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Memory } from '@saanjh/contracts/vibe/memories';
+import Brain from 'lucide-react-native/icons/brain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '../../components/controls/Touchable';
+import { HelplineCard } from '../../components/HelplineCard';
+import { PersonRow } from '../../components/people/PersonRow';
+import { IconText } from '../../components/text/IconText';
+import { isolateText } from '../../i18n/scripts';
+import { retryTurn } from '../../services/vibe/questions';
+import type { AnsweredTurn } from '../../services/vibe/turns';
+import { useTheme } from '../../theme/ThemeProvider';
+import { ActionCard } from './actions/ActionCard';
+import { AnswerProblem } from './AnswerProblem';
+import { AnswerStatus } from './AnswerStatus';
+import { AnswerText } from './AnswerText';
+import { AnswerToolbar } from './AnswerToolbar';
+import { SourceChips } from './sources/SourceChips';
+
+interface AnswerViewProps {
+  turn: AnsweredTurn;
+  canRetry: boolean;
+}
+
+function SavedMemoryLink({ memory }: { memory: Memory }): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      role="link"
+      onPress={() => navigation.navigate('Memory')}
+      style={tw`min-h-11 justify-center self-start rounded-tile bg-surfaceMuted px-3 py-2`}
+    >
+      <IconText icon={Brain} color="accent">
+        {t('vibe.answer.remembered', { fact: isolateText(memory.text) })}
+      </IconText>
+    </Touchable>
+  );
+}
+
+export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
+  const { tw } = useTheme();
+  const { answer } = turn;
+  const onRetry = canRetry ? () => retryTurn(turn) : undefined;
+  const hasToolbar = answer.state === 'stopped' || (answer.state !== 'streaming' && answer.content !== '');
+
+  return (
+    <View>
+      <AnswerStatus answer={answer} />
+      <View style={tw`gap-2`}>
+        {answer.content !== '' && <AnswerText answer={answer} />}
+        {answer.people.length > 0 && (
+          <View style={tw`card px-4 py-1`}>
+            {answer.people.map((person) => (
+              <PersonRow key={person.id} person={person} />
+            ))}
+          </View>
+        )}
+        {answer.action && answer.state !== 'streaming' && (
+          <ActionCard threadId={answer.threadId} action={answer.action} />
+        )}
+        {answer.showsHelpline && <HelplineCard />}
+        <SourceChips sources={answer.sources} />
+        <AnswerProblem turn={turn} onRetry={onRetry} />
+        {answer.savedMemories.map((memory) => (
+          <SavedMemoryLink key={memory.id} memory={memory} />
+        ))}
+      </View>
+      {hasToolbar && !answer.action && <AnswerToolbar answer={answer} onRetry={onRetry} />}
+    </View>
+  );
+}

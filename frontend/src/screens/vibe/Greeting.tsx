@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import Mail from 'lucide-react-native/icons/mail';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AssistantIndicator } from '../../components/artwork/AssistantIndicator';
+import { IconTile } from '../../components/artwork/IconTile';
+import { Button } from '../../components/controls/Button';
+import { Touchable } from '../../components/controls/Touchable';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Text } from '../../components/text/Text';
+import { useAccount } from '../../hooks/useAccount';
+import { isolateText } from '../../i18n/scripts';
+import { insertStarter, STARTER_NAMES, type StarterName } from '../../services/vibe/questionDraft';
+import { askQuestion } from '../../services/vibe/questions';
+import { useTimeValue } from '../../store/currentTime';
+import { useTheme } from '../../theme/ThemeProvider';
+import { HorizontalList } from './HorizontalList';
+
+const STARTER_ICONS = { lookUp: Globe, post: PencilLine, letter: Mail, story: ScrollText };
+const SUGGESTION_NAMES = ['sleep', 'travel', 'festival', 'running', 'money'] as const;
+
+function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
+  const hour = now.getHours();
+  if (hour >= 4 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
+}
+
+function StarterCard({ name, onPress }: { name: keyof typeof STARTER_ICONS; onPress(): void }): ReactNode {
+  const { tw, isLargeText } = useTheme();
+  const { t } = useTranslation();
+
+  return (
+    <Touchable onPress={onPress} style={tw.style('card grow p-3.5', isLargeText ? 'w-full' : 'w-2/5')}>
+      <IconTile icon={STARTER_ICONS[name]} />
+      <Text weight="semibold" style={tw`mt-2`}>
+        {t(`vibe.starters.${name}.title`)}
+      </Text>
+      <Text variant="secondary" color="textSecondary">
+        {t(`vibe.starters.${name}.subtitle`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** What a new thread shows: what Vibe can do, and questions to ask with one tap. */
+export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dayPeriod = useTimeValue(getDayPeriod);
+  const [firstName = ''] = useAccount().displayName.split(/\s/);
+
+  function selectStarter(name: StarterName): void {
+    insertStarter(name);
+    onStartTyping();
+  }
+
+  return (
+    <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={tw`gap-2 pb-0`}>
+      <View style={tw`grow items-center justify-center gap-1.5 pb-3`}>
+        <AssistantIndicator size={168} hasHalo />
+        <Text role="heading" variant="title" align="center" style={tw`mt-2`}>
+          {t(`vibe.greeting.${dayPeriod}`, { name: isolateText(firstName) })}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('vibe.greeting.promise')}
+        </Text>
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2.5`}>
+        {STARTER_NAMES.map((name) => (
+          <StarterCard key={name} name={name} onPress={() => selectStarter(name)} />
+        ))}
+        <StarterCard name="story" onPress={() => navigation.navigate('StoryStudio')} />
+      </View>
+      <HorizontalList>
+        {SUGGESTION_NAMES.map((name) => {
+          const question = t(`vibe.suggestions.${name}`);
+          return (
+            <Button
+              key={name}
+              isCompact
+              variant="secondary"
+              label={question}
+              onPress={() => askQuestion(question)}
+            />
+          );
+        })}
+      </HorizontalList>
+    </ScrollContent>
+  );
+}

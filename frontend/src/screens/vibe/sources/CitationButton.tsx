@@ -1,0 +1,37 @@
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '../../../components/controls/Touchable';
+import type { CitationSpan } from '../../../services/markdown/markdownTypes';
+import { findCitation } from '../../../services/vibe/sources';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { AnswerSourcesContext } from './answerSourcesContext';
+import { getSourceNumberSize, SourceNumber } from './SourceNumber';
+
+const LEADING_GAP = 4;
+const HIT_SLOP = 14;
+const HEIGHT_ABOVE_BASELINE = 0.78;
+
+/** The inline number after a claim. A tap opens the citation sheet. */
+export function CitationButton({ citation }: { citation: CitationSpan }): ReactNode {
+  const { tw, fontScale } = useTheme();
+  const { t } = useTranslation();
+  const { citations, onSelectCitation } = useContext(AnswerSourcesContext);
+  const index = citation.sourceIndex;
+  const isUnsupported = findCitation(citations, citation)?.supportStatus === 'unsupported';
+  const { width, height } = getSourceNumberSize(fontScale, isUnsupported);
+
+  // A view inside text stands on the baseline. The pill hangs below its box, so that it does not stretch the line.
+  return (
+    <Touchable
+      aria-label={t(isUnsupported ? 'vibe.citation.unsupportedLabel' : 'vibe.citation.label', { index })}
+      hitSlop={HIT_SLOP}
+      onPress={() => onSelectCitation?.(citation)}
+      style={{ width: width + LEADING_GAP, height: height * HEIGHT_ABOVE_BASELINE }}
+    >
+      <View style={tw`absolute end-0 top-0`}>
+        <SourceNumber index={index} isUnsupported={isUnsupported} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,60 @@
+import { useId, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
+import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { AssistantIndicator } from '../../../components/artwork/AssistantIndicator';
+import { SvgBackground } from '../../../components/artwork/SvgBackground';
+import { Touchable } from '../../../components/controls/Touchable';
+import { useVoiceState } from '../../../services/voice/voiceState';
+import { FADE_DURATION_MS, FIRM_SPRING } from '../../../theme/motion';
+import { useTheme } from '../../../theme/ThemeProvider';
+
+const MAX_DIAMETER = 280;
+const HEIGHT_FRACTION = 0.84;
+const MAX_LEVEL_GROWTH = 0.18;
+const PAUSED_OPACITY = 0.55;
+
+/** The sun swells with the member's voice and pulses while Vibe answers. It shrinks to make room for a card. */
+export function VoiceSun({ onPress }: { onPress(): unknown }): ReactNode {
+  const { tw, gradient } = useTheme();
+  const { t } = useTranslation();
+  const glowId = useId();
+  const phase = useVoiceState((state) => state.phase);
+  const inputLevel = useVoiceState((state) => (state.phase === 'listening' ? state.inputLevel : 0));
+  const [diameter, setDiameter] = useState(0);
+  const isAnswering = phase === 'thinking' || phase === 'speaking';
+  const sunStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(phase === 'paused' ? PAUSED_OPACITY : 1, { duration: FADE_DURATION_MS }),
+    transform: [{ scale: withSpring(1 + inputLevel * MAX_LEVEL_GROWTH, FIRM_SPRING) }],
+  }));
+
+  return (
+    <View
+      style={tw`-mx-4 min-h-28 grow items-center justify-center`}
+      onLayout={({ nativeEvent }) =>
+        setDiameter(Math.min(nativeEvent.layout.height * HEIGHT_FRACTION, MAX_DIAMETER))
+      }
+    >
+      <SvgBackground viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <RadialGradient id={glowId}>
+            <Stop offset={0} stopColor={gradient[2]} stopOpacity={0.5} />
+            <Stop offset={1} stopColor={gradient[2]} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect x={-25} width={150} height={100} fill={`url(#${glowId})`} />
+      </SvgBackground>
+      <Touchable
+        aria-label={t('vibe.voice.interrupt')}
+        disabled={!isAnswering}
+        onPress={onPress}
+        style={tw`absolute`}
+      >
+        <Animated.View style={sunStyle}>
+          <AssistantIndicator size={diameter} hasHalo isWorking={isAnswering} />
+        </Animated.View>
+      </Touchable>
+    </View>
+  );
+}

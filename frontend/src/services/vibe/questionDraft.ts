@@ -1,0 +1,31 @@
+import { t } from 'i18next';
+import { saveDraft, useDraftStore } from '../storage/drafts';
+import { removeLiveTurn } from './liveTurns';
+import type { Turn } from './turns';
+
+export const QUESTION_DRAFT_NAME = 'vibe/question';
+
+export const STARTER_NAMES = ['lookUp', 'post', 'letter'] as const;
+export type StarterName = (typeof STARTER_NAMES)[number];
+
+function getDraftText(): string {
+  return String(useDraftStore.getState()[QUESTION_DRAFT_NAME] ?? '');
+}
+
+/** Puts opening words such as "Post that" before what the member typed, in place of any other starter's. */
+export function insertStarter(starterName: StarterName): void {
+  const draftText = getDraftText();
+  const previousStarter = STARTER_NAMES.map((name) => t(`vibe.starters.${name}.text`)).find((text) =>
+    draftText.startsWith(text),
+  );
+  saveDraft(
+    QUESTION_DRAFT_NAME,
+    t(`vibe.starters.${starterName}.text`) + draftText.slice(previousStarter?.length),
+  );
+}
+
+/** Moves a question that did not reach the server back into the composer. */
+export function restoreUnsentQuestion({ question }: Turn): void {
+  saveDraft(QUESTION_DRAFT_NAME, `${question.content}\n${getDraftText()}`.trim());
+  removeLiveTurn(question.threadId);
+}
