@@ -12,16 +12,24 @@ export const timestampSchema = z.iso.datetime({ offset: true });
 /** A calendar day as `YYYY-MM-DD`, with no time zone. */
 export const localDateSchema = z.iso.date();
 
+// Each check constructs an Intl format, which is slow. Lowercase names keep the set finite.
+const validTimeZones = new Set<string>();
+
 function isTimeZone(timeZone: string): boolean {
+  if (validTimeZones.has(timeZone.toLowerCase())) return true;
   try {
     new Date(0).toLocaleDateString('en', { timeZone });
+    validTimeZones.add(timeZone.toLowerCase());
     return true;
   } catch {
     return false;
   }
 }
 
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'must be an IANA time zone name');
+export const timeZoneSchema = z
+  .string()
+  .regex(/^[\w/:+-]{1,64}$/)
+  .refine(isTimeZone, 'must be an IANA time zone name');
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(512).optional(),

@@ -27,6 +27,8 @@ create table journal_entries (
   unique (user_id, local_date)
 );
 create index on journal_entries (user_id, change_number);
+-- Lets the streak read only an index.
+create index on journal_entries (user_id, local_date) where has_messages;
 
 create table journal_recap_weeks (
   id uuid primary key default gen_random_uuid(),

@@ -101,9 +101,8 @@ export async function listWrittenDayNumbers(db: Database, userId: string): Promi
 export async function upsertEntry(
   { db, userId, journal }: JournalWriteScope,
   localDate: string,
-  flags: { hasMessages?: true } = {},
 ): Promise<string> {
-  const changes = { ...flags, changeNumber: journal.changeNumber };
+  const changes = { changeNumber: journal.changeNumber };
   const { id } = await db
     .insertInto('journalEntries')
     .values({ userId, localDate, ...changes })

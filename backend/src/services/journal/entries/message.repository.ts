@@ -1,16 +1,12 @@
-import type { JournalMessage } from '@saanjh/contracts/journal/entries';
+import type { JournalMessage, MessageSave } from '@saanjh/contracts/journal/entries';
 import { sql } from 'kysely';
 import type { Tables } from '../../../db/schema';
-import type { JournalScope } from '../journalScope';
+import type { JournalScope, JournalWriteScope } from '../journalScope';
 
 type MessageContent = Pick<JournalMessage, 'text' | 'timeZone'>;
 
 export interface StoredMessage extends JournalMessage {
   entryId: string;
-}
-
-export interface NewMessage extends Omit<StoredMessage, 'role' | 'editedAt'> {
-  replyToId: string | null;
 }
 
 function getRecordLabel(messageId: string): string {
@@ -60,9 +56,39 @@ export async function listMessages(scope: JournalScope, entryIds: string[]): Pro
   return rows.map((row) => decryptMessage(scope, row));
 }
 
-export async function insertMessage(scope: JournalScope, message: NewMessage): Promise<void> {
-  const { id, entryId, replyToId, writtenAt } = message;
-  const ciphertext = encryptContent(scope, id, message);
+/**
+ * Claims the write id, creates or updates the day's entry, and inserts the message. It is one statement because
+ * round trips are most of the cost of a save. Returns the entry id, or undefined when `id` was claimed before.
+ */
+export async function insertMemberMessage(
+  scope: JournalWriteScope,
+  id: string,
+  message: MessageSave,
+): Promise<string | undefined> {
+  const { db, userId, journal } = scope;
+  const { rows } = await sql<{ entryId: string }>`
+    with claim as (
+      insert into journal_write_ids (id, user_id) values (${id}, ${userId}) on conflict do nothing returning user_id
+    ), entry as (
+      insert into journal_entries (user_id, local_date, change_number, has_messages)
+      select user_id, ${message.localDate}, ${journal.changeNumber}, true from claim
+      on conflict (user_id, local_date) do update set change_number = excluded.change_number, has_messages = true
+      returning id, user_id
+    )
+    insert into journal_messages (id, user_id, entry_id, ciphertext, written_at)
+    select ${id}, user_id, entry.id, ${encryptContent(scope, id, message)}, ${new Date(message.writtenAt)} from entry
+    returning entry_id`.execute(db);
+  return rows[0]?.entryId;
+}
+
+export async function insertReply(
+  scope: JournalScope,
+  id: string,
+  text: string,
+  answeredMessage: StoredMessage,
+): Promise<void> {
+  const { id: replyToId, entryId, timeZone, writtenAt } = answeredMessage;
+  const ciphertext = encryptContent(scope, id, { text, timeZone });
   await scope.db
     .insertInto('journalMessages')
     .values({ id, userId: scope.userId, entryId, replyToId, ciphertext, writtenAt: new Date(writtenAt) })

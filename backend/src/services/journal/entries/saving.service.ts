@@ -3,7 +3,7 @@ import { getDayNumber } from '@saanjh/contracts/journal/calendarDays';
 import type { MessageSave, MessageSaveResult, MoodSave } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../../context';
 import { ValidationError } from '../../../errors';
-import { claimWriteId, writeJournal } from '../journalScope';
+import { assertOwner, claimWriteId, writeJournal } from '../journalScope';
 import { getLocalTime } from '../localTime';
 import { scheduleRecap } from '../recaps/recap.service';
 import * as entryRepository from './entry.repository';
@@ -45,11 +45,11 @@ export async function saveMessage(
   assertDateMatchesTime(message);
 
   return writeJournal(context, userId, async (scope) => {
-    if (!(await claimWriteId(scope, messageId))) {
+    const entryId = await messageRepository.insertMemberMessage(scope, messageId, message);
+    if (entryId === undefined) {
+      await assertOwner(scope, 'journalWriteIds', messageId);
       return { entryId: (await messageRepository.findMessage(scope, messageId))?.entryId ?? null };
     }
-    const entryId = await entryRepository.upsertEntry(scope, message.localDate, { hasMessages: true });
-    await messageRepository.insertMessage(scope, { ...message, id: messageId, entryId, replyToId: null });
     await scheduleRecap(scope, message, now);
     return { entryId };
   });

@@ -10,7 +10,7 @@ import { convertToHttpError } from '../../../middleware/errorHandler';
 import { consumeAiQuota } from '../../../middleware/rateLimits';
 import type { EventStream } from '../../../realtime/eventStream';
 import { listEntries, refreshEntry } from '../entries/entry.repository';
-import { findMessage, insertMessage, listMessages } from '../entries/message.repository';
+import { findMessage, insertReply, listMessages } from '../entries/message.repository';
 import { getJournal } from '../journal.repository';
 import {
   assertOwner,
@@ -59,7 +59,7 @@ async function storeReply(scope: JournalWriteScope, sourceEntry: JournalEntry, t
 
   const id = randomUUID();
   await claimWriteId(scope, id);
-  await insertMessage(scope, { ...answeredMessage, id, text, replyToId: answeredMessage.id });
+  await insertReply(scope, id, text, answeredMessage);
   await refreshEntry(scope, sourceEntry.id);
 }
 
