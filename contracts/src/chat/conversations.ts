@@ -9,7 +9,7 @@ export const MAX_GROUP_MEMBER_COUNT = 512;
 /** Unread counts stop here, so that counting costs the same in every conversation. */
 export const MAX_UNREAD_COUNT = 100;
 
-const MAX_NAME_QUERY_LENGTH = 100;
+export const MAX_NAME_QUERY_LENGTH = 100;
 
 export const groupNameSchema = createTextSchema(MAX_GROUP_NAME_LENGTH).min(1);
 

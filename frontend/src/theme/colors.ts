@@ -56,7 +56,10 @@ export function createLandscapePalette({ gradient: [light, middle, dark] }: Them
   };
 }
 
+export function getTextChecksum(text: string): number {
+  return [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+}
+
 export function getAvatarTint(name: string): { background: string; text: string } {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TINTS[checksum % AVATAR_TINTS.length] ?? AVATAR_TINTS[0];
+  return AVATAR_TINTS[getTextChecksum(name) % AVATAR_TINTS.length] ?? AVATAR_TINTS[0];
 }

@@ -21,6 +21,8 @@ interface ComposerBarProps extends Omit<TextInputProps, 'style'> {
   leadingButton?: ReactNode;
   /** Shown in place of Send, such as a microphone while the field is empty. */
   actionButton?: ReactNode;
+  /** Drawn over the field, which keeps its focus. */
+  fieldOverlay?: ReactNode;
 }
 
 /** The input at the bottom of a conversation. It grows to about five lines, and then scrolls. */
@@ -30,6 +32,7 @@ export function ComposerBar({
   isSendDisabled,
   leadingButton,
   actionButton,
+  fieldOverlay,
   ...inputProps
 }: ComposerBarProps): ReactNode {
   const { tw } = useTheme();
@@ -50,6 +53,7 @@ export function ComposerBar({
         >
           {leadingButton}
           <TextInput multiline style={tw`max-h-34 flex-1 self-center py-3`} {...inputProps} />
+          {fieldOverlay}
         </View>
         {actionButton || (
           <IconButton

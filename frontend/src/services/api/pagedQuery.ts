@@ -4,6 +4,7 @@ import {
   type InfiniteData,
   type QueryKey,
   type RefetchOptions,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
@@ -23,20 +24,30 @@ interface PagedQueryOptions<Item> {
   staleTime?: number;
 }
 
-/** Reads a list route that answers `{items, nextCursor}`. */
-export function usePagedQuery<Item>({
+export function createPagedQueryOptions<Item>({
   url,
   params,
   itemSchema,
   ...options
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const query = useInfiniteQuery({
+}: PagedQueryOptions<Item>): UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  PagedData<Item>,
+  QueryKey,
+  string | null
+> {
+  return {
     ...options,
     queryFn: ({ pageParam, signal }) =>
       callApi({ url, params: { ...params, cursor: pageParam }, signal }, createPageSchema(itemSchema)),
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-  });
+  };
+}
+
+/** Reads a list route that answers `{items, nextCursor}`. */
+export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const query = useInfiniteQuery(createPagedQueryOptions(options));
 
   // A pull to refresh would otherwise request every loaded page again, one after another.
   function refetchFirstPage(refetchOptions?: RefetchOptions): ReturnType<PagedQuery<Item>['refetch']> {

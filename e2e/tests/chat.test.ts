@@ -1,0 +1,149 @@
+import type { Route } from '@playwright/test';
+import {
+  fetchMessages,
+  sendTestMessage,
+  setUpDirectChat,
+  setUpGroup,
+} from '../../backend/dev/testing/testChats';
+import { getMessageInput, getTextBubbles, openMessageMenu, openRoom, sendText } from '../support/chatActions';
+import { expect, test } from '../support/fixtures';
+
+test('acceptance 12: a message is queued in airplane mode and sent on reconnect', async ({
+  backend,
+  openPhone,
+}) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  const phone = await openRoom(await openPhone(sender), chatId);
+  await expect(phone.getText('Say hello')).toBeVisible();
+  const getMark = (name: string) => phone.page.getByRole('img', { name });
+
+  await phone.setDevice({ isOnline: false });
+  await sendText(phone, 'Same time on Sunday?');
+  await expect(phone.getText('Queued')).toBeVisible();
+
+  await phone.setDevice({ isOnline: true });
+  await expect(getMark('Sent')).toBeVisible();
+
+  const recipientPhone = await openPhone(recipient);
+  await expect(getMark('Delivered')).toBeVisible();
+
+  await recipientPhone.openTab('Chats, 1 unread');
+  await recipientPhone.getText('Same time on Sunday?').click();
+  await expect(getMark('Opened')).toBeVisible();
+});
+
+test('a message whose response is lost after its event arrived shows once', async ({
+  backend,
+  openPhone,
+}) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  const phone = await openRoom(await openPhone(sender), chatId);
+  await phone.page.route('**/messages', async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    await route.abort('timedout');
+  });
+
+  await sendText(phone, 'Only once');
+  await expect(phone.page.getByRole('img', { name: 'Sent' })).toBeVisible();
+  await expect(getTextBubbles(phone)).toHaveCount(1);
+
+  const retryResponse = phone.page.waitForResponse((response) => response.request().method() === 'POST');
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await retryResponse;
+  await expect(getTextBubbles(phone)).toHaveCount(1);
+  expect(await fetchMessages(recipient, chatId)).toHaveLength(1);
+});
+
+test('queued messages arrive in order when the first attempt gets a 503', async ({ backend, openPhone }) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  const phone = await openRoom(await openPhone(sender), chatId);
+  await expect(phone.getText('Say hello')).toBeVisible();
+  await phone.setDevice({ isOnline: false });
+  for (const text of ['1', '2', '3']) await sendText(phone, text);
+
+  await phone.page.route('**/messages', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await phone.setDevice({ isOnline: true });
+
+  await expect
+    .poll(() => fetchMessages(recipient, chatId))
+    .toMatchObject([{ body: '1' }, { body: '2' }, { body: '3' }]);
+});
+
+test('a reconnect brings the messages and deletions that were missed', async ({ backend, openPhone }) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  const { id } = await sendTestMessage(sender, chatId, { body: 'Wrong chat' });
+  const phone = await openRoom(await openPhone(recipient), chatId);
+  await expect(phone.getText('Wrong chat')).toBeVisible();
+
+  await phone.setDevice({ isOnline: false });
+  await sender.delete(`/messages/${id}`);
+  await sendTestMessage(sender, chatId, { body: 'Sorry about that' });
+  await phone.setDevice({ isOnline: true });
+
+  await expect(phone.getText('Message deleted')).toBeVisible();
+  await expect(getTextBubbles(phone)).toHaveText([/Sorry about that/]);
+});
+
+test('older messages load without moving those on screen', async ({ backend, openPhone }) => {
+  const { sender, chatId } = await setUpDirectChat(backend);
+  for (let number = 1; number <= 80; number += 1)
+    await sendTestMessage(sender, chatId, { body: `Line ${number}.` });
+  const phone = await openRoom(await openPhone(sender), chatId);
+  await expect(phone.getText('Line 80.')).toBeInViewport();
+  const olderPageRoute = new Promise<Route>((resolve) => void phone.page.route(/cursor=31/, resolve));
+
+  await phone.page.mouse.move(200, 400);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -1000);
+    await expect(phone.page.getByRole('progressbar')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  const oldestMessage = phone.getText('Line 31.');
+  await oldestMessage.hover();
+  const boxBefore = await oldestMessage.boundingBox();
+  await (await olderPageRoute).continue();
+
+  await expect(phone.getText('Line 30.')).toBeVisible();
+  await expect.poll(async () => (await oldestMessage.boundingBox())?.y).toBeCloseTo(Number(boxBefore?.y), -1);
+});
+
+test('a member creates a group, writes in it and deletes the message', async ({ backend, openPhone }) => {
+  const [user, friend] = await Promise.all([backend.createUser(), backend.createUser()]);
+  const phone = await openPhone(user);
+  await phone.navigateTo('NewGroup');
+  await phone.page.getByLabel('Group name').fill('Picnic');
+  await phone.page.getByRole('searchbox').fill(friend.handle);
+  await phone.page.getByRole('checkbox').click();
+  await phone.getButton('Create').click();
+
+  await sendText(phone, 'Bring mangoes');
+  await expect(phone.page.getByRole('img', { name: 'Sent' })).toBeVisible();
+  await openMessageMenu(phone, 'Bring mangoes');
+  await phone.getText('Delete').click();
+  await expect(phone.getText('Delete this message?')).toBeVisible();
+  await phone.getButton('Delete').click();
+
+  await expect(phone.getText('Message deleted')).toBeVisible();
+});
+
+test('an open room closes when its member is removed', async ({ backend, openPhone }) => {
+  const { owner, member, groupId } = await setUpGroup(backend);
+  const phone = await openRoom(await openPhone(member), groupId);
+
+  await owner.delete(`/conversations/${groupId}/members/${member.id}`);
+
+  await expect(phone.getText('This chat isn’t available')).toBeVisible();
+});
+
+test('five typed lines and Send fit above the keyboard of a 360×640 phone', async ({
+  backend,
+  openPhone,
+}) => {
+  const { sender, chatId } = await setUpDirectChat(backend);
+  const phone = await openRoom(await openPhone(sender, { viewport: { width: 360, height: 360 } }), chatId);
+
+  await getMessageInput(phone).fill('1\n2\n3\n4\n5');
+
+  await expect(getMessageInput(phone)).toBeInViewport({ ratio: 1 });
+  await expect(phone.getButton('Send')).toBeInViewport({ ratio: 1 });
+});

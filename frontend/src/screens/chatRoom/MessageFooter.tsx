@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { MessageStateMark } from '../../components/chat/MessageStateMark';
+import { Text } from '../../components/text/Text';
+import { formatTime } from '../../i18n/dates';
+import type { MessageRowData } from '../../services/chat/roomRows';
+import { useTheme } from '../../theme/ThemeProvider';
+import { getBubbleColors } from './Bubble';
+
+/** The time of a message, with its state for the sender. */
+export function MessageFooter({
+  row,
+  style,
+}: {
+  row: MessageRowData;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { message, state } = row;
+  const color = getBubbleColors(row).secondary;
+
+  return (
+    <View style={[tw`grow flex-row items-center justify-end gap-1`, style]}>
+      {message.outboxItem?.errorCode ? (
+        <Text variant="caption" color="danger">
+          {t('chat.message.notSent')}
+        </Text>
+      ) : (
+        <>
+          <Text variant="caption" color={color} maxScale={1.4}>
+            {state === 'queued' ? t('chat.message.states.queued') : formatTime(message.createdAt)}
+          </Text>
+          {state && <MessageStateMark state={state} color={color} />}
+        </>
+      )}
+    </View>
+  );
+}

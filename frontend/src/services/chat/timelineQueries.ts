@@ -1,0 +1,103 @@
+import {
+  messageChangesSchema,
+  messagePageSchema,
+  type Message,
+  type MessagePage,
+  type MessageQuery,
+} from '@saanjh/contracts/chat/messages';
+import { MAX_PAGE_SIZE } from '@saanjh/contracts/common';
+import { HOUR_MS } from '@saanjh/contracts/durations';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getPlatform } from '../../platform/platformServices';
+import { callApi } from '../api/apiClient';
+import { updateCachedQueries } from '../api/cacheUpdates';
+import { queryClient } from '../api/queryClient';
+import { reportUnexpectedError } from '../errorReports';
+import { CHAT_KEYS } from './chatKeys';
+import { refreshQueries } from './refreshQueries';
+import {
+  addLiveMessage,
+  addOlderPage,
+  applyResync,
+  createTimeline,
+  hasGap,
+  trimTimeline,
+  type Timeline,
+} from './timeline';
+
+const MAX_STORED_MESSAGE_COUNT = 150;
+// Messages hold signed media URLs, which can expire after one day.
+const MAX_TIMELINE_AGE_MS = 20 * HOUR_MS;
+
+function getTimeline(conversationId: string): Timeline | undefined {
+  return queryClient.getQueryData(CHAT_KEYS.timeline(conversationId));
+}
+
+function fetchMessages(conversationId: string, params: Partial<MessageQuery>): Promise<MessagePage> {
+  return callApi({ url: `/conversations/${conversationId}/messages`, params }, messagePageSchema);
+}
+
+/** Updates the phone's copy by sequence number and revision, or replaces it when it is too old or far behind. */
+async function syncTimeline(conversationId: string): Promise<Timeline> {
+  const nowMs = getPlatform().clock.getCurrentTime().getTime();
+  const timeline = getTimeline(conversationId);
+  if (timeline && nowMs - timeline.loadedAtMs < MAX_TIMELINE_AGE_MS) {
+    // Changes are read first, so that no message is older than the revision stored with it.
+    const changes = await callApi(
+      { url: `/conversations/${conversationId}/changes`, params: { after: timeline.revision } },
+      messageChangesSchema,
+    );
+    const page = await fetchMessages(conversationId, {
+      after: timeline.syncedSequenceNumber,
+      limit: MAX_PAGE_SIZE,
+    });
+    if (changes.isComplete && page.nextCursor === null)
+      return applyResync(getTimeline(conversationId) ?? timeline, page.items, changes);
+  }
+  return createTimeline(await fetchMessages(conversationId, {}), nowMs);
+}
+
+function createTimelineQuery(conversationId: string) {
+  return queryOptions({
+    queryKey: CHAT_KEYS.timeline(conversationId),
+    queryFn: () => syncTimeline(conversationId),
+    staleTime: 0,
+    meta: { isPersisted: true },
+  });
+}
+
+export function useTimeline(conversationId: string): UseQueryResult<Timeline> {
+  return useQuery(createTimelineQuery(conversationId));
+}
+
+export function fetchTimeline(conversationId: string): Promise<Timeline> {
+  return queryClient.fetchQuery(createTimelineQuery(conversationId));
+}
+
+function updateTimeline(conversationId: string, update: (timeline: Timeline) => Timeline): void {
+  updateCachedQueries(CHAT_KEYS.timeline(conversationId), update);
+}
+
+export async function loadOlderMessages(conversationId: string): Promise<void> {
+  const cursor = getTimeline(conversationId)?.messages[0]?.sequenceNumber;
+  if (cursor === undefined) return;
+  const page = await fetchMessages(conversationId, { cursor });
+  updateTimeline(conversationId, (timeline) => addOlderPage(timeline, page, cursor));
+}
+
+/** Bounds the stored copy of a conversation, unless a screen is showing it. */
+export function trimUnusedTimeline(conversationId: string): void {
+  queryClient.setQueriesData<Timeline>(
+    { queryKey: CHAT_KEYS.timeline(conversationId), type: 'inactive' },
+    (timeline) => timeline && trimTimeline(timeline, MAX_STORED_MESSAGE_COUNT),
+  );
+}
+
+export function addToTimeline(message: Message): void {
+  const { conversationId } = message;
+  updateTimeline(conversationId, (timeline) => addLiveMessage(timeline, message));
+  trimUnusedTimeline(conversationId);
+  const timeline = getTimeline(conversationId);
+  if (!timeline) fetchTimeline(conversationId).catch(reportUnexpectedError);
+  else if (hasGap(timeline)) refreshQueries(CHAT_KEYS.timeline(conversationId));
+}
