@@ -27,7 +27,12 @@ export interface IllustrationSize {
 
 function drawRidge(getRandom: () => number, { width, height }: IllustrationSize, baseline: number): string {
   const segmentWidth = width / 3;
-  const getRidgeY = (): number => height * (baseline + (getRandom() - 0.5) * 0.16);
+  // Peaks and valleys alternate, so that no ridge comes out flat.
+  let direction = getRandom() < 0.5 ? -1 : 1;
+  function getRidgeY(): number {
+    direction = -direction;
+    return height * (baseline + direction * (0.015 + getRandom() * 0.06));
+  }
   let y = getRidgeY();
   let path = `M0 ${height} V${y}`;
   for (let x = 0; x < width;) {

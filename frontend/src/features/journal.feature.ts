@@ -1,3 +1,4 @@
+import { withLockGate } from '../components/lock/LockGate';
 import { CalendarScreen } from '../screens/chronicle/calendar/CalendarScreen';
 import { EntryScreen } from '../screens/chronicle/entry/EntryScreen';
 import { MessageEditScreen } from '../screens/chronicle/entry/MessageEditScreen';
@@ -18,16 +19,17 @@ import { MODAL_SCREEN_OPTIONS, type AppFeature } from './appFeature';
 
 export const journalFeature: AppFeature = {
   screens: {
+    // Help must never need a PIN.
     GetHelp: { component: GetHelpScreen, options: MODAL_SCREEN_OPTIONS },
-    JournalAccessRecords: { component: AccessRecordsScreen },
-    JournalCalendar: { component: CalendarScreen },
-    JournalEntry: { component: EntryScreen },
-    JournalExport: { component: JournalExportScreen },
-    JournalMessageEdit: { component: MessageEditScreen, options: MODAL_SCREEN_OPTIONS },
-    JournalPrivacy: { component: JournalPrivacyScreen },
-    JournalSearch: { component: JournalSearchScreen },
-    Recap: { component: RecapScreen },
-    Recaps: { component: RecapsScreen },
+    JournalAccessRecords: { component: withLockGate(AccessRecordsScreen) },
+    JournalCalendar: { component: withLockGate(CalendarScreen) },
+    JournalEntry: { component: withLockGate(EntryScreen) },
+    JournalExport: { component: withLockGate(JournalExportScreen) },
+    JournalMessageEdit: { component: withLockGate(MessageEditScreen), options: MODAL_SCREEN_OPTIONS },
+    JournalPrivacy: { component: withLockGate(JournalPrivacyScreen) },
+    JournalSearch: { component: withLockGate(JournalSearchScreen) },
+    Recap: { component: withLockGate(RecapScreen) },
+    Recaps: { component: withLockGate(RecapsScreen) },
   },
   outboxKinds: [JOURNAL_OUTBOX_KIND],
   startSession: ({ store }) =>

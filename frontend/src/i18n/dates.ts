@@ -34,6 +34,15 @@ export function formatDate(date: DateInput, width: 'long' | 'short' = 'long'): s
     : t('dates.dayMonthYear', values);
 }
 
+/** "28 Dec – 3 Jan". Only `lastDate` can have a year. */
+export function formatDateRange(firstDate: DateInput, lastDate: DateInput): string {
+  const firstText = t('dates.dayMonth', {
+    day: dayjs(firstDate).date(),
+    month: formatMonth(firstDate, 'short'),
+  });
+  return `${firstText} – ${formatDate(lastDate, 'short')}`;
+}
+
 /** "Friday, 8 January". */
 export function formatDateWithWeekday(date: DateInput): string {
   return t('dates.weekdayDate', { weekday: formatWeekday(date), date: formatDate(date) });

@@ -14,15 +14,16 @@ const UTC_OFFSET = '+05:30';
 const ANSWER_DELAY_MS = 3 * MINUTE_MS;
 const DISCARDING_STREAM = { sendEvent: () => undefined, close: () => undefined };
 
-async function writeAnsweredMessage(
+/** Returns the message id. */
+async function writeMessage(
   { context, clock, userIds }: SeedContext,
   localDate: string,
   text: string,
-): Promise<void> {
+): Promise<string> {
   const messageId = randomUUID();
   const writtenAt = clock.getCurrentTime().toISOString();
   await saveMessage(context, userIds.meera, messageId, { text, localDate, timeZone: TIME_ZONE, writtenAt });
-  await streamReply(context, userIds.meera, messageId, DISCARDING_STREAM);
+  return messageId;
 }
 
 async function seedDay(
@@ -41,10 +42,15 @@ async function seedDay(
   });
 
   fakes.state.nextModelResponse = exchange && `${exchange.reflection}\n\n${exchange.question}`;
-  await writeAnsweredMessage(seedContext, localDate, text);
+  await streamReply(
+    context,
+    userIds.meera,
+    await writeMessage(seedContext, localDate, text),
+    DISCARDING_STREAM,
+  );
   if (!exchange) return;
   clock.setCurrentTime(new Date(writtenAt.getTime() + ANSWER_DELAY_MS));
-  await writeAnsweredMessage(seedContext, localDate, exchange.answer);
+  await writeMessage(seedContext, localDate, exchange.answer);
 }
 
 async function seedJournal(seedContext: SeedContext): Promise<void> {

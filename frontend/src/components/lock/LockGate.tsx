@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { registerPrivateScreen, useLockStore } from '../../services/lock/lockState';
 import { UnlockScreen } from './UnlockScreen';
@@ -18,4 +18,16 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const unlockedPinId = useLockStore((state) => state.unlockedPinId);
   if (lock && lock.pinId !== unlockedPinId) return <UnlockScreen lock={lock} />;
   return <PrivateScreen>{children}</PrivateScreen>;
+}
+
+export function withLockGate<Props extends object>(
+  ScreenComponent: ComponentType<Props>,
+): ComponentType<Props> {
+  return function GatedScreen(props) {
+    return (
+      <LockGate>
+        <ScreenComponent {...props} />
+      </LockGate>
+    );
+  };
 }

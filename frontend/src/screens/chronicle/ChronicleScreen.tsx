@@ -7,6 +7,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { withLockGate } from '../../components/lock/LockGate';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -19,7 +20,7 @@ import { StreakButton } from './home/StreakButton';
 import { TodayCard } from './home/TodayCard';
 import { JournalBoundary } from './JournalBoundary';
 
-export function ChronicleScreen(): ReactNode {
+function ChronicleContent(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -69,3 +70,5 @@ export function ChronicleScreen(): ReactNode {
     </Screen>
   );
 }
+
+export const ChronicleScreen = withLockGate(ChronicleContent);

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { getErrorCodeMessage } from '../../i18n/errorMessages';
+import { retryWrite } from '../../services/journal/journalActions';
 import { JOURNAL_OUTBOX_KIND } from '../../services/journal/journalOutbox';
 import type { JournalOutboxItem } from '../../services/journal/journalWrite';
-import { discardItem, retryItem } from '../../services/outbox/outbox';
+import { discardItem } from '../../services/outbox/outbox';
 import { askConfirmation } from '../../store/dialogs';
 
 /** Why the server refused `item`, with Retry and Discard. Renders nothing while `item` is only pending. */
@@ -28,7 +29,7 @@ export function FailedWriteNotice({ item }: { item: JournalOutboxItem }): ReactN
   return (
     <InlineNotice message={getErrorCodeMessage(item.errorCode)}>
       <Button isCompact variant="plain" label={t('common.discard')} onPress={confirmDiscard} />
-      <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryItem(item)} />
+      <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryWrite(item)} />
     </InlineNotice>
   );
 }

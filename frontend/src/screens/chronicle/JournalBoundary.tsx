@@ -23,11 +23,18 @@ function CardsSkeleton(): ReactNode {
   );
 }
 
+interface JournalBoundaryProps {
+  children: ReactNode;
+  /** Also waits for a successful sync, for `children` that say that a record does not exist. */
+  waitsForSync?: boolean;
+}
+
 /** Shows `children` once the phone has a copy of the journal, so that a failed first sync never looks empty. */
-export function JournalBoundary({ children }: { children: ReactNode }): ReactNode {
+export function JournalBoundary({ children, waitsForSync }: JournalBoundaryProps): ReactNode {
   const { copy, isLoaded, isFetching, error } = useJournalSyncStore();
   if (!isLoaded) return <CardsSkeleton />;
-  if (copy.changeNumber !== null) return children;
+  const isWaiting = waitsForSync && (isFetching || error !== null);
+  if (copy.changeNumber !== null && !isWaiting) return children;
   return (
     <QueryFallback
       query={{ error, isFetching, refetch: syncJournalInBackground }}

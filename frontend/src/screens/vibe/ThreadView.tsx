@@ -7,11 +7,11 @@ import { IconButton } from '../../components/controls/IconButton';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
+import { useFollowScroll } from '../../hooks/useFollowScroll';
 import { useThreadTurns } from '../../services/vibe/useThreadTurns';
 import { showErrorToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TurnView } from './TurnView';
-import { useFollowScroll } from './useFollowScroll';
 
 // Child 0 is the "Show earlier" row. Anchoring on a turn keeps it still when earlier turns load above it.
 const SCROLL_ANCHOR = { minIndexForVisible: 1 };

@@ -1,13 +1,16 @@
 import type { Mood } from '@saanjh/contracts/journal/entries';
 import type { JournalSettingsUpdate } from '@saanjh/contracts/journal/privacy';
+import { t } from 'i18next';
 import { getPlatform } from '../../platform/platformServices';
+import { showToast } from '../../store/toasts';
 import { callApi } from '../api/apiClient';
 import { queryClient } from '../api/queryClient';
 import { createId } from '../ids';
+import { discardItem, retryItem } from '../outbox/outbox';
 import { saveDraft, useDraftStore } from '../storage/drafts';
-import { discardWrites, enqueueWrite } from './journalOutbox';
+import { discardWrites, enqueueWrite, JOURNAL_OUTBOX_KIND } from './journalOutbox';
 import { syncJournal } from './journalSync';
-import { getWriteDate, type LocalEntry } from './journalWrite';
+import { getWriteDate, type JournalOutboxItem, type LocalEntry } from './journalWrite';
 import { getLocalDate } from './localDates';
 
 const DRAFT_PREFIX = 'journal/';
@@ -36,6 +39,15 @@ export function saveMessage(text: string): string {
     writtenAt: now.toISOString(),
   });
   return localDate;
+}
+
+/** A message that a wrong clock dated in the future would be refused again, so it takes the corrected time. */
+export function retryWrite(item: JournalOutboxItem): void {
+  const write = item.payload;
+  if (write.type !== 'saveMessage' || write.writtenAt <= getCurrentTimestamp()) return retryItem(item);
+  saveMessage(write.text);
+  discardItem(JOURNAL_OUTBOX_KIND, item);
+  showToast(t('journal.entry.movedToToday'));
 }
 
 export function saveMood(localDate: string, mood: Mood | null): void {

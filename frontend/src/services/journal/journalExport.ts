@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { formatWeekday } from '../../i18n/dates';
 import { getPlatform } from '../../platform/platformServices';
 import { isOnline } from '../../store/deviceStatus';
+import { runWithoutLocking } from '../lock/autoLock';
 import { formatWrittenTime } from './journalFormats';
 import { useJournalStore } from './journalStore';
 import { syncJournal } from './journalSync';
@@ -88,9 +89,10 @@ export async function exportJournal(
 
   const entryTexts = await formatEntries(writer, [...entries].reverse(), onProgress);
   const recapTexts = recapWeeks.flatMap(({ recap }) => (recap ? writer.formatRecap(recap) : [])).reverse();
-  return sharing.shareTextFile({
+  const file = {
     fileName: `saanjh-journal-${getLocalDate(now)}.${writer.extension}`,
     contentType: writer.contentType,
     content: writer.joinDocument(entryTexts, recapTexts, now),
-  });
+  };
+  return runWithoutLocking(() => sharing.shareTextFile(file));
 }

@@ -1,9 +1,9 @@
-import { getDayNumber, getWeekEnd } from '@saanjh/contracts/journal/calendarDays';
 import { timeZoneSchema } from '@saanjh/contracts/common';
+import { addDays, getDayNumber, getWeekEnd, type DateRange } from '@saanjh/contracts/journal/calendarDays';
 import type { JournalMessage } from '@saanjh/contracts/journal/entries';
 import type { AccessRecord } from '@saanjh/contracts/journal/privacy';
 import { t } from 'i18next';
-import { formatDate, formatRelativeDay, formatTime } from '../../i18n/dates';
+import { formatDate, formatDateRange, formatRelativeDay, formatTime } from '../../i18n/dates';
 import { getPlatform } from '../../platform/platformServices';
 
 // Their count is not a multiple of seven, so a weekday does not always get the same prompt.
@@ -14,8 +14,19 @@ export function getOpeningPrompt(localDate: string): string {
   return t(`journal.prompts.${PROMPT_NAMES[getDayNumber(localDate) % PROMPT_NAMES.length] ?? 'stayed'}`);
 }
 
-export function formatDateRange(firstDate: string, lastDate: string): string {
-  return `${formatDate(firstDate, 'short')} – ${formatDate(lastDate, 'short')}`;
+/** Ascending `localDates`, with each run of consecutive days as a range. */
+export function formatDateList(localDates: string[]): string {
+  const ranges: DateRange[] = [];
+  for (const localDate of localDates) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.lastDate === addDays(localDate, -1)) lastRange.lastDate = localDate;
+    else ranges.push({ firstDate: localDate, lastDate: localDate });
+  }
+  return ranges
+    .map(({ firstDate, lastDate }) =>
+      firstDate === lastDate ? formatDate(firstDate, 'short') : formatDateRange(firstDate, lastDate),
+    )
+    .join(', ');
 }
 
 export function formatWeekRange(weekStart: string): string {

@@ -15,6 +15,7 @@ export function useAccessRecordsQuery(): PagedQuery<AccessRecord> {
     url: '/journal/access-records',
     itemSchema: accessRecordSchema,
     staleTime: 0,
+    meta: { isPersisted: true },
   });
 }
 

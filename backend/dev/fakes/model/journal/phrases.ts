@@ -174,10 +174,10 @@ export const GENERAL_THEME: Omit<EnglishTheme, 'keywords'> = {
 export const FOLLOW_UPS = [
   {
     observation: 'That adds something the first lines left out.',
-    question: 'What is one small step towards it?',
+    question: 'How does it feel to see that written down?',
   },
   {
-    observation: 'It seems clearer now that it is written down.',
+    observation: 'The picture seems to be getting clearer.',
     question: 'What would you like to remember about today?',
   },
   {

@@ -73,7 +73,7 @@ function createReply(messages: ChatMessage[]): string {
 
   const replyCount = messages.filter((message) => message.role === 'assistant').length;
   const { observation, question } = FOLLOW_UPS[(replyCount - 1) % FOLLOW_UPS.length] ?? findTheme(text);
-  return `${convertToSecondPerson(quote)} ${observation}\n\n${question}`;
+  return `You wrote, “${quote}.” ${observation}\n\n${question}`;
 }
 
 function createRecap(messages: ChatMessage[]): RecapContent {

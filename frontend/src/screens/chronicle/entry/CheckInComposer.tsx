@@ -1,6 +1,8 @@
+import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
 import { MAX_JOURNAL_MESSAGE_LENGTH } from '@saanjh/contracts/journal/entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ComposerBar } from '../../../components/controls/ComposerBar';
 import { useTextDraft } from '../../../hooks/useDraft';
 import { getPlatform } from '../../../platform/platformServices';
@@ -20,6 +22,8 @@ export function CheckInComposer({ hasStarted, onSent }: CheckInComposerProps): R
     onSent(saveMessage(text));
     setDraft('');
     getPlatform().haptics.playHaptic('impact');
+    // The keyboard would hide the helpline card.
+    if (containsCrisisWording(text)) Keyboard.dismiss();
   }
 
   return (

@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
+import { useFollowScroll } from '../../../hooks/useFollowScroll';
 import { formatDate, formatRelativeDay } from '../../../i18n/dates';
 import type { ScreenProps } from '../../../navigation/routes';
 import { deleteEntry } from '../../../services/journal/journalActions';
@@ -27,7 +28,6 @@ import { AiNoticeSheet } from './AiNoticeSheet';
 import { CheckInComposer } from './CheckInComposer';
 import { EntryConversation } from './EntryConversation';
 import { FailedDayWrites } from './FailedDayWrites';
-import { useScrollToEnd } from './useScrollToEnd';
 
 function EntryMenuButton({ entry }: { entry: LocalEntry }): ReactNode {
   const { t } = useTranslation();
@@ -69,10 +69,10 @@ export function EntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>):
   const [openingDate] = useState(useToday());
   const isCheckIn = localDate >= openingDate;
   const storedEntry = useJournalStore((journal) => journal.entriesByDate.get(localDate));
-  const { scrollProps, followEnd } = useScrollToEnd(isCheckIn);
+  const { scrollProps, setFollowing } = useFollowScroll();
 
   function showSentMessage(sentDate: string): void {
-    followEnd();
+    setFollowing(true);
     navigation.setParams({ localDate: sentDate });
   }
 
@@ -91,12 +91,16 @@ export function EntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>):
         )}
       </ScreenHeader>
       <OfflineNotice />
-      <ScrollContent {...scrollProps} keyboardDismissMode="interactive" contentContainerStyle={tw`px-5 pb-3`}>
+      <ScrollContent
+        {...(isCheckIn && scrollProps)}
+        keyboardDismissMode="interactive"
+        contentContainerStyle={tw`px-5 pb-3`}
+      >
         <FailedDayWrites localDate={localDate} />
         {storedEntry || isCheckIn ? (
           <EntryConversation entry={storedEntry ?? createEmptyEntry(localDate)} isCheckIn={isCheckIn} />
         ) : (
-          <JournalBoundary>
+          <JournalBoundary waitsForSync>
             <EmptyState
               icon={CalendarDays}
               title={t('journal.entry.emptyTitle')}

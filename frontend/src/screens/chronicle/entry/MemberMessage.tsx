@@ -14,13 +14,12 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { IconText } from '../../../components/text/IconText';
 import { MemberText } from '../../../components/text/MemberText';
 import { Text } from '../../../components/text/Text';
-import { getPlatform } from '../../../platform/platformServices';
+import { copyText } from '../../../services/clipboard';
 import { deleteMessage } from '../../../services/journal/journalActions';
 import { formatWrittenTime } from '../../../services/journal/journalFormats';
 import { useJournalStore } from '../../../services/journal/journalStore';
 import type { JournalOutboxItem } from '../../../services/journal/journalWrite';
 import { askConfirmation, showMenu } from '../../../store/dialogs';
-import { showToast } from '../../../store/toasts';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { FailedWriteNotice } from '../FailedWriteNotice';
 
@@ -56,11 +55,6 @@ export function MemberMessage({ localDate, message }: MemberMessageProps): React
   );
   const time = formatWrittenTime(message);
 
-  function copyMessage(): void {
-    getPlatform().sharing.copyText(message.text);
-    showToast(t('common.copied'));
-  }
-
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
       icon: Trash2,
@@ -78,7 +72,7 @@ export function MemberMessage({ localDate, message }: MemberMessageProps): React
       label: t('common.edit'),
       onSelect: () => navigation.navigate('JournalMessageEdit', { localDate, messageId: message.id }),
     },
-    { icon: Copy, label: t('common.copy'), onSelect: copyMessage },
+    { icon: Copy, label: t('common.copy'), onSelect: () => copyText(message.text) },
     { icon: Trash2, label: t('common.delete'), isDestructive: true, onSelect: confirmDeletion },
   ];
 

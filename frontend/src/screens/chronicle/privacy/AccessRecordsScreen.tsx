@@ -15,8 +15,7 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
 import { RowsSkeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/text/Text';
-import { formatDate } from '../../../i18n/dates';
-import { formatAccessTime } from '../../../services/journal/journalFormats';
+import { formatAccessTime, formatDateList } from '../../../services/journal/journalFormats';
 import { useAccessRecordsQuery } from '../../../services/journal/journalQueries';
 import { useTheme } from '../../../theme/ThemeProvider';
 
@@ -29,7 +28,7 @@ const PURPOSE_ICONS: Record<AccessPurpose, LucideIcon> = {
 function AccessRecordRow({ record }: { record: AccessRecord }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const dates = record.localDates.map((localDate) => formatDate(localDate, 'short')).join(', ');
+  const dates = formatDateList(record.localDates);
   return (
     <View accessible style={tw`flex-row gap-3 border-b border-border py-3`}>
       <IconTile icon={PURPOSE_ICONS[record.purpose]} size={40} />

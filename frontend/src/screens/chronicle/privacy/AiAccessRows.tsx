@@ -30,7 +30,7 @@ function VibeAccessRow(): ReactNode {
   });
 
   async function changeAccess(isOn: boolean): Promise<void> {
-    if (memoryEnabled) return updateJournalSettings({ vibeAccessEnabled: isOn });
+    if (memoryEnabled || !isOn) return updateJournalSettings({ vibeAccessEnabled: isOn });
     const isConfirmed = await askConfirmation({
       icon: Brain,
       title: t('journal.privacy.memoryTitle'),
@@ -45,7 +45,7 @@ function VibeAccessRow(): ReactNode {
       icon={Brain}
       title={t('journal.privacy.vibe')}
       subtitle={t(memoryEnabled ? 'journal.privacy.vibeDescription' : 'journal.privacy.vibeNeedsMemory')}
-      isOn={memoryEnabled && vibeAccessEnabled}
+      isOn={vibeAccessEnabled}
       onChange={changeAccess}
     />
   );

@@ -12,6 +12,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { LockRows } from '../../../components/lock/LockRows';
 import { Text } from '../../../components/text/Text';
 import type { ScreenProps } from '../../../navigation/routes';
 import { eraseJournal } from '../../../services/journal/journalActions';
@@ -72,6 +73,7 @@ export function JournalPrivacyScreen({ navigation }: ScreenProps<'JournalPrivacy
         </View>
         <UnsentSettingsNotice />
         <ListGroup>
+          <LockRows />
           <AiAccessRows />
         </ListGroup>
         <ListGroup>

@@ -54,7 +54,7 @@ function UnavailableRecap({ week }: { week: RecapWeek | undefined }): ReactNode 
     <Screen>
       <ScreenHeader title={t('journal.recaps.single')} />
       <ScrollContent>
-        <JournalBoundary>
+        <JournalBoundary waitsForSync={!week}>
           {week ? (
             <RecapCard week={week} />
           ) : (
