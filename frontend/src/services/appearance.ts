@@ -1,3 +1,4 @@
+import type { ThemePreference } from '@saanjh/contracts/account/users';
 import { isRightToLeftLanguage, type LanguageCode } from '@saanjh/contracts/languages';
 import { I18nManager } from 'react-native';
 import { activateLanguage } from '../i18n/i18n';
@@ -22,4 +23,10 @@ export async function applyAppLanguage(): Promise<void> {
 export async function changeAppLanguage(language: LanguageCode): Promise<void> {
   await savePreferences({ language });
   await applyAppLanguage();
+}
+
+/** Only a member's own choice changes the icon, because iOS announces each change with an alert. */
+export async function changeTheme(themeId: ThemePreference): Promise<void> {
+  await savePreferences({ themeId });
+  await getPlatform().appShell.setAppIcon(themeId === 'system' ? 'dawn' : themeId);
 }

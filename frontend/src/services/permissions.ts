@@ -6,7 +6,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { PermissionKind } from '../platform/permissions';
 import { getPlatform } from '../platform/platformServices';
 import { askConfirmation } from '../store/dialogs';
+import { queryClient } from './api/queryClient';
 import { runWithoutLocking } from './lock/autoLock';
+
+/** The key prefix of queries that read a permission. They are read again after each request for one. */
+export const PERMISSIONS_KEY = ['permissions'];
 
 const PERMISSION_ICONS = {
   camera: Camera,
@@ -19,7 +23,9 @@ const PERMISSION_ICONS = {
 /** Requests the permission. When it is denied, explains why it is needed and offers to open Settings. */
 export async function ensurePermission(kind: PermissionKind): Promise<boolean> {
   const { permissions } = getPlatform();
-  if ((await runWithoutLocking(() => permissions.requestPermission(kind))) === 'granted') return true;
+  const status = await runWithoutLocking(() => permissions.requestPermission(kind));
+  void queryClient.invalidateQueries({ queryKey: PERMISSIONS_KEY });
+  if (status === 'granted') return true;
 
   const shouldOpenSettings = await askConfirmation({
     icon: PERMISSION_ICONS[kind],

@@ -17,6 +17,7 @@ const TYPE_STYLES = {
   title: { size: 28, lineHeight: 34, face: 'display', weight: 'bold', maxScale: 1.25 },
   headline: { size: 22, lineHeight: 28, face: 'display', weight: 'semibold', maxScale: 1.5 },
   subheadline: { size: 18, lineHeight: 24, face: 'display', weight: 'semibold', maxScale: 1.7 },
+  label: { size: 15, lineHeight: 20, face: 'display', weight: 'semibold', maxScale: 1.3 },
   section: { size: 17, lineHeight: 22, face: 'body', weight: 'semibold', maxScale: 1.8 },
   reading: { size: 17, lineHeight: 26, face: 'body', weight: 'regular' },
   body: { size: 15, lineHeight: 22, face: 'body', weight: 'regular' },

@@ -6,7 +6,7 @@ import { Button } from './Button';
 export interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice among several, as pills that wrap. `label` names the group for a screen reader. */

@@ -1,14 +1,12 @@
-import type { AppLock } from '@saanjh/contracts/account/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkPin } from '../../services/lock/pin';
 import { PinEntry, type PinEntryProps } from './PinEntry';
 import { useRetryDelaySeconds } from './useRetryDelaySeconds';
 
 const SECONDS_PER_MINUTE = 60;
 
 interface CurrentPinEntryProps extends Pick<PinEntryProps, 'message' | 'banner' | 'extraKey' | 'footer'> {
-  lock: AppLock;
+  checkPin(pin: string): Promise<boolean>;
   onAccepted(pin: string): unknown;
 }
 
@@ -16,13 +14,13 @@ function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / SECONDS_PER_MINUTE)}:${String(seconds % SECONDS_PER_MINUTE).padStart(2, '0')}`;
 }
 
-/** Asks for the PIN of `lock`, and shows the retry delay after too many wrong ones. */
-export function CurrentPinEntry({ lock, onAccepted, ...entryProps }: CurrentPinEntryProps): ReactNode {
+/** Asks for the current PIN, and shows the retry delay after too many wrong ones. */
+export function CurrentPinEntry({ checkPin, onAccepted, ...entryProps }: CurrentPinEntryProps): ReactNode {
   const { t } = useTranslation();
   const delaySeconds = useRetryDelaySeconds();
 
   async function submitPin(pin: string): Promise<string | null> {
-    if (!(await checkPin(lock, pin))) return t('errors.pin_rejected');
+    if (!(await checkPin(pin))) return t('errors.pin_rejected');
     await onAccepted(pin);
     return null;
   }

@@ -11,7 +11,7 @@ import { reportUnexpectedError } from '../../services/errorReports';
 import { unlockWithBiometrics } from '../../services/lock/biometrics';
 import { useIsBiometricsEnabled } from '../../services/lock/deviceLock';
 import { unlockApp } from '../../services/lock/lockState';
-import { requestPinReset } from '../../services/lock/pin';
+import { checkUnlockPin, requestPinReset } from '../../services/lock/pin';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { askConfirmation } from '../../store/dialogs';
 import { Button } from '../controls/Button';
@@ -85,7 +85,7 @@ export function UnlockScreen({ lock }: { lock: AppLock }): ReactNode {
     <Screen>
       {!isTab && <ScreenHeader title={t('lock.locked')} />}
       <CurrentPinEntry
-        lock={lock}
+        checkPin={(pin) => checkUnlockPin(lock, pin)}
         message={t('lock.unlockMessage')}
         banner={resetNotice}
         extraKey={isBiometricsEnabled && <BiometricsKey lock={lock} />}

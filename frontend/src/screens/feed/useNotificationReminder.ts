@@ -1,7 +1,7 @@
 import { DAY_MS } from '@saanjh/contracts/durations';
 import { useQuery } from '@tanstack/react-query';
 import { getPlatform } from '../../platform/platformServices';
-import { ensurePermission } from '../../services/permissions';
+import { ensurePermission, PERMISSIONS_KEY } from '../../services/permissions';
 
 const STORAGE_KEY = 'notificationReminderDismissedAt';
 const DISMISSAL_DURATION_MS = 7 * DAY_MS;
@@ -22,7 +22,7 @@ async function isReminderDue(): Promise<boolean> {
 export function useNotificationReminder(): NotificationReminder {
   // Always stale, so that it is read again whenever the app returns from the system settings.
   const { data: isDue = false, refetch } = useQuery({
-    queryKey: ['notificationReminder'],
+    queryKey: [...PERMISSIONS_KEY, 'notificationReminder'],
     queryFn: isReminderDue,
     networkMode: 'always',
     staleTime: 0,

@@ -4,14 +4,12 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { CurrentPinEntry } from '../../components/lock/CurrentPinEntry';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
-import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
-import { removeLock } from '../../services/lock/pin';
+import { checkPinOnServer, removeLock } from '../../services/lock/pin';
 import { showToast } from '../../store/toasts';
 
 export function PinRemovalScreen({ navigation }: ScreenProps<'PinRemoval'>): ReactNode {
   const { t } = useTranslation();
-  const { lock } = useAccount();
 
   async function submitRemoval(currentPin: string): Promise<void> {
     await removeLock(currentPin);
@@ -23,7 +21,11 @@ export function PinRemovalScreen({ navigation }: ScreenProps<'PinRemoval'>): Rea
     <Screen>
       <ScreenHeader isModal title={t('lock.removal.title')} />
       <OfflineNotice message={t('common.needsInternet')} />
-      {lock && <CurrentPinEntry lock={lock} message={t('lock.removal.message')} onAccepted={submitRemoval} />}
+      <CurrentPinEntry
+        checkPin={checkPinOnServer}
+        message={t('lock.removal.message')}
+        onAccepted={submitRemoval}
+      />
     </Screen>
   );
 }

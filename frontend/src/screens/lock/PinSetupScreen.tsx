@@ -7,7 +7,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
-import { setPin } from '../../services/lock/pin';
+import { checkPinOnServer, setPin } from '../../services/lock/pin';
 import { subscribeToForeground } from '../../store/deviceStatus';
 import { showToast } from '../../store/toasts';
 
@@ -42,7 +42,7 @@ function NewPinEntry({ onConfirmed }: { onConfirmed(pin: string): Promise<void> 
 export function PinSetupScreen({ navigation }: ScreenProps<'PinSetup'>): ReactNode {
   const { t } = useTranslation();
   // Read once, so that the screen does not change while it closes.
-  const [previousLock] = useState(useAccount().lock);
+  const [hadLock] = useState(useAccount().lock !== null);
   const [currentPin, setCurrentPin] = useState<string>();
 
   // Whoever picks the phone up next must not continue past the current PIN.
@@ -56,11 +56,11 @@ export function PinSetupScreen({ navigation }: ScreenProps<'PinSetup'>): ReactNo
 
   return (
     <Screen>
-      <ScreenHeader isModal title={t(previousLock ? 'lock.changePin' : 'lock.title')} />
+      <ScreenHeader isModal title={t(hadLock ? 'lock.changePin' : 'lock.title')} />
       <OfflineNotice message={t('common.needsInternet')} />
-      {previousLock && currentPin === undefined ? (
+      {hadLock && currentPin === undefined ? (
         <CurrentPinEntry
-          lock={previousLock}
+          checkPin={checkPinOnServer}
           message={t('lock.setup.currentMessage')}
           onAccepted={setCurrentPin}
         />

@@ -16,6 +16,7 @@ import { askQuestion, stopAnswer } from '../../services/vibe/questions';
 import { stopReadingAloud } from '../../services/voice/readAloud';
 import { isOnline } from '../../store/deviceStatus';
 import { showToast } from '../../store/toasts';
+import { VibeImageButton } from './VibeImageButton';
 
 export function VibeComposer({ inputRef }: { inputRef: Ref<TextInput> }): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ export function VibeComposer({ inputRef }: { inputRef: Ref<TextInput> }): ReactN
       value={text}
       onChangeText={setText}
       onSend={sendQuestion}
+      leadingButton={<VibeImageButton />}
       actionButton={renderActionButton()}
     />
   );

@@ -2,6 +2,8 @@ import type { AppLock } from '@saanjh/contracts/account/lock';
 import { create } from 'zustand';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { closeDialog } from '../../store/dialogs';
+import { closePhotoViewer } from '../../store/photoViewer';
+import { closeReportSheet } from '../../store/reportSheet';
 import { hideToast } from '../../store/toasts';
 
 interface LockState {
@@ -30,9 +32,11 @@ export function unlockApp(lock: AppLock): void {
 export function lockApp(): void {
   const { unlockedPinId, privateScreenCount } = useLockStore.getState();
   if (unlockedPinId === null) return;
-  // Menus and toasts are drawn outside their screen, and can copy or restore its text.
+  // These are drawn outside their screen, and can show, copy or send its content.
   if (privateScreenCount > 0) {
     closeDialog();
+    closePhotoViewer();
+    closeReportSheet();
     hideToast();
   }
   useLockStore.setState({ unlockedPinId: null });

@@ -14,7 +14,7 @@ async function cacheLock(lock: AppLock | null): Promise<void> {
   if (account) await cacheAccount({ ...account, lock });
 }
 
-async function checkPinOnServer(pin: string): Promise<boolean> {
+export async function checkPinOnServer(pin: string): Promise<boolean> {
   const { isAccepted, retryDelayMs, lock } = await callApi(
     { method: 'post', url: '/lock/checks', data: { pin } },
     pinCheckSchema,
@@ -33,7 +33,7 @@ function announceResetOutcome(lock: AppLock, isCancelled: boolean): void {
  * The phone's own copy accepts a PIN at once, also offline. Every attempt goes to the server too, where a wrong PIN
  * lengthens the retry delay and the right one cancels a reset. Rejects when neither could check `pin`.
  */
-export async function checkPin(lock: AppLock, pin: string): Promise<boolean> {
+export async function checkUnlockPin(lock: AppLock, pin: string): Promise<boolean> {
   const deviceResult = await checkPinOnDevice(lock, pin);
   if (deviceResult === 'accepted') {
     void checkPinOnServer(pin)

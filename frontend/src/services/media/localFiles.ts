@@ -18,3 +18,10 @@ export const localPhotoSchema = localFileSchema.extend({
 export function discardLocalFile(file: LocalFile | null | undefined): void {
   if (file) getPlatform().files.deleteFile(file).catch(reportUnexpectedError);
 }
+
+/** Every `LocalFile` at any depth of `value`, such as a draft or an outbox payload. */
+export function findLocalFiles(value: unknown): LocalFile[] {
+  if (typeof value !== 'object' || value === null) return [];
+  const file = localFileSchema.safeParse(value).data;
+  return file ? [file] : Object.values(value).flatMap(findLocalFiles);
+}

@@ -1,14 +1,16 @@
 import { closeDialog } from '../../store/dialogs';
-import { useSessionStore } from '../../store/session';
+import { useSessionStore, type Session } from '../../store/session';
 import { hideToast } from '../../store/toasts';
+import type { LocalFile } from '../../platform/files';
 import { getPlatform } from '../../platform/platformServices';
 import { activateCredentials, deleteCredentials, type Credentials } from '../api/credentials';
 import { queryClient } from '../api/queryClient';
 import { reportUnexpectedError } from '../errorReports';
+import { discardLocalFile, findLocalFiles } from '../media/localFiles';
 import { startOutboxSender, type OutboxSender } from '../outbox/outboxSender';
-import { loadOutbox, unloadOutbox } from '../outbox/outboxStorage';
+import { getOutboxItems, loadOutbox, unloadOutbox } from '../outbox/outboxStorage';
 import { subscribeToServerEvent } from '../realtime/serverEvents';
-import { loadDrafts, unloadDrafts } from '../storage/drafts';
+import { loadDrafts, unloadDrafts, useDraftStore } from '../storage/drafts';
 import { openEncryptedStore, type EncryptedStore } from '../storage/encryptedStore';
 import { restoreQueries, startQueryPersistence } from '../storage/queryPersistence';
 import { combineSubscriptions } from '../subscriptions';
@@ -47,9 +49,17 @@ export function startSessionTraffic(store: EncryptedStore, outboxKinds: OutboxKi
   ]);
 }
 
-async function cleanUpSession(store: EncryptedStore, reason: SessionEndReason): Promise<void> {
+async function eraseAccountData({ userId, store }: Session, unsentFiles: LocalFile[]): Promise<void> {
+  await store.erase();
+  unsentFiles.forEach(discardLocalFile);
+  await getPlatform().biometrics.removeEnrollment(userId).catch(reportUnexpectedError);
+}
+
+async function cleanUpSession(session: Session, reason: SessionEndReason): Promise<void> {
+  // Read before the first await, while the drafts and the outbox are still loaded.
+  const unsentFiles = findLocalFiles([useDraftStore.getState(), getOutboxItems()]);
   await Promise.all([outboxSender?.stop(), deleteCredentials()]);
-  if (reason === 'signed_out') await store.erase();
+  if (reason === 'signed_out') await eraseAccountData(session, unsentFiles);
   await getPlatform().localNotifications.cancelAllNotifications();
 }
 
@@ -57,7 +67,7 @@ export function closeSession(reason: SessionEndReason): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return previousCleanup;
   stopQueryPersistence?.();
-  previousCleanup = cleanUpSession(session.store, reason).catch(reportUnexpectedError);
+  previousCleanup = cleanUpSession(session, reason).catch(reportUnexpectedError);
   useSessionStore.setState({ session: null, hasExpired: reason === 'expired' });
   queryClient.clear();
   unloadDrafts();
