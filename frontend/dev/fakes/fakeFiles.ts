@@ -16,6 +16,10 @@ export async function saveFakeFile(blob: Blob): Promise<LocalFile> {
   return { fileName, contentType: blob.type, byteLength: blob.size };
 }
 
+export async function countFakeFiles(): Promise<number> {
+  return (await entries(blobStore)).length;
+}
+
 export const fakeFiles: Files = {
   getUri: ({ fileName }) => urlsByFileName.get(fileName) ?? '',
   readBytes: async (file) => new Uint8Array(await (await fetch(fakeFiles.getUri(file))).arrayBuffer()),

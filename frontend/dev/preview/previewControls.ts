@@ -4,6 +4,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { changeAppLanguage } from '../../src/services/appearance';
 import { savePreferences } from '../../src/store/preferences';
 import { useDeviceLog, useDeviceSettings } from '../fakes/fakeDevice';
+import { countFakeFiles } from '../fakes/fakeFiles';
 import { FakePushService, pressNotification } from '../fakes/fakeNotifications';
 import { speakToRecognizer } from '../fakes/fakeSpeech';
 import { fakeKeyValueStore } from '../fakes/fakeStorage';
@@ -14,6 +15,7 @@ export const previewControls = {
   logStore: useDeviceLog,
   navigationRef,
   emitPush: FakePushService.emitMessage,
+  countFakeFiles,
   pressNotification,
   speakToRecognizer,
   /** Changes theme and language with no reload, so that one screenshot scenario serves them all. */

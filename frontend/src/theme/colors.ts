@@ -4,7 +4,7 @@ import type { ThemeTokens } from './themeTokens';
 /** For content over photos and artwork, which look the same in every theme. */
 const MEDIA_COLORS = { onMedia: '#FFFFFF', mediaBackground: '#0B0910', scrim: 'rgba(18, 12, 26, 0.68)' };
 
-const AVATAR_TINTS = [
+export const AVATAR_TINTS = [
   { background: '#F8D3E2', text: '#8C1D4F' },
   { background: '#DDD6F8', text: '#46349A' },
   { background: '#D8E9D0', text: '#2B5C22' },

@@ -1,6 +1,6 @@
 import type { Mood } from '@saanjh/contracts/journal/entries';
 import { mixColors } from './colors';
-import type { Theme } from './theme';
+import type { ThemeTokens } from './themeTokens';
 
 const MOOD_COLORS: Record<Mood, string> = {
   1: '#A99BD0',
@@ -17,7 +17,7 @@ const MIX_PERCENTAGES = {
 };
 
 export function getMoodColor(
-  { colors, mode }: Theme,
+  { colors, mode }: ThemeTokens,
   mood: Mood,
   strength: keyof typeof MIX_PERCENTAGES.light,
 ): string {

@@ -1,19 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { AppLock } from '@saanjh/contracts/account/lock';
 import { useMutation } from '@tanstack/react-query';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatDateTime } from '../../i18n/dates';
 import { reportUnexpectedError } from '../../services/errorReports';
 import { unlockWithBiometrics } from '../../services/lock/biometrics';
 import { useIsBiometricsEnabled } from '../../services/lock/deviceLock';
-import { unlockApp } from '../../services/lock/lockState';
+import { registerUnlockScreen, unlockApp } from '../../services/lock/lockState';
 import { checkUnlockPin, requestPinReset } from '../../services/lock/pin';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { askConfirmation } from '../../store/dialogs';
+import { hideToast } from '../../store/toasts';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Screen } from '../layout/Screen';
@@ -70,10 +73,30 @@ function PinResetButton(): ReactNode {
   );
 }
 
+function UnlockLinks({ canReset }: { canReset: boolean }): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={tw`flex-row flex-wrap justify-center gap-x-4`}>
+      {canReset && <PinResetButton />}
+      <Button
+        isCompact
+        variant="link"
+        label={t('journal.getHelp')}
+        onPress={() => navigation.navigate('GetHelp')}
+      />
+    </View>
+  );
+}
+
 export function UnlockScreen({ lock }: { lock: AppLock }): ReactNode {
   const { t } = useTranslation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isBiometricsEnabled = useIsBiometricsEnabled(lock);
+  useFocusEffect(registerUnlockScreen);
+  useFocusEffect(hideToast);
+
   const resetNotice = lock.resetAt && (
     <InlineNotice
       tone="warning"
@@ -89,7 +112,7 @@ export function UnlockScreen({ lock }: { lock: AppLock }): ReactNode {
         message={t('lock.unlockMessage')}
         banner={resetNotice}
         extraKey={isBiometricsEnabled && <BiometricsKey lock={lock} />}
-        footer={lock.resetAt === null && <PinResetButton />}
+        footer={<UnlockLinks canReset={lock.resetAt === null} />}
         onAccepted={() => unlockApp(lock)}
       />
     </Screen>

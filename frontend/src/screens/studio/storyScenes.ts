@@ -49,7 +49,7 @@ export const STORY_SCENES: Record<StorySceneName, StoryScene> = {
     silhouettes: [
       'M112 26C107 34 112 41 122 47C137 56 141 68 135 78C141 88 137 100 122 109C112 115 107 122 112 130C112 121 118 118 127 113C144 103 148 89 142 78C148 67 144 53 127 43C118 38 112 35 112 26Z',
       'M174 78l-15-6l3 6l-3 6Z',
-      'M102 78l-6-5h-9l5 5l-5 5h9Z',
+      'M111 78l-6-4h-9l4 4l-4 4h9Z',
       drawTree(40, 104),
       drawTree(14, 118),
       drawTree(202, 112),

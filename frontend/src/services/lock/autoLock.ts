@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@saanjh/contracts/durations';
-import type { Unsubscribe } from '../../platform/device';
+import type { LifecycleState, Unsubscribe } from '../../platform/device';
 import { getPlatform } from '../../platform/platformServices';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { reportUnexpectedError } from '../errorReports';
@@ -12,24 +12,43 @@ let systemPromptCount = 0;
 
 /**
  * Runs a permission dialog or a picker, which Android reports as the app going to the background. The app still
- * locks when `showPrompt` takes longer than `AUTO_LOCK_DELAY_MS`.
+ * locks when it stays there for longer than `AUTO_LOCK_DELAY_MS`.
  */
 export async function runWithoutLocking<Result>(showPrompt: () => Promise<Result>): Promise<Result> {
-  const { clock } = getPlatform();
-  const clockStartMs = clock.getCurrentTime().getTime();
-  const monotonicStartMs = performance.now();
   systemPromptCount += 1;
   try {
     return await showPrompt();
   } finally {
     systemPromptCount -= 1;
-    // The phone's clock can be set back, and the monotonic clock stops while the phone sleeps.
-    const elapsedMs = Math.max(
-      Math.abs(clock.getCurrentTime().getTime() - clockStartMs),
-      performance.now() - monotonicStartMs,
-    );
-    if (elapsedMs > AUTO_LOCK_DELAY_MS) lockApp();
   }
+}
+
+/** Reads two clocks, because the phone's can be set back and the monotonic one stops while the phone sleeps. */
+function startStopwatch(): { getElapsedMs(): number } {
+  const getClockMs = (): number => getPlatform().clock.getCurrentTime().getTime();
+  const clockStartMs = getClockMs();
+  const monotonicStartMs = performance.now();
+  return {
+    getElapsedMs: () => Math.max(Math.abs(getClockMs() - clockStartMs), performance.now() - monotonicStartMs),
+  };
+}
+
+function lockInBackground(): Unsubscribe {
+  let stopwatch = startStopwatch();
+
+  function handleLifecycleChange(state: LifecycleState, previousState: LifecycleState): void {
+    if (state === 'background') {
+      stopwatch = startStopwatch();
+      if (systemPromptCount === 0) lockApp();
+    } else if (previousState === 'background' && stopwatch.getElapsedMs() > AUTO_LOCK_DELAY_MS) {
+      lockApp();
+    }
+  }
+
+  return useDeviceStatus.subscribe(({ lifecycleState }, previousStatus) => {
+    if (lifecycleState !== previousStatus.lifecycleState)
+      handleLifecycleChange(lifecycleState, previousStatus.lifecycleState);
+  });
 }
 
 /** Locks when the app goes to the background, and `AUTO_LOCK_DELAY_MS` after the member leaves the private screens. */
@@ -43,9 +62,7 @@ export function startAutoLock(): Unsubscribe {
   }
 
   return combineSubscriptions([
-    useDeviceStatus.subscribe(({ lifecycleState }) => {
-      if (lifecycleState === 'background' && systemPromptCount === 0) lockApp();
-    }),
+    lockInBackground(),
     useLockStore.subscribe(({ privateScreenCount }, previousState) => {
       if (privateScreenCount !== previousState.privateScreenCount)
         handlePrivateScreenChange(privateScreenCount > 0);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { getPlatform } from '../../platform/platformServices';
 import { getSession } from '../../store/session';
+import { reportUnexpectedError } from '../errorReports';
 import { useLockStore } from './lockState';
 
 const ITEM_NAME = 'lock';
@@ -58,7 +59,7 @@ export async function saveAcceptedPin(lock: AppLock, pin: string): Promise<void>
     pinDigest: await computePinDigest(lock, pin),
     failedAttemptCount: 0,
     isBiometricsEnabled: isBiometricsEnabled(lock),
-  });
+  }).catch(reportUnexpectedError);
 }
 
 export async function checkPinOnDevice(
@@ -72,12 +73,17 @@ export async function checkPinOnDevice(
     return 'unavailable';
 
   const isAccepted = pinDigest === deviceLock.pinDigest;
-  // Stored before the result is shown, so that killing the app does not undo a wrong attempt.
-  await saveDeviceLock({
-    ...deviceLock,
-    failedAttemptCount: isAccepted ? 0 : deviceLock.failedAttemptCount + 1,
-  });
-  return isAccepted ? 'accepted' : 'rejected';
+  try {
+    // Stored before the result is shown, so that killing the app does not undo a wrong attempt.
+    await saveDeviceLock({
+      ...deviceLock,
+      failedAttemptCount: isAccepted ? 0 : deviceLock.failedAttemptCount + 1,
+    });
+    return isAccepted ? 'accepted' : 'rejected';
+  } catch (error) {
+    reportUnexpectedError(error);
+    return 'unavailable';
+  }
 }
 
 export function isBiometricsEnabled(lock: AppLock): boolean {
