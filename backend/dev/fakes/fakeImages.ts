@@ -1,29 +1,45 @@
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express, type Response } from 'express';
+import sharp from 'sharp';
 import { drawLandscape } from '../illustrations';
 import { recordAndApplyFault, type FakeState } from './fakeState';
 import { parseMultipartBody } from './multipartBody';
 
-const respondWithLandscape: RequestHandler = async (request, response) => {
-  const { prompt, size = '1024x1024' } = request.body as { prompt: string; size?: string };
-  const [width, height] = size.split('x');
-  const image = await drawLandscape(prompt, { width: Number(width), height: Number(height) });
+const MONOCHROME_REQUEST = /black and white|monochrome|gr[ae]yscale|sketch/i;
+const TINT_BLUR_SIGMA = 8;
+const TINT_SIZE = { width: 64, height: 64 };
+
+/** Washes `photo` with the colours of the landscape that `prompt` describes. */
+async function tintPhoto(photo: ArrayBuffer, prompt: string): Promise<Buffer> {
+  const image = sharp(photo);
+  if (MONOCHROME_REQUEST.test(prompt)) return image.grayscale().toBuffer();
+  const { width, height } = await image.metadata();
+  const blurredLandscape = await sharp(await drawLandscape(prompt, TINT_SIZE))
+    .blur(TINT_BLUR_SIGMA)
+    .png()
+    .toBuffer();
+  const tint = await sharp(blurredLandscape).resize(width, height, { fit: 'fill' }).toBuffer();
+  return image.composite([{ input: tint, blend: 'hard-light' }]).toBuffer();
+}
+
+function sendImage(response: Response, image: Buffer): void {
   response.json({ created: Math.floor(Date.now() / 1000), data: [{ b64_json: image.toString('base64') }] });
-};
+}
 
 /** Answers image requests in the OpenAI-compatible protocol with a landscape drawn from the prompt. */
 export function createFakeImages(state: FakeState): Express {
   const app = express();
-  app.post(
-    '/v1/images/generations',
-    express.json(),
-    recordAndApplyFault(state, 'images'),
-    respondWithLandscape,
-  );
-  app.post(
-    '/v1/images/edits',
-    parseMultipartBody,
-    recordAndApplyFault(state, 'images'),
-    respondWithLandscape,
-  );
+  const applyFault = recordAndApplyFault(state, 'images');
+
+  app.post('/v1/images/generations', express.json(), applyFault, async (request, response) => {
+    const { prompt, size = '1024x1024' } = request.body as { prompt: string; size?: string };
+    const [width, height] = size.split('x');
+    sendImage(response, await drawLandscape(prompt, { width: Number(width), height: Number(height) }));
+  });
+
+  app.post('/v1/images/edits', parseMultipartBody, applyFault, async (request, response) => {
+    const { prompt, image } = request.body as { prompt: string; image: File };
+    sendImage(response, await tintPhoto(await image.arrayBuffer(), prompt));
+  });
+
   return app;
 }

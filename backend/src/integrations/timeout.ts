@@ -13,5 +13,7 @@ export async function runWithTimeout<Result>(
     return await action(signal ? AbortSignal.any([signal, controller.signal]) : controller.signal);
   } finally {
     clearTimeout(timer);
+    // Releases a response that `action` abandoned when it threw.
+    controller.abort();
   }
 }

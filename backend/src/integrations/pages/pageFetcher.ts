@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { Piscina } from 'piscina';
 import { runWithTimeout } from '../timeout';
@@ -48,7 +47,7 @@ function getParserPool(): Piscina<ParseRequest, Article> {
   parserPool ??= new Piscina({
     filename: new URL('./parseArticle.worker.js', import.meta.url).href,
     minThreads: 1,
-    maxThreads: Math.min(MAX_PARSER_THREAD_COUNT, availableParallelism()),
+    maxThreads: MAX_PARSER_THREAD_COUNT,
     idleTimeout: 5 * MINUTE_MS,
     resourceLimits: { maxOldGenerationSizeMb: PARSER_HEAP_LIMIT_MB },
     execArgv: [],

@@ -3,6 +3,7 @@
 import { Readability } from '@mozilla/readability';
 import { decodeBuffer } from 'encoding-sniffer';
 import { parseHTML } from 'linkedom';
+import { parse, serialize } from 'parse5';
 
 /** @import { Article, PageBlock, PageImage, ParseRequest } from './pageFetcher' */
 /** @typedef {import('linkedom').HTMLElement} Element */
@@ -31,13 +32,11 @@ function createLabel(text) {
 }
 
 /**
- * linkedom does not add the `html` and `body` elements that a page may omit, and Readability needs both.
+ * parse5 first repairs omitted and misplaced tags as a browser does, which linkedom does not.
  * @param {string} html
  */
 function parseDocument(html) {
-  const bodyHtml = /<body[\s>]/i.test(html) ? html : `<body>${html.replace(/<\/?html[^>]*>/gi, '')}</body>`;
-  const fullHtml = /<html[\s>]/i.test(bodyHtml) ? bodyHtml : `<html>${bodyHtml}</html>`;
-  return parseHTML(fullHtml.replace(/<!doctype[^>]*>/i, '')).document;
+  return parseHTML(serialize(parse(html))).document;
 }
 
 /**

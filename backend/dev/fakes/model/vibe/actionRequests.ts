@@ -38,7 +38,7 @@ const COMMANDS: [ActionIntent, string][] = [
   ],
   [
     'post',
-    String.raw`^(?:put|share|post|write|say)(?<rest>.+) (?:on|to|in|with) my (?:feed|profile|timeline|followers)\W*$`,
+    String.raw`^(?:put|share|post|write|say)(?<rest>.+) (?:as a post|(?:on|to|in|with) my (?:feed|profile|timeline|followers))\W*$`,
   ],
   [
     'post',

@@ -10,12 +10,15 @@ const WEIGHTS = {
   heading: 0.9,
   title: 0.6,
   answerType: 0.5,
+  prose: 0.4,
   passageStart: 0.15,
   replyScript: 2,
 };
 const MIN_SHARE_OF_BEST_SCORE = 0.5;
 const MIN_SENTENCE_LENGTH = 10;
 const MAX_CONTINUATION_COUNT = 2;
+const PROSE_ENDING = /[.!।۔]["”’)]?$/;
+const CODE_CHARACTERS = /[<>{}]/;
 
 export const MONTH =
   '(?:January|February|March|April|May|June|July|August|September|October|November|December)';
@@ -24,6 +27,7 @@ export const MONTH =
 const ANSWER_TYPES: [question: RegExp, answer: RegExp][] = [
   [/\b(when|best time|kab|eppo)\b|कब|எப்போது/i, new RegExp(`${MONTH}|\\b\\d{4}\\b|नवंबर|ஜனவரி`)],
   [/\bhow (much|many|long|far)\b|\b(cost|price|fee)\b|कितन|எவ்வளவு/i, /\p{Nd}/u],
+  [/^(what|who) (is|are)\b/i, /\b(is|are) (an?|the) /],
 ];
 
 export interface SourceSentence {
@@ -40,7 +44,9 @@ export function listSourceSentences(sources: PromptSource[]): SourceSentence[] {
       splitSentences(passageText)
         .filter(
           (text) =>
-            text.length >= MIN_SENTENCE_LENGTH && !source.images.some(({ caption }) => caption === text),
+            text.length >= MIN_SENTENCE_LENGTH &&
+            !CODE_CHARACTERS.test(text) &&
+            !source.images.some(({ caption }) => caption === text),
         )
         .map((text, index) => ({ text, heading, passageText, source, isPassageStart: index === 0 })),
     ),
@@ -86,6 +92,7 @@ export function rankSentences(
         LANGUAGES[detectLanguage(sentence.text).language].script === LANGUAGES[language].script;
       const bonus =
         (answerPattern?.test(sentence.text) ? WEIGHTS.answerType : 0) +
+        (PROSE_ENDING.test(sentence.text) ? WEIGHTS.prose : 0) +
         (sentence.isPassageStart ? WEIGHTS.passageStart : 0) +
         (isInReplyScript ? WEIGHTS.replyScript : 0);
       return { sentence, score: overlap * 2 ** bonus };

@@ -58,17 +58,30 @@ function extractSentenceClaims(text: string, sentence: TextRange, markers: Citat
   });
 }
 
-/** One claim for each source number in each marker. A marker after a full stop belongs to the sentence before it. */
+/** A marker after a full stop belongs to the sentence before it, unless it opens a line that has text of its own. */
+function findCitedSentence(
+  text: string,
+  sentences: TextRange[],
+  marker: CitationMarker,
+): TextRange | undefined {
+  const lineStart = text.lastIndexOf('\n', marker.start) + 1;
+  const lineEnd = `${text}\n`.indexOf('\n', marker.start);
+  const firstSentenceOfLine = sentences.find(({ start }) => start >= lineStart && start < lineEnd);
+  const offset = Math.max(marker.start, firstSentenceOfLine?.start ?? 0);
+  return sentences.findLast(({ start }) => start <= offset);
+}
+
+/** One claim for each source number in each marker. */
 export function extractClaims(markdown: string): CitedClaim[] {
-  const markers = findCitationMarkers(markdown);
   // Spaces of the same length keep every offset valid.
   const text = replaceCitationMarkers(markdown, ({ start, end }) => ' '.repeat(end - start));
   const sentences = findSentenceRanges(text);
-  return sentences.flatMap((sentence, index) => {
-    const nextSentenceStart = sentences[index + 1]?.start ?? Infinity;
-    const sentenceMarkers = markers.filter(
-      ({ start }) => start >= sentence.start && start < nextSentenceStart,
-    );
-    return extractSentenceClaims(text, sentence, sentenceMarkers);
-  });
+  const markersBySentence = new Map<TextRange, CitationMarker[]>();
+  for (const marker of findCitationMarkers(markdown)) {
+    const sentence = findCitedSentence(text, sentences, marker);
+    if (sentence) markersBySentence.set(sentence, [...(markersBySentence.get(sentence) ?? []), marker]);
+  }
+  return [...markersBySentence].flatMap(([sentence, markers]) =>
+    extractSentenceClaims(text, sentence, markers),
+  );
 }

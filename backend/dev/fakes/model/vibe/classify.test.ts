@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { classifyMessage } from './classify';
+
+function classifyFirstMessage(message: string) {
+  return classifyMessage({ message, earlierMessages: [], openDraftType: null });
+}
+
+const PHRASINGS_BY_INTENT = {
+  post: [
+    'post that I finished a marathon',
+    'Can you post that I finished a marathon?',
+    'Please write a post about finishing my first marathon',
+    'I finished a marathon, post that',
+    'I finished a marathon! Draft a post about it.',
+    'Tell everyone I finished a marathon',
+    'Let my followers know that I finished a marathon',
+    'Put "I finished a marathon" on my feed',
+    'Share my marathon finish as a post',
+    'post karo ki maine marathon poori ki',
+    'मैंने मैराथन पूरी की, यह पोस्ट करो',
+  ],
+  poll: ['Create a poll: tea or coffee?', 'Ask my followers hills or beach'],
+  message: [
+    'Text Arjun I am late',
+    'Send Kavya a message saying hello',
+    'Say hi to Dev',
+    'Let Zoya know that I am home',
+  ],
+  letter: [
+    'Write Arjun a letter for his birthday on 14 March',
+    'Schedule a message to Ira for tomorrow saying hello',
+  ],
+  image: ['Generate an image of a lake', 'Draw a moonrise'],
+  web: [
+    'Tell me about Hampi',
+    'Pongal',
+    'Where is the post office?',
+    'How do I write a cover letter?',
+    'neend kaise aaye yaar',
+  ],
+  feed: ['Search the feed for running', 'What are people saying about the monsoon?'],
+  people: ['Find Priya', 'Find someone called Dev'],
+  journal: ['What did I write yesterday?', 'How was my week?'],
+  conversation: [
+    'Hi Vibe',
+    'How are you?',
+    'I had a long day',
+    'Feeling low',
+    'Who are you?',
+    'வணக்கம், எப்படி இருக்கிறீர்கள்?',
+  ],
+};
+
+describe('the fake model', () => {
+  it.each(Object.entries(PHRASINGS_BY_INTENT))('recognizes phrasings of %s', (intent, messages) => {
+    expect(messages.filter((message) => classifyFirstMessage(message).intent !== intent)).toEqual([]);
+  });
+
+  it.each([
+    ['Tell Priya Menon I’m late', ['Priya Menon']],
+    ['tell priya menon that I am late', ['priya menon']],
+    ['tell arjun dinner is at 8', ['arjun']],
+    ['Message Arjun, Kavya and @zoya: dinner is at 8', ['Arjun', 'Kavya', '@zoya']],
+    ['अंजली को संदेश भेजो कि मैं आ रही हूँ', ['अंजली']],
+  ])('finds the recipients of %j', (message, expectedNames) => {
+    expect(classifyFirstMessage(message).recipients.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});
