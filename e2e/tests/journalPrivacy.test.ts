@@ -30,11 +30,11 @@ test('journal text is in no stored value, notification or crash report', async (
   await sendMessage(phone, `I saw a ${MARKER}.`);
   await expect(getReplies(phone)).toHaveCount(1);
   await backend.advanceTime(8 * DAY_MS);
-  await expect.poll(() => readStorage(phone)).toContain('journal/copy/recap/');
+  await expect.poll(() => readStorage(phone)).toContain('journal/copy/cover/');
   await phone.setDevice({ isOnline: false });
   await sendMessage(phone, `A queued ${MARKER}.`);
   await getComposer(phone).fill(`A drafted ${MARKER}.`);
-  await expect.poll(() => readStorage(phone)).toMatch(/draft\/journal.*journal\/copy\/entry\/.*outbox\//);
+  await expect.poll(() => readStorage(phone)).toMatch(/draft\/journal.*journal\/copy\/month\/.*outbox\//);
 
   const content = (await readStorage(phone)) + JSON.stringify(await phone.readDevice());
 
@@ -90,5 +90,5 @@ test('erasing the journal removes its entries, recaps and covers from the phone'
   await phone.getButton('Erase everything').click();
 
   await expect(phone.getText('Your journal has been erased.')).toBeVisible();
-  expect(await readStorage(phone)).not.toMatch(/journal\/copy\/(entry|recap|cover)/);
+  expect(await readStorage(phone)).not.toMatch(/journal\/copy\/(month|cover)/);
 });

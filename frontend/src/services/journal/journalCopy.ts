@@ -1,3 +1,4 @@
+import { getMonth } from '@saanjh/contracts/journal/calendarDays';
 import type { JournalChanges } from '@saanjh/contracts/journal/changes';
 import { isEntryEmpty, type JournalEntry } from '@saanjh/contracts/journal/entries';
 import {
@@ -10,24 +11,31 @@ import { z } from 'zod';
 import type { EncryptedStore } from '../storage/encryptedStore';
 
 const COPY_PREFIX = 'journal/copy/';
-const POSITION_NAME = `${COPY_PREFIX}position`;
-const ENTRY_PREFIX = `${COPY_PREFIX}entry/`;
-const RECAP_PREFIX = `${COPY_PREFIX}recap/`;
+const MANIFEST_NAME = `${COPY_PREFIX}manifest`;
+const MONTH_PREFIX = `${COPY_PREFIX}month/`;
 export const COVER_PREFIX = `${COPY_PREFIX}cover/`;
 
 /** Increase this when a stored entry or recap changes shape. An older copy is then deleted and fetched again. */
 const COPY_VERSION = 1;
 
-const positionSchema = z.object({
+// Stored by month, so that ten years take 120 decryptions to open rather than 3,650. A month's JSON is split into
+// parts of this length, which stay well under Android's 2 MB limit on one value.
+export const MAX_PART_LENGTH = 200_000;
+
+const manifestSchema = z.object({
   version: z.literal(COPY_VERSION),
   changeNumber: z.number(),
   settings: journalSettingsSchema,
+  partCountsByMonth: z.record(z.string(), z.number()),
 });
+
+type JournalRecords = Pick<JournalChanges, 'entries' | 'recapWeeks'>;
 
 /** The server's journal as of `changeNumber`, which is null before the first sync. */
 export interface JournalCopy {
   changeNumber: number | null;
   settings: JournalSettings;
+  partCountsByMonth: Record<string, number>;
   entriesByDate: ReadonlyMap<string, JournalEntry>;
   recapWeeksById: ReadonlyMap<string, RecapWeek>;
 }
@@ -35,41 +43,70 @@ export interface JournalCopy {
 export const EMPTY_COPY: JournalCopy = {
   changeNumber: null,
   settings: DEFAULT_JOURNAL_SETTINGS,
+  partCountsByMonth: {},
   entriesByDate: new Map(),
   recapWeeksById: new Map(),
 };
 
-export async function loadCopy(store: EncryptedStore): Promise<JournalCopy> {
-  const position = positionSchema.safeParse(await store.getItem(POSITION_NAME)).data;
-  if (!position) return EMPTY_COPY;
-  // The values were checked when they arrived and are authenticated, so thousands of them are not parsed again.
-  return {
-    changeNumber: position.changeNumber,
-    settings: position.settings,
-    entriesByDate: (await store.listItems(ENTRY_PREFIX)) as Map<string, JournalEntry>,
-    recapWeeksById: (await store.listItems(RECAP_PREFIX)) as Map<string, RecapWeek>,
-  };
+function mergeRecords(copy: JournalCopy, batches: JournalRecords[]): JournalCopy {
+  const entriesByDate = new Map(copy.entriesByDate);
+  for (const entry of batches.flatMap((batch) => batch.entries)) {
+    if (isEntryEmpty(entry)) entriesByDate.delete(entry.localDate);
+    else entriesByDate.set(entry.localDate, entry);
+  }
+  const recapWeeksById = new Map(copy.recapWeeksById);
+  for (const week of batches.flatMap((batch) => batch.recapWeeks)) {
+    if (week.status === 'none') recapWeeksById.delete(week.id);
+    else recapWeeksById.set(week.id, week);
+  }
+  return { ...copy, entriesByDate, recapWeeksById };
 }
 
-/** Stores each changed value, or removes it when it is null, and returns `values` with the same changes. */
-async function storeValues<Value>(
-  store: EncryptedStore,
-  namePrefix: string,
-  values: ReadonlyMap<string, Value>,
-  changes: [key: string, value: Value | null][],
-): Promise<ReadonlyMap<string, Value>> {
-  if (changes.length === 0) return values;
-  await store.removeItems(changes.filter(([, value]) => value === null).map(([key]) => namePrefix + key));
-  await store.setItems(
-    changes.filter(([, value]) => value !== null).map(([key, value]) => [namePrefix + key, value]),
-  );
+/** Rejects when a stored month is missing or damaged, so that days are never silently absent. */
+export async function loadCopy(store: EncryptedStore): Promise<JournalCopy> {
+  const manifest = manifestSchema.safeParse(await store.getItem(MANIFEST_NAME)).data;
+  if (!manifest) return EMPTY_COPY;
+  const { changeNumber, settings, partCountsByMonth } = manifest;
+  const partsByName = await store.listItems(MONTH_PREFIX);
 
-  const newValues = new Map(values);
-  for (const [key, value] of changes) {
-    if (value === null) newValues.delete(key);
-    else newValues.set(key, value);
+  // The records were checked when they arrived and are authenticated, so they are not validated again.
+  const months = Object.entries(partCountsByMonth).map(([month, partCount]): JournalRecords => {
+    const parts = Array.from({ length: partCount }, (_, index) => partsByName.get(`${month}/${index}`));
+    if (parts.includes(undefined)) throw new Error(`month ${month} must have ${partCount} readable parts`);
+    return JSON.parse(parts.join(''));
+  });
+  return mergeRecords({ ...EMPTY_COPY, changeNumber, settings, partCountsByMonth }, months);
+}
+
+/** A month that shrank keeps its number of parts, so that the same write overwrites the surplus with empty text. */
+function serializeMonth(copy: JournalCopy, month: string): string[] {
+  const json = JSON.stringify({
+    entries: [...copy.entriesByDate.values()].filter((entry) => getMonth(entry.localDate) === month),
+    recapWeeks: [...copy.recapWeeksById.values()].filter((week) => getMonth(week.weekStart) === month),
+  } satisfies JournalRecords);
+  const partCount = Math.max(Math.ceil(json.length / MAX_PART_LENGTH), copy.partCountsByMonth[month] ?? 0);
+  return Array.from({ length: partCount }, (_, index) =>
+    json.slice(index * MAX_PART_LENGTH, (index + 1) * MAX_PART_LENGTH),
+  );
+}
+
+/** Writes `months` and the manifest in one batch, and returns `copy` with its new part counts. */
+async function writeMonths(
+  store: EncryptedStore,
+  copy: JournalCopy,
+  months: Set<string>,
+): Promise<JournalCopy> {
+  const partCountsByMonth = { ...copy.partCountsByMonth };
+  const items: [name: string, value: unknown][] = [];
+  for (const month of months) {
+    const parts = serializeMonth(copy, month);
+    partCountsByMonth[month] = parts.length;
+    for (const [index, part] of parts.entries()) items.push([`${MONTH_PREFIX}${month}/${index}`, part]);
   }
-  return newValues;
+  const { changeNumber, settings } = copy;
+  items.push([MANIFEST_NAME, { version: COPY_VERSION, changeNumber, settings, partCountsByMonth }]);
+  await store.setItems(items);
+  return { ...copy, partCountsByMonth };
 }
 
 function listReplacedCoverNames(copy: JournalCopy, changedWeeks: RecapWeek[]): string[] {
@@ -85,25 +122,15 @@ export async function storeChanges(
   currentCopy: JournalCopy,
   changes: JournalChanges,
 ): Promise<JournalCopy> {
+  const { changeNumber, settings, entries, recapWeeks } = changes;
   const copy = changes.isReset ? EMPTY_COPY : currentCopy;
   if (copy.changeNumber === null) await store.removeItemsWithPrefix(COPY_PREFIX);
-  await store.removeItems(listReplacedCoverNames(copy, changes.recapWeeks));
+  await store.removeItems(listReplacedCoverNames(copy, recapWeeks));
 
-  const entriesByDate = await storeValues(
-    store,
-    ENTRY_PREFIX,
-    copy.entriesByDate,
-    changes.entries.map((entry) => [entry.localDate, isEntryEmpty(entry) ? null : entry]),
-  );
-  const recapWeeksById = await storeValues(
-    store,
-    RECAP_PREFIX,
-    copy.recapWeeksById,
-    changes.recapWeeks.map((week) => [week.id, week.status === 'none' ? null : week]),
-  );
-
-  // Written last, so that the page is fetched again if the app is killed before this point.
-  const { changeNumber, settings } = changes;
-  await store.setItem(POSITION_NAME, { version: COPY_VERSION, changeNumber, settings });
-  return { changeNumber, settings, entriesByDate, recapWeeksById };
+  const changedDates = [
+    ...entries.map((entry) => entry.localDate),
+    ...recapWeeks.map((week) => week.weekStart),
+  ];
+  const newCopy = mergeRecords({ ...copy, changeNumber, settings }, [changes]);
+  return writeMonths(store, newCopy, new Set(changedDates.map(getMonth)));
 }

@@ -1,20 +1,20 @@
 import { splitReply } from '@saanjh/contracts/journal/replies';
 import { describe, expect, it } from 'vitest';
+import { startBackendProcess } from '../../../../dev/testing/backendProcess';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { listEntryTexts, requestJournalReply, saveJournalMessage } from '../../../../dev/testing/testJournal';
 import type { TestUser } from '../../../../dev/testing/testUser';
 import type { ChatMessage } from '../../../integrations/model/chatModel';
 import { estimateTokenCount } from '../../../integrations/model/tokenBudget';
 import { REPLY_LEASE_MS } from './reply.service';
-import { acquireLease } from './replyLease.repository';
 
 const backend = await startTestBackend();
 const fakeState = backend.fakes.state;
 
 /** Resolves once the model has received the request and is streaming slowly. */
-async function startSlowReply(user: TestUser, messageId: string): Promise<Response> {
+async function startSlowReply(user: TestUser, messageId: string, apiUrl = backend.apiUrl): Promise<Response> {
   fakeState.tokenDelayMs = 40;
-  const response = await fetch(`${backend.apiUrl}/journal/messages/${messageId}/reply`, {
+  const response = await fetch(`${apiUrl}/journal/messages/${messageId}/reply`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${user.session.accessToken}` },
   });
@@ -84,15 +84,19 @@ describe('POST /journal/messages/{id}/reply', () => {
     expect(await listEntryTexts(user, message.entryId)).toHaveLength(2);
   });
 
-  it('takes over the lease of a process that died', async () => {
+  it('stores one reply after the process that was streaming it is killed', async ({ onTestFinished }) => {
     const user = await backend.createUser();
     const message = await saveJournalMessage(user);
-    await acquireLease(backend.context.db, message.id, new Date(), new Date(Date.now() + 500));
+    const otherProcess = await startBackendProcess(backend.environment);
+    onTestFinished(otherProcess.kill);
+    await startSlowReply(user, message.id, otherProcess.apiUrl);
+    await otherProcess.kill();
+    backend.clock.setCurrentTime(new Date(Date.now() + REPLY_LEASE_MS));
 
     await requestJournalReply(user, message.id);
 
     expect(await listEntryTexts(user, message.entryId)).toHaveLength(2);
-  });
+  }, 90_000);
 
   it('keeps no reply to text that was edited mid-stream', async () => {
     const user = await backend.createUser();
