@@ -19,6 +19,8 @@ create index on statuses (media_key);
 create table status_views (
   status_id uuid not null references statuses on delete cascade,
   viewer_id uuid not null references users on delete cascade,
+  -- A status that the viewer reported is hidden from them.
+  is_reported boolean not null,
   primary key (status_id, viewer_id)
 );
 create index on status_views (viewer_id);

@@ -63,5 +63,5 @@ export interface SocialTables {
     expiresAt: Date;
     createdAt: Date;
   };
-  statusViews: { statusId: string; viewerId: string };
+  statusViews: { statusId: string; viewerId: string; isReported: boolean };
 }

@@ -48,9 +48,16 @@ describe('POST /reports', () => {
   });
 
   it('keeps one open report per reporter and content', async () => {
-    const { reporter, status, report } = await createReportedStatus();
+    const [reporter, reportedUser] = await Promise.all([backend.createUser(), backend.createUser()]);
+    const { body: firstReport } = await sendReport(reporter, 'user', reportedUser.id).expect(200);
 
-    expect((await sendReport(reporter, 'status', status.id)).body.id).toBe(report.id);
+    expect((await sendReport(reporter, 'user', reportedUser.id)).body.id).toBe(firstReport.id);
+  });
+
+  it('hides a status from its reporter', async () => {
+    const { author, reporter } = await createReportedStatus();
+
+    expect((await reporter.get(`/users/${author.id}/highlights`)).body.items).toEqual([]);
   });
 
   it('refuses the id of another member’s report', async () => {

@@ -33,7 +33,9 @@ function selectStatuses(
         select count(*)::integer from status_views where status_id = statuses.id and viewer_id <> author_id
       ) end`.as('viewCount'),
     ])
-    .where(isVisibleTo(viewerId, 'statuses.authorId'));
+    .where(isVisibleTo(viewerId, 'statuses.authorId')).where(sql<SqlBool>`not exists (
+      select from status_views where status_id = statuses.id and viewer_id = ${viewerId} and is_reported
+    )`);
 }
 
 export function findVisibleStatus(
@@ -109,11 +111,16 @@ export async function updateHighlight(
   await db.updateTable('statuses').set(highlight).where('id', '=', id).execute();
 }
 
-export async function insertView(db: Database, view: Tables['statusViews']): Promise<void> {
+/** A later view never clears `isReported`. */
+export async function upsertView(db: Database, view: Tables['statusViews']): Promise<void> {
   await db
     .insertInto('statusViews')
     .values(view)
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) =>
+      view.isReported
+        ? conflict.columns(['statusId', 'viewerId']).doUpdateSet({ isReported: true })
+        : conflict.doNothing(),
+    )
     .execute();
 }
 

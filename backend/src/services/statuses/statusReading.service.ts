@@ -83,5 +83,5 @@ export async function listHighlights(
 
 export async function markStatusViewed(context: Context, viewerId: string, statusId: string): Promise<void> {
   await getVisibleStatus(context, viewerId, statusId);
-  await statusRepository.insertView(context.db, { statusId, viewerId });
+  await statusRepository.upsertView(context.db, { statusId, viewerId, isReported: false });
 }

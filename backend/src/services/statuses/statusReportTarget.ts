@@ -1,4 +1,5 @@
 import type { ReportTarget } from '../reports/reportTarget';
+import { upsertView } from './status.repository';
 import { getVisibleStatus } from './statusReading.service';
 import { deleteStatus } from './statusWriting.service';
 
@@ -13,5 +14,6 @@ export const statusReportTarget: ReportTarget = {
     const lines = [text, attribution, highlightTitle].filter((line) => line !== '');
     return { authorId, text: lines.join('\n'), mediaKeys: mediaKey ? [mediaKey] : [] };
   },
+  hideFromReporter: ({ db }, viewerId, statusId) => upsertView(db, { statusId, viewerId, isReported: true }),
   hideContent: deleteStatus,
 };

@@ -44,9 +44,9 @@ export function AvatarField({ savedUrl }: { savedUrl?: string | null }): ReactNo
   return (
     <Touchable onPress={() => showMenu({ items })} style={tw`items-center gap-2 self-center`}>
       <View>
-        <Avatar name={displayName} imageUrl={imageUrl} size={96} />
+        <Avatar name={displayName} imageUrl={imageUrl} size={104} />
         <View
-          style={tw`absolute -bottom-1 -end-1 rounded-full border-[3px] border-background bg-primary p-2`}
+          style={tw`absolute -bottom-1 -end-1 rounded-full border-[3px] border-background bg-primary p-1.5`}
         >
           <Icon icon={Camera} size={16} color="onPrimary" />
         </View>

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { Image, type ImageSource } from 'expo-image';
 import { useCallback, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -90,6 +91,8 @@ export function ZoomableGallery({
         windowSize={3}
         rtl={isRightToLeft}
         tapOnEdgeToItem={false}
+        // A recognised long press would cancel a drag that starts after it.
+        longPressDuration={MINUTE_MS}
         onVerticalPull={handleVerticalPull}
       />
     </>

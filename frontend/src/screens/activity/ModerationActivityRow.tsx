@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '../../components/artwork/IconTile';
-import { Touchable } from '../../components/controls/Touchable';
+import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/text/Text';
 import { formatElapsedTime } from '../../i18n/dates';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -33,23 +33,25 @@ export function ModerationActivityRow({
   const navigation = useNavigation();
   const hiddenType = AUTHORED_TARGET_TYPES.find((type) => type === item.targetType) ?? 'post';
   return (
-    <Touchable
-      role="link"
-      onPress={() => navigation.navigate('CommunityRules')}
-      style={tw`flex-row items-start gap-3 py-2.5`}
-    >
+    <View style={tw`flex-row items-start gap-3 py-2.5`}>
       <IconTile {...KIND_TILES[kind]} size={44} />
       <View style={tw`flex-1 gap-0.5`}>
         <Text>
           {t(kind === 'content_hidden' ? `social.activity.hidden.${hiddenType}` : `social.activity.${kind}`)}
         </Text>
-        <Text variant="secondary" weight="semibold" color="primary">
-          {t('social.activity.readRules')}
-        </Text>
         <Text variant="caption" color="textSecondary">
           {formatElapsedTime(item.createdAt)}
         </Text>
+        {kind === 'content_hidden' && (
+          <Button
+            isCompact
+            variant="outlined"
+            label={t('social.activity.readRules')}
+            onPress={() => navigation.navigate('CommunityRules')}
+            style={tw`self-start`}
+          />
+        )}
       </View>
-    </Touchable>
+    </View>
   );
 }

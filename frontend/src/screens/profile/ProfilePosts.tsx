@@ -48,12 +48,7 @@ export function ProfilePosts({ userId, onScroll, children }: ProfilePostsProps):
   const header = (
     <View style={tw`pb-3`}>
       {children}
-      <SegmentedControl
-        options={tabs}
-        value={listName}
-        onChange={(name) => setListName(name)}
-        style={tw`mx-4`}
-      />
+      <SegmentedControl options={tabs} value={listName} onChange={setListName} style={tw`mx-4`} />
       {listName === 'bookmarks' && (
         <IconText icon={Lock} style={tw`mx-4 mt-3 justify-center`}>
           {t('social.profile.bookmarksNotice')}

@@ -1,3 +1,4 @@
+import type { Profile } from '@saanjh/contracts/social/profiles';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,17 +19,10 @@ import { ProfileTopBar } from './ProfileTopBar';
 
 const OPAQUE_TOP_BAR_OFFSET = 40;
 
-export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
-  const { userId } = route.params;
+function LoadedProfile({ profile, hasCounts }: { profile: Profile; hasCounts: boolean }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const [isScrolled, setIsScrolled] = useState(false);
-  const query = useProfile(userId);
-  const profile = query.data;
-  if (!profile || isProfileUnavailable(query.error)) return <ProfileFallback query={query} />;
-
-  // The member's own profile starts from their account, which has no counts.
-  const hasCounts = query.dataUpdatedAt > 0;
   const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
     setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_TOP_BAR_OFFSET);
 
@@ -45,13 +39,24 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
           />
         </ScrollView>
       ) : (
-        <ProfilePosts userId={userId} onScroll={handleScroll}>
+        <ProfilePosts userId={profile.id} onScroll={handleScroll}>
           <ProfileHeader profile={profile} />
           <View style={tw`min-h-9.5`}>{hasCounts && <FollowCounts profile={profile} />}</View>
-          <HighlightRings userId={userId} />
+          <HighlightRings userId={profile.id} />
           <OfflineNotice />
         </ProfilePosts>
       )}
     </Screen>
   );
+}
+
+export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
+  const query = useProfile(route.params.userId);
+  const profile = query.data;
+  if (!profile || isProfileUnavailable(query.error)) return <ProfileFallback query={query} />;
+
+  // The member's own profile starts from their account, which has no counts.
+  const hasCounts = query.dataUpdatedAt > 0;
+  // The key resets the scroll state and the selected tab along with the list.
+  return <LoadedProfile key={`${profile.id}:${profile.isBlocked}`} profile={profile} hasCounts={hasCounts} />;
 }

@@ -12,7 +12,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/text/Text';
 import { saveHighlight } from '../../services/statuses/statusWrites';
 import { showErrorToast } from '../../store/toasts';
-import { requestHighlightRemoval } from './statusDeletion';
+import { requestHighlightRemoval } from './statusActions';
 
 export function HighlightSheet({ status, onHidden }: { status: Status; onHidden(): void }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { Status } from '@saanjh/contracts/social/statuses';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -25,6 +25,8 @@ export function StatusCanvas({
 }: StatusCanvasProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const [canvasHeight, setCanvasHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const holdProps = {
     delayLongPress: HOLD_DELAY_MS,
     onLongPress: () => onHoldChange(true),
@@ -33,7 +35,13 @@ export function StatusCanvas({
   return (
     <View style={tw`flex-1 overflow-hidden rounded-card`}>
       <StatusBackdrop status={status} onLoadEnd={onLoadEnd} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow`}>
+      {/* Scrolls only for text that overflows, because scrolling takes the drag that closes the viewer. */}
+      <ScrollView
+        scrollEnabled={Math.floor(contentHeight) > Math.ceil(canvasHeight)}
+        onLayout={({ nativeEvent }) => setCanvasHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        contentContainerStyle={tw`grow`}
+      >
         <StatusText status={status} />
         <View style={tw`absolute inset-0 flex-row`}>
           <Pressable

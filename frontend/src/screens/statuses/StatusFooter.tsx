@@ -11,10 +11,9 @@ import { IconButton } from '../../components/controls/IconButton';
 import { MessageButton } from '../../components/people/MessageButton';
 import { IconText } from '../../components/text/IconText';
 import { useAccount } from '../../hooks/useAccount';
-import { showReportSheet } from '../../store/reportSheet';
 import { showErrorToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
-import { confirmStatusDeletion } from './statusDeletion';
+import { confirmStatusDeletion, reportStatus } from './statusActions';
 
 interface StatusFooterProps {
   status: Status;
@@ -60,7 +59,7 @@ function ViewerActions({ status }: Pick<StatusFooterProps, 'status'>): ReactNode
         label={t('common.report')}
         variant="plain"
         color="onMedia"
-        onPress={() => showReportSheet({ targetType: 'status', targetId: status.id })}
+        onPress={() => reportStatus(status)}
       />
     </>
   );

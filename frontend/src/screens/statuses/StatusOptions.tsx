@@ -1,41 +1,25 @@
-import { MAX_HIGHLIGHT_TITLE_LENGTH, STATUS_DURATIONS_HOURS } from '@saanjh/contracts/social/statuses';
+import { MAX_HIGHLIGHT_TITLE_LENGTH } from '@saanjh/contracts/social/statuses';
 import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ChoiceChips } from '../../components/controls/ChoiceChips';
 import { FormInput } from '../../components/controls/FormInput';
 import { ListGroup } from '../../components/layout/ListGroup';
 import { SwitchRow } from '../../components/layout/SwitchRow';
 import { IconText } from '../../components/text/IconText';
-import { Text } from '../../components/text/Text';
 import { useTheme } from '../../theme/ThemeProvider';
+import { DurationPicker } from './DurationPicker';
 import type { StatusDraftProps } from './useStatusDraft';
-
-const HOURS_PER_DAY = 24;
 
 export function StatusOptions({ draft, updateDraft }: StatusDraftProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const durationOptions = STATUS_DURATIONS_HOURS.map((hours) => ({
-    value: hours,
-    label:
-      hours > HOURS_PER_DAY
-        ? t('social.status.days', { amount: hours / HOURS_PER_DAY })
-        : t('social.status.hours', { amount: hours }),
-  }));
   return (
     <>
-      <View style={tw`gap-1`}>
-        <Text weight="semibold">{t('social.status.duration')}</Text>
-        <ChoiceChips
-          label={t('social.status.duration')}
-          options={durationOptions}
-          value={draft.durationHours}
-          onChange={(durationHours) => updateDraft({ durationHours })}
-        />
-      </View>
+      <DurationPicker
+        value={draft.durationHours}
+        onChange={(durationHours) => updateDraft({ durationHours })}
+      />
       <ListGroup>
         <SwitchRow
           icon={Star}

@@ -3,8 +3,19 @@ import { isStatusExpired } from '@saanjh/contracts/social/statusRings';
 import { t } from 'i18next';
 import Trash from 'lucide-react-native/icons/trash';
 import { getPlatform } from '../../platform/platformServices';
+import { refreshStatuses, updateCachedStatus } from '../../services/statuses/statusQueries';
 import { deleteStatus, removeHighlight } from '../../services/statuses/statusWrites';
 import { askConfirmation } from '../../store/dialogs';
+import { showReportSheet } from '../../store/reportSheet';
+
+export function reportStatus({ id }: Status): void {
+  showReportSheet({
+    targetType: 'status',
+    targetId: id,
+    onSubmit: () => updateCachedStatus(id, null),
+    onFailure: () => void refreshStatuses(),
+  });
+}
 
 export async function confirmStatusDeletion(status: Status): Promise<void> {
   const isConfirmed = await askConfirmation({
