@@ -42,7 +42,10 @@ export async function captureScreen(
     if (variant !== appliedVariant) await applyVariant(phone, variant);
     appliedVariant = variant;
     await waitForRendering(phone);
-    await phone.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
+    await phone.page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, variant, `${name}.png`),
+      animations: 'disabled',
+    });
   }
   if (appliedVariant !== DEFAULT_VARIANT) await applyVariant(phone, DEFAULT_VARIANT);
 }

@@ -67,3 +67,21 @@ test('a new poll shows its results after a vote', async () => {
 
   await expect(getPostCard(phone, 'Evening walk')).toContainText(/Lake0%Park100%/);
 });
+
+test('five typed lines and Post fit above the keyboard of a 360×640 phone', async () => {
+  await phone.page.setViewportSize({ width: 360, height: 360 });
+
+  await getComposerInput(phone).fill('1\n2\n3\n4\n5');
+
+  await expect(getComposerInput(phone)).toBeInViewport({ ratio: 1 });
+  await expect(phone.getButton('Post')).toBeInViewport({ ratio: 1 });
+});
+
+test('initial text replaces a saved draft only after a confirmation', async () => {
+  await phone.getButton('Close').click();
+  await phone.navigateTo('Composer', { initialText: 'A story' });
+
+  await phone.getButton('Keep draft').click();
+
+  await expect(getComposerInput(phone)).toHaveValue('Evening walk');
+});

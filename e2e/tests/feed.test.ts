@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { THEME_IDS } from '@saanjh/contracts/account/users';
 import { DAY_MS, MINUTE_MS } from '@saanjh/contracts/durations';
 import type { PhotoAttachment } from '@saanjh/contracts/media/media';
 import { uploadTestPhoto } from '../../backend/dev/testing/testMedia';
@@ -70,7 +71,10 @@ test('acceptance 9: 6 photos are a carousel whose counter follows a swipe', asyn
   const phone = await openPhone(viewer);
   await expect(phone.getText('1/6')).toBeVisible();
 
-  await phone.dragFinger(phone.page.getByTestId('photo-carousel'), { x: -180, y: 0 });
+  await phone.dragFinger(phone.page.getByTestId('photo-carousel').getByRole('button').first(), {
+    x: -190,
+    y: 0,
+  });
 
   await expect(phone.getText(/^\d\/6$/)).toHaveText(['2/6']);
 });
@@ -131,6 +135,21 @@ test('an Urdu post is right-aligned in the English interface', async ({ openPhon
   const phone = await openPhone(viewer);
 
   await expect(phone.getText('شام کی چائے')).toHaveCSS('text-align', 'right');
+});
+
+test('Devanagari has room for its marks in every theme', async ({ openPhone }) => {
+  await createTestPost(author, { text: 'हूँ कृष्ण श्री' });
+  const phone = await openPhone(viewer);
+
+  for (const themeId of THEME_IDS) {
+    await phone.page.evaluate((id) => window.preview.setAppearance(id, 'en'), themeId);
+    const lineHeightRatio = await phone.getText('हूँ कृष्ण श्री').evaluate((element) => {
+      const { lineHeight, fontSize } = getComputedStyle(element);
+      return parseFloat(lineHeight) / parseFloat(fontSize);
+    });
+
+    expect(lineHeightRatio, themeId).toBeGreaterThanOrEqual(1.5);
+  }
 });
 
 test('a handle stays intact under an Urdu name', async ({ backend, openPhone }) => {

@@ -39,6 +39,12 @@ describe('findTextEntities', () => {
     );
   });
 
+  it('keeps a pair of parentheses in a link', () => {
+    expect(findTextEntities('(https://example.org/Pongal_(festival))')[0]?.value).toBe(
+      'https://example.org/Pongal_(festival)',
+    );
+  });
+
   it('adds https to a link with no scheme', () => {
     expect(findTextEntities('example.org/route')[0]?.value).toBe('https://example.org/route');
   });

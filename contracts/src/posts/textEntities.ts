@@ -21,7 +21,9 @@ const HASHTAG = `${HASHTAG_BOUNDARY}[#＃](?!${KEYCAP_SUFFIX}|https?://)[${HASHT
 
 // Without a scheme, a link needs a path: "Done.Thanks" is not an address.
 const LINK_START = String.raw`(?:https?://|(?<![\w@.-])(?:[a-z0-9-]{1,63}\.){1,8}[a-z]{2,24}/)`;
-const LINK = String.raw`${LINK_START}[^\s<>"]*[^\s<>".,;:!?'’”)\]।۔]`;
+// A link does not end in punctuation, and holds parentheses only in pairs.
+const LINK_SEGMENT = String.raw`(?:\([^\s<>"()]*\)|[^\s<>".,;:!?'’”()\]।۔])`;
+const LINK = String.raw`${LINK_START}(?:[.,;:!?'\]]*${LINK_SEGMENT})+`;
 
 const ENTITY_PATTERN = new RegExp(`(${LINK})|${HASHTAG}`, 'giu');
 

@@ -96,7 +96,6 @@ export const FOR_YOU_POSTS: SeedPost[] = [
     ageHours: 58,
     text: 'Call your grandmother. Ask for the recipe. Write it down.',
     likeCount: 10,
-    reposters: ['meera'],
   },
   {
     author: 'priya_das',

@@ -134,6 +134,7 @@ export const HOME_POSTS: SeedPost[] = [
     ageHours: 62,
     text: 'കായലിൽ ഒരു വൈകുന്നേരം. തിരക്കില്ല, ശബ്ദമില്ല. #travel',
     photos: ['Backwaters at dusk', 'The same water next morning'],
+    reposters: ['meera'],
     likeCount: 6,
   },
   {

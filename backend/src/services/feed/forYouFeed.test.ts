@@ -64,6 +64,14 @@ describe('GET /feed/for-you', () => {
     expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([likedPost.id, taggedPost.id, newerPost.id]);
   });
 
+  it('ranks the second post of one author below the first of another', async () => {
+    const otherPost = await createTestPost(otherAuthor);
+    const olderPost = await createTestPost(author);
+    const newerPost = await createTestPost(author);
+
+    expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([newerPost.id, otherPost.id, olderPost.id]);
+  });
+
   it('ranks an author lower after a not-interested signal', async () => {
     const olderPost = await createTestPost(otherAuthor);
     const dismissedPost = await createTestPost(author);

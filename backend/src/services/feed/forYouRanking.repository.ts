@@ -51,7 +51,10 @@ function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
     ) hashtag_posts`;
 }
 
-/** Ranks the posts that Home does not hold. Popularity stays below 1, so one like by the viewer outweighs it. */
+/**
+ * Ranks the posts that Home does not hold. Popularity stays below 1, so one like by the viewer outweighs it. The
+ * score halves with each further post by one author, so that nobody fills the grid by posting often.
+ */
 export async function rankForYouPosts(db: Database, request: RankingRequest): Promise<Ranking> {
   const { viewerId } = request;
   const { like, comment, repost } = SIGNAL_WEIGHTS;
@@ -69,12 +72,17 @@ export async function rankForYouPosts(db: Database, request: RankingRequest): Pr
       from candidate_hashtags join hashtag_affinities using (hashtag)
       where user_id = ${viewerId}
       group by post_id
+    ),
+    scored_posts as (
+      select posts.id, posts.author_id, ${getLogWeight(signalSum)} + ${getLogFreshness(request)} as base_log_score
+      from candidates posts
+      left join author_affinities on user_id = ${viewerId} and author_affinities.author_id = posts.author_id
+      left join hashtag_sums on post_id = posts.id
     )
-    select posts.id, ${getLogWeight(signalSum)} + ${getLogFreshness(request)} as log_score
-    from candidates posts
-    left join author_affinities on user_id = ${viewerId} and author_affinities.author_id = posts.author_id
-    left join hashtag_sums on post_id = posts.id
-    order by log_score desc, posts.id
+    select id, base_log_score - (row_number() over author_posts - 1) as log_score
+    from scored_posts
+    window author_posts as (partition by author_id order by base_log_score desc)
+    order by log_score desc, id
     limit ${RANKING_BATCH_SIZE}
   `.execute(db);
   return { posts: rows, isComplete: rows.length < RANKING_BATCH_SIZE };

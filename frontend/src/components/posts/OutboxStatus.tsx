@@ -1,5 +1,4 @@
 import Clock3 from 'lucide-react-native/icons/clock-3';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +7,11 @@ import { copyText } from '../../services/clipboard';
 import { discardItem, retryItem } from '../../services/outbox/outbox';
 import type { OutboxItem, OutboxKind } from '../../services/outbox/outboxItem';
 import { useIsOnline } from '../../store/deviceStatus';
-import { askConfirmation } from '../../store/dialogs';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Button } from '../controls/Button';
 import { InlineNotice } from '../states/InlineNotice';
 import { IconText } from '../text/IconText';
+import { confirmDiscard } from './confirmDiscard';
 
 interface OutboxStatusProps<Payload> {
   kind: OutboxKind<Payload>;
@@ -28,19 +27,12 @@ export function OutboxStatus<Payload extends { text: string }>({
   const { t } = useTranslation();
   const isOffline = !useIsOnline();
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      icon: Trash2,
-      title: t('posts.composer.discardTitle'),
-      message: t('posts.composer.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardItem(kind, item);
+  async function handleDiscard(): Promise<void> {
+    if (await confirmDiscard()) discardItem(kind, item);
   }
 
   const discardButton = (
-    <Button isCompact variant="plain" label={t('common.discard')} onPress={confirmDiscard} />
+    <Button isCompact variant="plain" label={t('common.discard')} onPress={handleDiscard} />
   );
 
   if (item.errorCode === null) {

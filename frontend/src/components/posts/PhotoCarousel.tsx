@@ -23,9 +23,10 @@ export function PhotoCarousel({ photos }: Pick<Post, 'photos'>): ReactNode {
       <Carousel
         data={photos}
         loop={false}
+        overscrollEnabled={false}
         renderWindowSize={RENDERED_PHOTO_COUNT}
         renderItem={({ index }) => <PhotoTile photos={photos} index={index} size="full" />}
-        onSnapToItem={setActiveIndex}
+        onProgressChange={(progress) => setActiveIndex(Math.round(progress))}
         onConfigurePanGesture={configureSwipe}
         style={tw`flex-1`}
       />

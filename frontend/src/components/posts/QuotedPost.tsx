@@ -39,7 +39,7 @@ export function QuotedPost({ post }: { post: Post | null }): ReactNode {
   return (
     <Touchable
       onPress={() => pushScreen('PostDetail', { postId: post.id })}
-      style={tw`outlined overflow-hidden rounded-tile`}
+      style={tw`outlined overflow-hidden rounded-tile bg-surface`}
     >
       <View style={tw`gap-1.5 p-3`}>
         <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>

@@ -14,7 +14,7 @@ export function CenteredMessage({ artwork, title, message }: CenteredMessageProp
   return (
     <View style={tw`w-full max-w-84 gap-2 self-center`}>
       <View style={tw`mb-2 items-center`}>{artwork}</View>
-      <Text role="heading" variant="headline" align="center">
+      <Text role="heading" variant="headline" align="center" style={tw`max-w-72 self-center`}>
         {title}
       </Text>
       <Text color="textSecondary" align="center">

@@ -7,9 +7,9 @@ import { FormInput } from '../../components/controls/FormInput';
 import { Sheet } from '../../components/overlays/Sheet';
 import type { SheetProps } from '../../components/overlays/SheetFrame';
 import { DraftPhotoImage } from '../../components/posts/DraftPhotoImage';
+import { getLengthError } from '../../components/posts/lengthError';
 import type { PostDraft } from '../../services/posts/postDraft';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getLengthError } from './draftValidation';
 
 interface AltTextSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   photoIndex: number;

@@ -8,11 +8,11 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { DraftPhotoImage } from '../../components/posts/DraftPhotoImage';
+import { getLengthError } from '../../components/posts/lengthError';
 import { MediaLabel } from '../../components/text/MediaLabel';
 import { getDraftPhotoId, isAiPhoto } from '../../services/posts/postDraft';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AltTextSheet } from './AltTextSheet';
-import { getLengthError } from './draftValidation';
 import { useDraftPhotos } from './useDraftPhotos';
 
 export function DraftPhotoStrip(): ReactNode {

@@ -15,7 +15,7 @@ import {
 } from '../../services/posts/postDraft';
 import { enqueuePost } from '../../services/posts/postOutbox';
 import { askConfirmation } from '../../store/dialogs';
-import { hideToast, showToast } from '../../store/toasts';
+import { showToast } from '../../store/toasts';
 import { validateDraft } from './draftValidation';
 
 function confirmDraftReplacement(): Promise<boolean> {
@@ -59,25 +59,18 @@ export function useComposerForm({
     },
   });
 
-  function discardDraft(): void {
-    setSavedDraft(EMPTY_POST_DRAFT);
-    deleteDraftFiles(form.values.photos);
-  }
-
   const handleOpen = useEffectEvent(async () => {
-    // The toast of the previous visit could otherwise discard the draft that is being edited.
-    hideToast();
     const hasTwoDrafts = hasDraftContent(savedDraft) && hasDraftContent(requestedDraft);
     if (!hasTwoDrafts || !(await confirmDraftReplacement())) return;
-    discardDraft();
+    deleteDraftFiles(savedDraft.photos);
     await form.setValues(requestedDraft);
   });
 
   const handleClose = useEffectEvent(() => {
     if (form.isSubmitting || !hasDraftContent(form.values)) return;
     const isUnedited = JSON.stringify(form.values) === JSON.stringify(requestedDraft);
-    if (isUnedited) discardDraft();
-    else showToast(t('posts.composer.draftSaved'), { label: t('common.discard'), onPress: discardDraft });
+    if (isUnedited) setSavedDraft(EMPTY_POST_DRAFT);
+    else showToast(t('posts.composer.draftSaved'));
   });
 
   useEffect(() => {

@@ -12,6 +12,7 @@ import { Photo } from '../../components/media/Photo';
 import { AiTextLabel } from '../../components/posts/AiTextLabel';
 import { getCroppedAspectRatio } from '../../components/posts/photoShape';
 import { getPostExcerpt } from '../../components/posts/postExcerpt';
+import { showPostMenu } from '../../components/posts/postMenus';
 import { IconText } from '../../components/text/IconText';
 import { MemberText } from '../../components/text/MemberText';
 import { Text } from '../../components/text/Text';
@@ -29,6 +30,7 @@ export const ForYouTile = memo(function ForYouTile({ post }: { post: Post }): Re
   return (
     <Touchable
       onPress={() => pushScreen('PostDetail', { postId: post.id })}
+      onLongPress={() => showPostMenu(post)}
       style={tw`card mx-1.5 mb-3 overflow-hidden`}
     >
       {photo ? (

@@ -12,6 +12,7 @@ import { QueryFallback } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PostRoutes } from '../../navigation/routes/posts';
 import { getErrorCode } from '../../services/api/requestError';
+import { setPostRemoved } from '../../services/posts/postCache';
 import { usePost } from '../../services/posts/postQueries';
 import { isPostRemoved } from '../../services/posts/postUpdates';
 import { recordPostView } from '../../services/posts/postViews';
@@ -23,10 +24,15 @@ function PostDetailBody({ postId, shouldFocusInput }: PostRoutes['PostDetail']):
   const postQuery = usePost(postId);
   const inputRef = useRef<TextInput>(null);
   const post = postQuery.data && getOriginalPost(postQuery.data);
+  const isUnavailable = getErrorCode(postQuery.error) === 'post_unavailable';
 
   useEffect(() => recordPostView(postId), [postId]);
 
-  if (getErrorCode(postQuery.error) === 'post_unavailable' || (post && isPostRemoved(post))) {
+  useEffect(() => {
+    if (isUnavailable) setPostRemoved(postId, true);
+  }, [isUnavailable, postId]);
+
+  if (isUnavailable || (post && isPostRemoved(post))) {
     return (
       <ErrorState icon={EyeOff} title={t('posts.unavailable')} message={t('posts.unavailableMessage')} />
     );

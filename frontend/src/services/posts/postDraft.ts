@@ -31,6 +31,15 @@ export function hasDraftContent({ text, photos, poll }: PostDraft): boolean {
   return photos.length > 0 || [text, ...(poll?.options ?? [])].some((value) => value.trim() !== '');
 }
 
+/** The draft as it is published: without surrounding whitespace or empty poll options. */
+export function trimDraft(draft: PostDraft): PostDraft {
+  const poll = draft.poll && {
+    ...draft.poll,
+    options: draft.poll.options.filter((option) => option.trim() !== ''),
+  };
+  return { ...draft, text: draft.text.trim(), poll };
+}
+
 export function getDraftPhotoId({ source }: DraftPhoto): string {
   return 'key' in source ? source.key : source.fileName;
 }

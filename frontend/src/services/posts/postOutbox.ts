@@ -9,7 +9,7 @@ import { uploadFile } from '../media/uploads';
 import { enqueueItem } from '../outbox/outbox';
 import type { OutboxKind } from '../outbox/outboxItem';
 import { POST_KEYS, updatePost } from './postCache';
-import { deleteDraftFiles, postDraftSchema, type DraftPhoto, type PostDraft } from './postDraft';
+import { deleteDraftFiles, postDraftSchema, trimDraft, type DraftPhoto, type PostDraft } from './postDraft';
 
 async function uploadPhotos(photos: DraftPhoto[]): Promise<PhotoAttachment[]> {
   const attachments: PhotoAttachment[] = [];
@@ -42,6 +42,6 @@ export function enqueuePost(draft: PostDraft): void {
   enqueueItem(POST_KIND, {
     id: createId(),
     queueName: 'posts',
-    payload: { ...draft, text: draft.text.trim() },
+    payload: trimDraft(draft),
   });
 }

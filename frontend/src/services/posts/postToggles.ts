@@ -56,9 +56,10 @@ export const POST_TOGGLE_KIND: OutboxKind<PostToggle> = {
       await sendToggle(item.payload);
     } catch (error) {
       if (isTransientError(error) || getErrorCode(error) === 'unauthorized') throw error;
+      showErrorToast(error);
+      if (getErrorCode(error) === 'post_unavailable') return setPostRemoved(item.payload.postId, true);
       // A toggle has no text to keep, so a refusal reverts it instead of waiting for Retry.
       isActive = !isActive;
-      showErrorToast(error);
     }
     // A list that was fetched while the toggle was queued holds the earlier value.
     if (isLastInQueue(item)) applyToggle({ ...item.payload, isActive });

@@ -5,44 +5,63 @@ import {
   MIN_POLL_OPTION_COUNT,
   type NewPoll,
 } from '@saanjh/contracts/posts/posts';
-import { useFormikContext } from 'formik';
 import ChartBarBig from 'lucide-react-native/icons/chart-bar-big';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../components/artwork/Icon';
-import { Button } from '../../components/controls/Button';
-import { ChoiceChips } from '../../components/controls/ChoiceChips';
-import { FormInput } from '../../components/controls/FormInput';
-import { IconButton } from '../../components/controls/IconButton';
-import { Text } from '../../components/text/Text';
-import type { PostDraft } from '../../services/posts/postDraft';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getPollOptionError } from './draftValidation';
+import { Icon } from '../artwork/Icon';
+import { Button } from '../controls/Button';
+import { ChoiceChips } from '../controls/ChoiceChips';
+import { FormInput } from '../controls/FormInput';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../text/Text';
+import { getLengthError } from './lengthError';
 
 const DURATIONS_IN_DAYS = Array.from({ length: MAX_POLL_DURATION_DAYS }, (_, index) => index + 1);
 
-export function PollEditor({ poll: { options, durationDays } }: { poll: NewPoll }): ReactNode {
+interface PollEditorProps {
+  poll: NewPoll;
+  onChange(poll: NewPoll): void;
+  onRemove?(): void;
+}
+
+export function PollEditor({
+  poll: { options, durationDays },
+  onChange,
+  onRemove,
+}: PollEditorProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { setFieldValue } = useFormikContext<PostDraft>();
+  const setOptions = (newOptions: string[]): void => onChange({ options: newOptions, durationDays });
+
+  function getOptionError(index: number): string | undefined {
+    const trimmedOptions = options.map((option) => option.trim());
+    const option = trimmedOptions[index];
+    if (!option) return undefined;
+    if (trimmedOptions.indexOf(option) < index) return t('posts.composer.duplicateOption');
+    return getLengthError(option, MAX_POLL_OPTION_LENGTH);
+  }
+
   return (
     <View style={tw`card gap-3 px-4 pb-3 pt-1.5`}>
-      <View style={tw`-mb-2 flex-row items-center gap-2`}>
+      <View style={tw`-mb-2 min-h-11 flex-row items-center gap-2`}>
         <Icon icon={ChartBarBig} color="primary" />
         <Text role="heading" variant="section" style={tw`flex-1`}>
           {t('posts.composer.poll')}
         </Text>
-        <IconButton
-          icon={Trash2}
-          variant="plain"
-          label={t('posts.composer.removePoll')}
-          onPress={() => setFieldValue('poll', null)}
-          style={tw`-me-3`}
-        />
+        {onRemove && (
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t('posts.composer.removePoll')}
+            onPress={onRemove}
+            style={tw`-me-3`}
+          />
+        )}
       </View>
       {options.map((option, index) => (
         <View key={index} style={tw`flex-row items-start`}>
@@ -50,22 +69,19 @@ export function PollEditor({ poll: { options, durationDays } }: { poll: NewPoll 
             <FormInput
               label={t('posts.composer.option', { number: index + 1 })}
               value={option}
-              onChangeText={(text) => setFieldValue(`poll.options.${index}`, text)}
-              error={getPollOptionError(options, index)}
+              onChangeText={(text) =>
+                setOptions(options.map((value, otherIndex) => (otherIndex === index ? text : value)))
+              }
+              error={getOptionError(index)}
               maxGraphemeCount={MAX_POLL_OPTION_LENGTH}
             />
           </View>
           {options.length > MIN_POLL_OPTION_COUNT && (
             <IconButton
-              icon={X}
+              icon={CircleMinus}
               variant="plain"
               label={t('posts.composer.removeOption', { number: index + 1 })}
-              onPress={() =>
-                setFieldValue(
-                  'poll.options',
-                  options.filter((_, otherIndex) => otherIndex !== index),
-                )
-              }
+              onPress={() => setOptions(options.filter((_, otherIndex) => otherIndex !== index))}
               style={tw`-me-3 mt-7.5`}
             />
           )}
@@ -77,7 +93,7 @@ export function PollEditor({ poll: { options, durationDays } }: { poll: NewPoll 
           icon={Plus}
           variant="subtle"
           label={t('posts.composer.addOption')}
-          onPress={() => setFieldValue('poll.options', [...options, ''])}
+          onPress={() => setOptions([...options, ''])}
           style={tw`self-start`}
         />
       )}
@@ -90,7 +106,7 @@ export function PollEditor({ poll: { options, durationDays } }: { poll: NewPoll 
             label: t('posts.composer.days', { count }),
           }))}
           value={durationDays}
-          onChange={(value) => setFieldValue('poll.durationDays', value)}
+          onChange={(value) => onChange({ options, durationDays: value })}
         />
       </View>
     </View>
