@@ -18,7 +18,7 @@ const LANDSCAPE_SIZE = { width: 960, height: 720 };
 const PORTRAIT_SIZE = { width: 800, height: 960 };
 const REACTION_INTERVAL_MS = 9 * MINUTE_MS;
 
-/** A context with a clock of its own, `delayMs` after `post` was written, so that posts can be seeded in parallel. */
+/** A context whose clock reads `delayMs` after `post` was written. */
 function createDatedContext({ context, now }: SeedContext, post: SeedPost, delayMs = 0): Context {
   const time = new Date(now.getTime() - post.ageHours * HOUR_MS + delayMs);
   return { ...context, clock: { getCurrentTime: () => time } };
@@ -77,7 +77,7 @@ async function seedPost(seedContext: SeedContext, post: SeedPost, quotedPostId?:
 }
 
 async function seedPosts(seedContext: SeedContext): Promise<void> {
-  await Promise.all([...HOME_POSTS, ...FOR_YOU_POSTS].map((post) => seedPost(seedContext, post)));
+  for (const post of [...HOME_POSTS, ...FOR_YOU_POSTS]) await seedPost(seedContext, post);
 }
 
 export const POSTS_SEED_STEPS: SeedStep[] = [seedPosts];
