@@ -145,6 +145,23 @@ describe("a community's groups", () => {
   });
 });
 
+describe('the member list', () => {
+  it('pages from admins to moderators to members', async () => {
+    const { admin, path, addMember } = await setUpCommunity();
+    await addMember();
+    await addMember('moderator');
+
+    const { body: firstPage } = await admin.get(`${path}/members?limit=2`);
+    const { body: secondPage } = await admin.get(`${path}/members?cursor=${firstPage.nextCursor}`);
+
+    expect([...firstPage.items, ...secondPage.items].map((member) => member.role)).toEqual([
+      'admin',
+      'moderator',
+      'member',
+    ]);
+  });
+});
+
 describe('a moderator', () => {
   it('removes messages', async () => {
     const { groupId, addMember } = await setUpCommunity();

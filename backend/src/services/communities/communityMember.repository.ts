@@ -1,13 +1,18 @@
 import type { CommunityMemberQuery } from '@saanjh/contracts/chat/communities';
-import type { Page } from '@saanjh/contracts/common';
-import { sql } from 'kysely';
-import { selectNewestFirst } from '../../db/pagination';
+import { idSchema, timestampSchema, type Page } from '@saanjh/contracts/common';
+import { sql, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { createPage, decodeCursor } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 import { USER_SUMMARY_COLUMNS, type UserSummaryRow } from '../users/userSummaries';
 import { isVisibleTo } from '../users/visibility';
 
 export type CommunityMemberRow = Tables['communityMembers'];
 export type CommunityMemberKey = Pick<CommunityMemberRow, 'communityId' | 'userId'>;
+
+const ROLE_RANK = sql<number>`array_position(array['admin', 'moderator', 'member'], role)`;
+const MEMBER_ORDER = sql`${ROLE_RANK}, status_changed_at, user_id`;
+const positionSchema = z.tuple([z.int(), timestampSchema, idSchema]);
 
 export function findMember(db: Database, key: CommunityMemberKey): Promise<CommunityMemberRow | undefined> {
   return db
@@ -17,19 +22,25 @@ export function findMember(db: Database, key: CommunityMemberKey): Promise<Commu
     .executeTakeFirst();
 }
 
-export function listMembers(
+/** Admins first, then moderators, then members, each from the longest-standing. */
+export async function listMembers(
   db: Database,
   viewer: CommunityMemberKey,
-  { status, includeBlocked, ...page }: CommunityMemberQuery & { includeBlocked: boolean },
+  { status, includeBlocked, cursor, limit }: CommunityMemberQuery & { includeBlocked: boolean },
 ): Promise<Page<UserSummaryRow & Pick<CommunityMemberRow, 'role' | 'statusChangedAt'>>> {
-  const members = db
+  const position = cursor === undefined ? undefined : decodeCursor(cursor, positionSchema);
+  const rows = await db
     .selectFrom('communityMembers')
     .innerJoin('users', 'users.id', 'communityMembers.userId')
-    .select([...USER_SUMMARY_COLUMNS, 'role', 'statusChangedAt'])
+    .select([...USER_SUMMARY_COLUMNS, 'role', 'statusChangedAt', ROLE_RANK.as('roleRank')])
     .where('communityId', '=', viewer.communityId)
     .where('status', '=', status)
-    .$if(!includeBlocked, (query) => query.where(isVisibleTo(viewer.userId, 'users.id')));
-  return selectNewestFirst(members, { timeColumn: 'statusChangedAt', idColumn: 'userId' }, page);
+    .$if(!includeBlocked, (query) => query.where(isVisibleTo(viewer.userId, 'users.id')))
+    .where(position ? sql<SqlBool>`(${MEMBER_ORDER}) > (${sql.join(position)})` : sql.lit(true))
+    .orderBy(MEMBER_ORDER)
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => [row.roleRank, row.statusChangedAt, row.id]);
 }
 
 export async function listAdminIds(db: Database, communityId: string): Promise<string[]> {

@@ -16,7 +16,7 @@ async function deleteDirectChat(context: Context, conversationId: string): Promi
 async function leaveGroupWithMessages(context: Context, key: MemberKey): Promise<void> {
   const { conversationId, userId } = key;
   await context.db.transaction().execute(async (transaction) => {
-    await conversationRepository.resetRevision(transaction, conversationId);
+    await conversationRepository.resetRevisions(transaction, [conversationId]);
     await deleteConversationMessages(context, transaction, { conversationId, senderId: userId });
   });
   await leaveGroup(context, key);

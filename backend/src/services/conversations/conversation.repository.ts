@@ -42,13 +42,30 @@ export async function updateConversationName(db: Database, id: string, name: str
   await db.updateTable('conversations').set({ name }).where('id', '=', id).execute();
 }
 
-/** Makes every client discard its copy of the conversation's messages at its next resync. */
-export async function resetRevision(db: Database, id: string): Promise<void> {
+/** Omits conversations with no message, whose existence could reveal a scheduled letter. */
+export async function listSharedConversationIds(
+  db: Database,
+  [firstUserId, secondUserId]: [string, string],
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('conversations')
+    .innerJoin('conversationMembers as first', 'first.conversationId', 'id')
+    .innerJoin('conversationMembers as second', 'second.conversationId', 'id')
+    .select('id')
+    .where('first.userId', '=', firstUserId)
+    .where('second.userId', '=', secondUserId)
+    .where('lastSequenceNumber', '>', 0)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** Makes every client discard its copy of these conversations' messages at its next resync. */
+export async function resetRevisions(db: Database, ids: string[]): Promise<void> {
   const nextRevision = sql<number>`revision + 1`;
   await db
     .updateTable('conversations')
     .set({ revision: nextRevision, resetRevision: nextRevision })
-    .where('id', '=', id)
+    .where('id', '=', sql<string>`any(${ids}::uuid[])`)
     .execute();
 }
 

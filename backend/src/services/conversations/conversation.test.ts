@@ -12,6 +12,7 @@ import {
   setUpGroup,
 } from '../../../dev/testing/testChats';
 import { removeAccountFromConversations } from './accountRemoval.service';
+import { resetSharedConversations } from './blockChange.service';
 
 const backend = await startTestBackend();
 
@@ -22,6 +23,15 @@ describe('a direct chat', () => {
     const [firstId, secondId] = await Promise.all([createTestChat(user, peer), createTestChat(peer, user)]);
 
     expect(firstId).toBe(secondId);
+  });
+
+  it('must be read again by both phones after a block changes', async () => {
+    const { sender, recipient, chatId } = await setUpDirectChat(backend);
+    await sendTestMessage(sender, chatId);
+
+    await resetSharedConversations(backend.context, [sender.id, recipient.id]);
+
+    expect((await recipient.get(`/conversations/${chatId}/changes?after=0`)).body.isComplete).toBe(false);
   });
 
   it('cannot be left', async () => {

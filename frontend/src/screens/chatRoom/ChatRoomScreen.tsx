@@ -12,7 +12,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/api/requestError';
 import { evictConversation } from '../../services/chat/conversationCache';
 import { useConversation } from '../../services/chat/conversationQueries';
+import { useQueuedMessages } from '../../services/chat/messageOutbox';
+import { createPlaceholderTimeline } from '../../services/chat/timeline';
 import { trimUnusedTimeline, useTimeline } from '../../services/chat/timelineQueries';
+import { useIsOnline } from '../../store/deviceStatus';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
@@ -28,8 +31,9 @@ function ChatRoom({ conversationId }: { conversationId: string }): ReactNode {
   const timelineQuery = useTimeline(conversationId);
   const isUnavailable = getErrorCode(conversationQuery.error) === 'not_found';
   const conversation = isUnavailable ? undefined : conversationQuery.data;
-  const timeline = timelineQuery.data;
-  useRoomPresence(conversationId, conversation, timeline);
+  const isOnline = useIsOnline();
+  const hasQueuedMessages = useQueuedMessages(conversationId).length > 0;
+  useRoomPresence(conversationId, conversation, timelineQuery.data);
 
   useEffect(
     () => () => (isUnavailable ? evictConversation(conversationId) : trimUnusedTimeline(conversationId)),
@@ -46,7 +50,17 @@ function ChatRoom({ conversationId }: { conversationId: string }): ReactNode {
         />
       );
     }
-    if (conversation && timeline) return <MessageList conversation={conversation} timeline={timeline} />;
+    if (conversation && timelineQuery.data)
+      return <MessageList conversation={conversation} timeline={timelineQuery.data} />;
+    if (conversation && (hasQueuedMessages || !isOnline)) {
+      return (
+        <MessageList
+          key="placeholder"
+          conversation={conversation}
+          timeline={createPlaceholderTimeline(conversation.lastMessage)}
+        />
+      );
+    }
     return (
       <QueryFallback query={conversation ? timelineQuery : conversationQuery} skeleton={<RoomSkeleton />} />
     );

@@ -46,7 +46,7 @@ function MessageContent(props: BubbleProps): ReactNode {
           isOnPrimary={isFilledBubble(props.row)}
           menuProps={props.menuProps}
         />
-        <MessageFooter row={props.row} style={tw`-mt-2.5`} />
+        <MessageFooter row={props.row} style={tw`-mt-1.5`} />
       </Bubble>
     );
   }

@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { PressableProps } from 'react-native';
+import { getContentPreview } from '../../components/chat/messagePreview';
 import { getPlatform } from '../../platform/platformServices';
 import { deleteMessage } from '../../services/chat/conversationActions';
 import type { RoomMessage } from '../../services/chat/messageOutbox';
@@ -32,6 +33,8 @@ function showMessageMenu({ message, isOwn, canDelete }: MessageRowData): void {
   const { id, body } = message;
   getPlatform().haptics.playHaptic('selection');
   showMenu({
+    title: message.sender.displayName,
+    message: getContentPreview(message, isOwn).text,
     items: [
       body !== null && { icon: Copy, label: t('common.copy'), onSelect: () => copyText(body) },
       !isOwn && {

@@ -4,17 +4,26 @@ import type { FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getConversationTitle } from '../../components/chat/conversationText';
 import { NoMatchState } from '../../components/chat/NoMatchState';
 import { PagedList } from '../../components/layout/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
+import { getPagedItems } from '../../services/api/pagedQuery';
 import { useConversations } from '../../services/chat/conversationQueries';
+import { useIsOnline } from '../../store/deviceStatus';
 import { ConversationRow } from './ConversationRow';
 
 export function ConversationList({ nameFilter }: { nameFilter: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useConversations(nameFilter);
+  const isOnline = useIsOnline();
+  // Offline, the filter applies to the phone's copy of the list.
+  const query = useConversations(isOnline ? nameFilter : '');
+  const conversations = getPagedItems(query.data).filter(
+    (conversation) =>
+      isOnline || getConversationTitle(conversation).toLowerCase().includes(nameFilter.toLowerCase()),
+  );
   const listRef = useRef<FlashListRef<Conversation>>(null);
   useScrollToTop(listRef);
 
@@ -30,6 +39,7 @@ export function ConversationList({ nameFilter }: { nameFilter: string }): ReactN
     <PagedList
       ref={listRef}
       query={query}
+      items={conversations}
       keyExtractor={(conversation) => conversation.id}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
       skeleton={<RowsSkeleton />}

@@ -6,6 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/artwork/Icon';
 import { formatTyping, getConversationSubtitle } from '../../components/chat/conversationText';
+import {
+  createTextPreview,
+  getMessagePreview,
+  type MessagePreview,
+} from '../../components/chat/messagePreview';
 import { MessageStateMark } from '../../components/chat/MessageStateMark';
 import { Text } from '../../components/text/Text';
 import { useAccount } from '../../hooks/useAccount';
@@ -15,7 +20,6 @@ import { getShownState } from '../../services/chat/roomRows';
 import { useTypistName } from '../../services/chat/typing';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { createTextPreview, getMessagePreview, type MessagePreview } from './messagePreview';
 
 interface PreviewLineProps extends MessagePreview {
   color: ColorName;

@@ -13,6 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { ScreenProps } from '../../navigation/routes';
 import { createGroup } from '../../services/chat/conversationActions';
 import { createId } from '../../services/ids';
@@ -23,6 +24,8 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNo
   const [name, setName] = useState('');
   const [people, setPeople] = useState<UserSummary[]>([]);
   const createMutation = useMutation({ mutationFn: createGroup });
+  const hasInput = name !== '' || people.length > 0;
+  useDiscardConfirmation(hasInput && (createMutation.isIdle || createMutation.isError));
 
   function submitGroup(): void {
     const memberIds = people.map((person) => person.id);

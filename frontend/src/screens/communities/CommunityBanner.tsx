@@ -13,10 +13,8 @@ export function CommunityBanner({ community }: { community: Community }): ReactN
   const { name, description, role } = community;
   return (
     <View style={tw`card overflow-hidden`}>
-      <View style={tw`h-36 items-end overflow-hidden p-3`}>
-        <View style={tw`absolute -top-24 inset-x-0 h-72`}>
-          <Landscape palette={getCommunityPalette(name)} />
-        </View>
+      <View style={tw`h-40 items-end overflow-hidden p-3`}>
+        <Landscape palette={getCommunityPalette(name)} />
         <RolePill memberRole={role} />
       </View>
       <View style={tw`gap-2 p-4`}>

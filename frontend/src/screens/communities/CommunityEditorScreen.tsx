@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { InlineNotice } from '../../components/states/InlineNotice';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { createCommunity, editCommunity } from '../../services/chat/communityActions';
@@ -53,6 +54,7 @@ export function CommunityEditorScreen({ route, navigation }: ScreenProps<'Commun
     validate: validateDetails,
     onSubmit: (details) => saveMutation.mutate({ id, ...details }, { onSuccess: showCommunity }),
   });
+  useDiscardConfirmation(form.dirty && (saveMutation.isIdle || saveMutation.isError));
 
   return (
     <Screen>

@@ -14,7 +14,7 @@ import { IconText } from '../../components/text/IconText';
 import { MemberText } from '../../components/text/MemberText';
 import { Text } from '../../components/text/Text';
 import { useAccount } from '../../hooks/useAccount';
-import { formatDateTime, formatDateWithWeekday } from '../../i18n/dates';
+import { formatDate, formatDateTime, formatWeekday } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { SHEET_DURATION_MS } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -38,10 +38,15 @@ export function LetterReaderScreen({ route, navigation }: ScreenProps<'LetterRea
         <Animated.View entering={FadeInDown.duration(SHEET_DURATION_MS)}>
           <LetterPaper>
             <View style={tw`gap-5 p-6`}>
-              <View style={tw`flex-row items-end justify-between gap-4`}>
-                <Text role="heading" variant="subheadline" color="textSecondary" style={tw`shrink`}>
-                  {formatDateWithWeekday(writtenAt ?? createdAt)}
-                </Text>
+              <View style={tw`flex-row items-center justify-between gap-4`}>
+                <View style={tw`shrink`}>
+                  <Text variant="secondary" color="textSecondary">
+                    {formatWeekday(writtenAt ?? createdAt)}
+                  </Text>
+                  <Text role="heading" variant="subheadline" maxScale={1.3}>
+                    {formatDate(writtenAt ?? createdAt)}
+                  </Text>
+                </View>
                 <LetterStamp />
               </View>
               <MemberText selectable text={body ?? ''} variant="reading" />

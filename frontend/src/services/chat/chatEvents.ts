@@ -10,7 +10,7 @@ import { refreshConversation } from './conversationActions';
 import { cacheMessage, cacheReadPosition, cacheReceipts } from './conversationCache';
 import { fetchConversations } from './conversationQueries';
 import { refreshQueries } from './refreshQueries';
-import { fetchTimeline } from './timelineQueries';
+import { fetchTimeline, getTimeline } from './timelineQueries';
 import { clearTypist, showTypist } from './typing';
 
 function acknowledgeDelivery(conversationId: string, sequenceNumber: number): void {
@@ -20,8 +20,10 @@ function acknowledgeDelivery(conversationId: string, sequenceNumber: number): vo
 /** Stores what arrived while the socket was down, so that it can be read offline, and then acknowledges it. */
 async function downloadMissedMessages(): Promise<void> {
   const conversations = await fetchConversations();
-  for (const { id } of conversations.filter((conversation) => conversation.unreadCount > 0)) {
-    acknowledgeDelivery(id, (await fetchTimeline(id)).syncedSequenceNumber);
+  for (const { id, lastMessage, deliveredSequenceNumber } of conversations) {
+    const sequenceNumber = lastMessage?.sequenceNumber ?? 0;
+    if (sequenceNumber > (getTimeline(id)?.syncedSequenceNumber ?? 0)) await fetchTimeline(id);
+    if (sequenceNumber > deliveredSequenceNumber) acknowledgeDelivery(id, sequenceNumber);
   }
 }
 

@@ -17,7 +17,7 @@ function mergeMessages(messages: Message[], preferredMessages: Message[]): Messa
   return [...messagesById.values()].sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
-export function getLastSequenceNumber(messages: Message[]): number {
+function getLastSequenceNumber(messages: Message[]): number {
   return messages.at(-1)?.sequenceNumber ?? 0;
 }
 
@@ -28,6 +28,18 @@ export function createTimeline({ items, nextCursor, revision }: MessagePage, loa
     syncedSequenceNumber: getLastSequenceNumber(items),
     revision,
     loadedAtMs,
+  };
+}
+
+/** Stands in, on screen only, for a timeline that cannot be loaded. */
+export function createPlaceholderTimeline(lastMessage: Message | null): Timeline {
+  const messages = lastMessage ? [lastMessage] : [];
+  return {
+    messages,
+    hasOlderMessages: getLastSequenceNumber(messages) > 1,
+    syncedSequenceNumber: 0,
+    revision: 0,
+    loadedAtMs: 0,
   };
 }
 

@@ -29,7 +29,7 @@ const MAX_STORED_MESSAGE_COUNT = 150;
 // Messages hold signed media URLs, which can expire after one day.
 const MAX_TIMELINE_AGE_MS = 20 * HOUR_MS;
 
-function getTimeline(conversationId: string): Timeline | undefined {
+export function getTimeline(conversationId: string): Timeline | undefined {
   return queryClient.getQueryData(CHAT_KEYS.timeline(conversationId));
 }
 
@@ -80,7 +80,10 @@ function updateTimeline(conversationId: string, update: (timeline: Timeline) => 
 
 export async function loadOlderMessages(conversationId: string): Promise<void> {
   const cursor = getTimeline(conversationId)?.messages[0]?.sequenceNumber;
-  if (cursor === undefined) return;
+  if (cursor === undefined) {
+    await fetchTimeline(conversationId);
+    return;
+  }
   const page = await fetchMessages(conversationId, { cursor });
   updateTimeline(conversationId, (timeline) => addOlderPage(timeline, page, cursor));
 }

@@ -1,5 +1,5 @@
 import type { Message } from '@saanjh/contracts/chat/messages';
-import { truncateGraphemes } from '@saanjh/contracts/text';
+import { isWithinLength, truncateGraphemes } from '@saanjh/contracts/text';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
@@ -7,8 +7,8 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mail from 'lucide-react-native/icons/mail';
 import Mic from 'lucide-react-native/icons/mic';
-import { formatDuration, formatFirstName, getViewOnceLabel } from '../../components/chat/conversationText';
 import { isolateText } from '../../i18n/scripts';
+import { formatDuration, formatFirstName, getViewOnceLabel } from './conversationText';
 
 const MAX_PREVIEW_LENGTH = 80;
 
@@ -18,10 +18,13 @@ export interface MessagePreview {
 }
 
 export function createTextPreview(text: string): string {
-  return truncateGraphemes(text, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+  const preview = isWithinLength(text, MAX_PREVIEW_LENGTH)
+    ? text
+    : `${truncateGraphemes(text, MAX_PREVIEW_LENGTH)}…`;
+  return preview.replace(/\s+/g, ' ');
 }
 
-function getContentPreview(message: Message, isOwn: boolean): MessagePreview {
+export function getContentPreview(message: Message, isOwn: boolean): MessagePreview {
   const { kind, body, deletedBy, viewOnceState, voiceNote } = message;
   if (deletedBy) return { icon: Ban, text: t(`chat.message.deletedBy.${deletedBy}`) };
   if (viewOnceState) return { icon: CircleDashed, text: getViewOnceLabel(viewOnceState) };
