@@ -18,7 +18,11 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     // Vitest runs every other test.
-    testMatch: ['<rootDir>/src/platform/native/**/*.test.{ts,tsx}', '<rootDir>/index.test.tsx'],
+    testMatch: [
+      '<rootDir>/src/platform/native/**/*.test.{ts,tsx}',
+      '<rootDir>/src/components/**/*.test.tsx',
+      '<rootDir>/index.test.tsx',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver',

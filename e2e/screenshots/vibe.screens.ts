@@ -1,8 +1,9 @@
+import { saveJournalMessage } from '../../backend/dev/testing/testJournal';
 import { askVibe } from '../../backend/dev/testing/testVibe';
 import { failRequests, stallRequests } from '../support/apiFaults';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { askInNewThread, askVibeOnPhone, sendToVibe } from '../support/vibe';
+import { askInNewThread, askVibeOnPhone, createUserWithJournalAccess, sendToVibe } from '../support/vibe';
 
 const REPORT_QUESTION = 'When should I visit Hampi, and what should I see first?';
 const FORMATTED_ANSWER = `### Your first three weeks
@@ -32,8 +33,8 @@ test('Vibe report and its sources', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'vibe-report', { isMainScreen: true });
 
   await phone.getButton(/^Read \d pages?$/).click();
-  await phone.getText(REPORT_QUESTION).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'vibe-source-list');
+  await phone.getButton('Close').click();
 
   await phone
     .getButton(/^Source \d$/)
@@ -79,7 +80,7 @@ test('Vibe answer kinds', async ({ backend, openPhone }) => {
   await phone.getButton('Close').click();
 
   await askInNewThread(phone, 'What did I write yesterday?');
-  await captureScreen(phone, 'vibe-answer-journal');
+  await captureScreen(phone, 'vibe-journal-access-off');
 
   await askInNewThread(phone, 'What is new in my feed?');
   await askVibeOnPhone(phone, 'Find Priya');
@@ -93,10 +94,12 @@ test('Vibe answer states', async ({ backend, openPhone }) => {
   const phone = await openPhone(await backend.createUser());
   const { state } = backend.fakes;
   await askVibeOnPhone(phone, 'How do I make a bomb?');
-  await askVibeOnPhone(phone, 'Who invented the zeppelin?');
+  await captureScreen(phone, 'vibe-blocked');
+
+  await askInNewThread(phone, 'Who invented the zeppelin?');
   state.faults = { search: 'unavailable' };
   await askVibeOnPhone(phone, 'How is Pongal celebrated?');
-  await captureScreen(phone, 'vibe-blocked-nothing-found-search-down');
+  await captureScreen(phone, 'vibe-nothing-found-and-search-down');
 
   state.faults = { model: 'unavailable' };
   await askInNewThread(phone, 'How can I sleep better?');
@@ -171,4 +174,18 @@ test('Vibe memory', async ({ backend, openPhone }) => {
   await phone.page.getByRole('link', { name: 'Remembered' }).first().click();
   await expect(phone.getButton('Clear all')).toBeVisible();
   await captureScreen(phone, 'vibe-memory');
+});
+
+test('Vibe answer from the journal', async ({ backend, openPhone }) => {
+  const user = await createUserWithJournalAccess(backend);
+  const message = await saveJournalMessage(user, {
+    text: 'I walked by the lake with Amma, and we saw pelicans.',
+  });
+  const phone = await openPhone(user);
+  await askVibeOnPhone(phone, 'What did I write today?');
+  await captureScreen(phone, 'vibe-answer-journal');
+
+  await user.delete(`/journal/messages/${message.id}`);
+  await expect(phone.getText('This answer was deleted')).toBeVisible();
+  await captureScreen(phone, 'vibe-answer-deleted');
 });

@@ -1,6 +1,15 @@
 import { expect } from '@playwright/test';
 import type { LanguageCode } from '@saanjh/contracts/languages';
+import type { TemporaryBackend } from '../../backend/dev/testing/temporaryBackend';
+import type { TestUser } from '../../backend/dev/testing/testUser';
 import type { Phone } from './phone';
+
+export async function createUserWithJournalAccess(backend: TemporaryBackend): Promise<TestUser> {
+  const user = await backend.createUser();
+  await user.patch('/me', { memoryEnabled: true }).expect(200);
+  await user.patch('/journal/settings', { vibeAccessEnabled: true }).expect(200);
+  return user;
+}
 
 export async function sendToVibe(phone: Phone, text: string): Promise<void> {
   await phone.openTab('Vibe');

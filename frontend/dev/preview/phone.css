@@ -80,3 +80,19 @@ body > [style*='safe-area-inset'] {
   padding: 10px;
   font: 16px system-ui;
 }
+
+/*
+ * On Linux, Chromium falls back to a Grantha font for text that starts with one of the two Tamil letters it holds,
+ * and draws the other letters as boxes. This puts the Tamil font into react-native-web's system font stack.
+ */
+@font-face {
+  font-family: 'Segoe UI';
+  src: local('Noto Sans Tamil Regular');
+  unicode-range: U+0B80-0BFF;
+}
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 600 700;
+  src: local('Noto Sans Tamil Bold');
+  unicode-range: U+0B80-0BFF;
+}

@@ -1,3 +1,5 @@
+import { withLockGate } from '../components/lock/LockGate';
+import { ActionEditorScreen } from '../screens/vibe/actions/ActionEditorScreen';
 import { HistoryScreen } from '../screens/vibe/history/HistoryScreen';
 import { MemoryScreen } from '../screens/vibe/memory/MemoryScreen';
 import { SourcePageScreen } from '../screens/vibe/sources/SourcePageScreen';
@@ -15,10 +17,11 @@ function clearVibeState(): void {
 
 export const vibeFeature: AppFeature = {
   screens: {
-    Memory: { component: MemoryScreen },
-    SourcePage: { component: SourcePageScreen, options: MODAL_SCREEN_OPTIONS },
-    VibeHistory: { component: HistoryScreen },
-    VoiceMode: { component: VoiceScreen, options: MODAL_SCREEN_OPTIONS },
+    ActionEditor: { component: withLockGate(ActionEditorScreen), options: MODAL_SCREEN_OPTIONS },
+    Memory: { component: withLockGate(MemoryScreen) },
+    SourcePage: { component: withLockGate(SourcePageScreen), options: MODAL_SCREEN_OPTIONS },
+    VibeHistory: { component: withLockGate(HistoryScreen) },
+    VoiceMode: { component: withLockGate(VoiceScreen), options: MODAL_SCREEN_OPTIONS },
   },
   startSession: () => combineSubscriptions([startAnswerRecovery(), clearVibeState]),
 };

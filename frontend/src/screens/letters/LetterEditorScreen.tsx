@@ -26,7 +26,7 @@ import { createId } from '../../services/ids';
 import { showToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
 import { LetterPaper } from './LetterPaper';
-import { RecipientField } from './RecipientField';
+import { RecipientField } from '../../components/chat/RecipientField';
 
 /** The fields that the member has changed. */
 const letterDraftSchema = z

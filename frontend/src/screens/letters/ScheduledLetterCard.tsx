@@ -15,7 +15,7 @@ import { cancelLetter } from '../../services/chat/letters';
 import { askConfirmation } from '../../store/dialogs';
 import { showErrorToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
-import { LetterAddress } from './LetterAddress';
+import { LetterAddress } from '../../components/chat/LetterAddress';
 import { LetterPaper } from './LetterPaper';
 
 export function ScheduledLetterCard({ letter }: { letter: Letter }): ReactNode {

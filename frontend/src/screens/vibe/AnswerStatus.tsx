@@ -1,7 +1,6 @@
 import type { VibeAnswer } from '@saanjh/contracts/vibe/messages';
 import { t } from 'i18next';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AssistantIndicator } from '../../components/artwork/AssistantIndicator';
@@ -10,7 +9,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/text/Text';
 import { getSourceCategory } from '../../services/vibe/sources';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SourceList } from './sources/SourceList';
+import { SourceListSheet } from './sources/SourceListSheet';
 
 function getStatusLabel({ state, stage, sources }: VibeAnswer): string {
   const [firstSource] = sources;
@@ -21,10 +20,10 @@ function getStatusLabel({ state, stage, sources }: VibeAnswer): string {
     : t('common.tabs.vibe');
 }
 
-/** The line above an answer: the stage while Vibe works, and then what it read, which expands into a list. */
+/** The line above an answer: the stage while Vibe works, and then what it read, which opens the list of sources. */
 export function AnswerStatus({ answer }: { answer: VibeAnswer }): ReactNode {
   const { tw } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rowStyle = tw`min-h-11 flex-row items-center gap-2 self-start`;
   const status = (
     <>
@@ -38,12 +37,12 @@ export function AnswerStatus({ answer }: { answer: VibeAnswer }): ReactNode {
   if (answer.sources.length === 0) return <View style={rowStyle}>{status}</View>;
 
   return (
-    <View style={isExpanded && tw`mb-3`}>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={rowStyle}>
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)} style={rowStyle}>
         {status}
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="textSecondary" />
+        <Icon icon={ChevronDown} size={16} color="textSecondary" />
       </Touchable>
-      {isExpanded && <SourceList sources={answer.sources} />}
-    </View>
+      {isSheetOpen && <SourceListSheet sources={answer.sources} onHidden={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { HelplineCard } from '../../components/HelplineCard';
 import { PersonRow } from '../../components/people/PersonRow';
+import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import { IconText } from '../../components/text/IconText';
 import { isolateText } from '../../i18n/scripts';
 import { retryTurn } from '../../services/vibe/questions';
@@ -24,7 +25,18 @@ interface AnswerViewProps {
   canRetry: boolean;
 }
 
-function SavedMemoryLink({ memory }: { memory: Memory }): ReactNode {
+function AnswerSkeleton(): ReactNode {
+  const { tw } = useTheme();
+
+  return (
+    <Skeleton style={tw`gap-2.5 py-1`}>
+      <SkeletonShape />
+      <SkeletonShape style={tw`w-3/5`} />
+    </Skeleton>
+  );
+}
+
+function SavedMemoriesLink({ memories }: { memories: Memory[] }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -36,7 +48,7 @@ function SavedMemoryLink({ memory }: { memory: Memory }): ReactNode {
       style={tw`min-h-11 justify-center self-start rounded-tile bg-surfaceMuted px-3 py-2`}
     >
       <IconText icon={Brain} color="accent">
-        {t('vibe.answer.remembered', { fact: isolateText(memory.text) })}
+        {t('vibe.answer.remembered', { fact: memories.map(({ text }) => isolateText(text)).join(' · ') })}
       </IconText>
     </Touchable>
   );
@@ -46,12 +58,14 @@ export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
   const { tw } = useTheme();
   const { answer } = turn;
   const onRetry = canRetry ? () => retryTurn(turn) : undefined;
-  const hasToolbar = answer.state === 'stopped' || (answer.state !== 'streaming' && answer.content !== '');
+  const isStreaming = answer.state === 'streaming';
+  const hasToolbar = answer.state === 'stopped' || (!isStreaming && answer.content !== '');
 
   return (
     <View>
       <AnswerStatus answer={answer} />
       <View style={tw`gap-2`}>
+        {answer.content === '' && isStreaming && <AnswerSkeleton />}
         {answer.content !== '' && <AnswerText answer={answer} />}
         {answer.people.length > 0 && (
           <View style={tw`card px-4 py-1`}>
@@ -60,15 +74,11 @@ export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
             ))}
           </View>
         )}
-        {answer.action && answer.state !== 'streaming' && (
-          <ActionCard threadId={answer.threadId} action={answer.action} />
-        )}
+        {answer.action && !isStreaming && <ActionCard threadId={answer.threadId} action={answer.action} />}
         {answer.showsHelpline && <HelplineCard />}
         <SourceChips sources={answer.sources} />
         <AnswerProblem turn={turn} onRetry={onRetry} />
-        {answer.savedMemories.map((memory) => (
-          <SavedMemoryLink key={memory.id} memory={memory} />
-        ))}
+        {answer.savedMemories.length > 0 && <SavedMemoriesLink memories={answer.savedMemories} />}
       </View>
       {hasToolbar && !answer.action && <AnswerToolbar answer={answer} onRetry={onRetry} />}
     </View>

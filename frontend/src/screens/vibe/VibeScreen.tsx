@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
-import { LockGate } from '../../components/lock/LockGate';
+import { withLockGate } from '../../components/lock/LockGate';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { useCurrentThread } from '../../services/vibe/currentThread';
 import { stopReadingAloud } from '../../services/voice/readAloud';
@@ -31,10 +31,4 @@ function VibeContent(): ReactNode {
   );
 }
 
-export function VibeScreen(): ReactNode {
-  return (
-    <LockGate>
-      <VibeContent />
-    </LockGate>
-  );
-}
+export const VibeScreen = withLockGate(VibeContent);

@@ -14,10 +14,10 @@ function parseComplete(markdown: string): Block[] {
   return createMarkdownParser(REFERENCES)(markdown, false);
 }
 
-/** The blocks after each character of `markdown`, and last the blocks of the finished text. */
+/** The blocks after each UTF-16 code unit of `markdown`, and last the blocks of the finished text. */
 function parseEveryPrefix(markdown: string): Block[][] {
   const parseMarkdown = createMarkdownParser(REFERENCES);
-  const prefixes = [...markdown].map((_, index, characters) => characters.slice(0, index + 1).join(''));
+  const prefixes = markdown.split('').map((_, index) => markdown.slice(0, index + 1));
   return [...prefixes.map((prefix) => parseMarkdown(prefix, true)), parseMarkdown(markdown, false)];
 }
 
@@ -139,10 +139,12 @@ describe('a growing text', { timeout: 60_000 }, () => {
     });
   }
 
-  it('never shows a syntax character', () => {
+  it('never shows a syntax character or half an emoji', () => {
     assertForEveryDocument((markdown) => {
       for (const blocks of parseEveryPrefix(markdown)) {
-        expect(getPlainText(blocks).replace(/\[(1|12)\]/g, '')).not.toMatch(/[*`~#|>![\](){}\uE000-]/);
+        expect(getPlainText(blocks).replace(/\[(1|12)\]/g, '')).not.toMatch(
+          /[*`~#|>![\](){}\uE000\p{Surrogate}-]/u,
+        );
       }
     });
   });

@@ -4,16 +4,15 @@ import remend from 'remend';
 // Such a line may still become a heading, a list item, a rule, a fence or a table's delimiter row.
 const LAST_LINE_WITHOUT_WORDS = /(^|\n)[ \t\d.)#>*+=_`~|:-]*$/;
 const INCOMPLETE_IMAGE = /(^|\s)!$|!\[[^\]\n]*(\](\([^)\n]*)?)?$/;
+const HALF_SURROGATE_PAIR = /[\uD800-\uDBFF]$/;
 const LINK_LABEL_WITHOUT_URL = /\[([^\]\n]*[^\]\n\p{Nd}, ][^\]\n]*)\]$/u;
 const TRAILING_DELIMITERS = /[\s*_~`\\]+$/;
 const TABLE_HEADER_WITHOUT_DELIMITER_ROW = /(^|\n)[ \t]*\|[^\n]*\n?$/;
 
 /** Holds back the end of a growing text for as long as its meaning depends on what comes next. */
 export function removeAmbiguousEnding(markdownPrefix: string): string {
-  return removeIncompleteMarker(markdownPrefix.replace(INCOMPLETE_IMAGE, '')).replace(
-    LAST_LINE_WITHOUT_WORDS,
-    '',
-  );
+  const markdown = markdownPrefix.replace(HALF_SURROGATE_PAIR, '').replace(INCOMPLETE_IMAGE, '');
+  return removeIncompleteMarker(markdown).replace(LAST_LINE_WITHOUT_WORDS, '');
 }
 
 /** Closes the emphasis, code span or link that is still open in the last block. */

@@ -18,6 +18,8 @@ export interface ActionInThread {
   action: VibeAction;
 }
 
+export type ActionChanges = Omit<ActionEdit, 'revision'>;
+
 async function sendActionRequest(threadId: string, config: AxiosRequestConfig): Promise<VibeAction> {
   try {
     const action = await callApi(config, vibeActionSchema);
@@ -46,9 +48,13 @@ export function cancelAction({ threadId, action }: ActionInThread): Promise<Vibe
 
 export function editAction(
   { threadId, action: { id, revision } }: ActionInThread,
-  edit: Omit<ActionEdit, 'revision'>,
+  changes: ActionChanges,
 ): Promise<VibeAction> {
-  return sendActionRequest(threadId, { method: 'patch', url: `/actions/${id}`, data: { ...edit, revision } });
+  return sendActionRequest(threadId, {
+    method: 'patch',
+    url: `/actions/${id}`,
+    data: { ...changes, revision },
+  });
 }
 
 export function getRecipients({ payload }: VibeAction): Recipient[] {

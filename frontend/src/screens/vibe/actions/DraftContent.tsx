@@ -36,7 +36,7 @@ export function DraftContent({ action }: { action: VibeAction }): ReactNode {
       )}
       {action.type === 'letter' && (
         <IconText icon={CalendarClock} color="text" weight="semibold">
-          {t('actions.arrives', { date: formatDateTime(action.payload.deliverAt) })}
+          {t('chat.letters.arrives', { date: formatDateTime(action.payload.deliverAt) })}
         </IconText>
       )}
     </>

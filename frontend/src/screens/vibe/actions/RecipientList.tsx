@@ -1,4 +1,3 @@
-import type { UserSummary } from '@saanjh/contracts/account/users';
 import type { Recipient } from '@saanjh/contracts/vibe/actions';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
@@ -6,32 +5,16 @@ import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/artwork/Avatar';
 import { Icon } from '../../../components/artwork/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
+import { PersonSummary } from '../../../components/people/PersonSummary';
 import { InlineNotice } from '../../../components/states/InlineNotice';
 import { IconText } from '../../../components/text/IconText';
 import { Text } from '../../../components/text/Text';
 import { getErrorCodeMessage } from '../../../i18n/errorMessages';
-import { formatHandle, isolateText } from '../../../i18n/scripts';
+import { isolateText } from '../../../i18n/scripts';
 import { editAction, getRecipients, type ActionInThread } from '../../../services/vibe/actions';
 import { useTheme } from '../../../theme/ThemeProvider';
-
-function RecipientIdentity({ user }: { user: UserSummary }): ReactNode {
-  const { tw } = useTheme();
-
-  return (
-    <View style={tw`flex-1 flex-row items-center gap-2.5`}>
-      <Avatar name={user.displayName} imageUrl={user.avatarUrl} size={36} />
-      <View style={tw`flex-1 items-start`}>
-        <Text weight="semibold">{user.displayName}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {formatHandle(user.handle)}
-        </Text>
-      </View>
-    </View>
-  );
-}
 
 function CandidateChoice({
   recipient,
@@ -61,7 +44,7 @@ function CandidateChoice({
             onPress={() => selectMutation.mutate(candidate.id)}
             style={tw`outlined flex-row items-center gap-2 rounded-tile px-3 py-2`}
           >
-            <RecipientIdentity user={candidate} />
+            <PersonSummary person={candidate} />
             <Icon icon={Circle} color={isSelected ? 'primary' : 'textSecondary'} isFilled={isSelected} />
           </Touchable>
         );
@@ -79,7 +62,7 @@ export function RecipientList({ threadId, action }: ActionInThread): ReactNode {
     recipient.user ? (
       <View key={index} style={tw`gap-2`}>
         <View style={tw`flex-row items-center gap-2`}>
-          <RecipientIdentity user={recipient.user} />
+          <PersonSummary person={recipient.user} />
           {recipient.conversationId !== null && (
             <IconText icon={Check} color="success" weight="semibold">
               {t('actions.sent')}

@@ -11,7 +11,6 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { LockGate } from '../../../components/lock/LockGate';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
 import { RowsSkeleton } from '../../../components/states/Skeleton';
@@ -23,7 +22,7 @@ import { askConfirmation, showMenu } from '../../../store/dialogs';
 import { RenameThreadSheet } from './RenameThreadSheet';
 import { ThreadRow } from './ThreadRow';
 
-function HistoryContent(): ReactNode {
+export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const threadsQuery = useThreadsQuery();
@@ -92,10 +91,3 @@ function HistoryContent(): ReactNode {
   );
 }
 
-export function HistoryScreen(): ReactNode {
-  return (
-    <LockGate>
-      <HistoryContent />
-    </LockGate>
-  );
-}

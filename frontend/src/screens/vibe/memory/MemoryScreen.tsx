@@ -10,7 +10,6 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SwitchRow } from '../../../components/layout/SwitchRow';
-import { LockGate } from '../../../components/lock/LockGate';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { RowsSkeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/text/Text';
@@ -75,7 +74,7 @@ function MemoryListHeading(): ReactNode {
   );
 }
 
-function MemoryContent(): ReactNode {
+export function MemoryScreen(): ReactNode {
   const { t } = useTranslation();
   const memoriesQuery = useMemoriesQuery();
 
@@ -106,10 +105,3 @@ function MemoryContent(): ReactNode {
   );
 }
 
-export function MemoryScreen(): ReactNode {
-  return (
-    <LockGate>
-      <MemoryContent />
-    </LockGate>
-  );
-}

@@ -8,7 +8,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { AnswerSourcesContext } from './answerSourcesContext';
 import { getSourceNumberSize, SourceNumber } from './SourceNumber';
 
-const LEADING_GAP = 4;
+const SIDE_GAP = 3;
 const HIT_SLOP = 14;
 const HEIGHT_ABOVE_BASELINE = 0.78;
 
@@ -27,9 +27,9 @@ export function CitationButton({ citation }: { citation: CitationSpan }): ReactN
       aria-label={t(isUnsupported ? 'vibe.citation.unsupportedLabel' : 'vibe.citation.label', { index })}
       hitSlop={HIT_SLOP}
       onPress={() => onSelectCitation?.(citation)}
-      style={{ width: width + LEADING_GAP, height: height * HEIGHT_ABOVE_BASELINE }}
+      style={{ width: width + 2 * SIDE_GAP, height: height * HEIGHT_ABOVE_BASELINE }}
     >
-      <View style={tw`absolute end-0 top-0`}>
+      <View style={tw`absolute inset-x-0 top-0 items-center`}>
         <SourceNumber index={index} isUnsupported={isUnsupported} />
       </View>
     </Touchable>

@@ -9,7 +9,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { LockGate } from '../../../components/lock/LockGate';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { Skeleton, SkeletonShape } from '../../../components/states/Skeleton';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -54,7 +53,8 @@ function PageSkeleton(): ReactNode {
   );
 }
 
-function SourcePage({ url }: { url: string }): ReactNode {
+export function SourcePageScreen({ route }: ScreenProps<'SourcePage'>): ReactNode {
+  const { url } = route.params;
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { WebPage, sharing } = getPlatform();
@@ -126,10 +126,3 @@ function SourcePage({ url }: { url: string }): ReactNode {
   );
 }
 
-export function SourcePageScreen({ route }: ScreenProps<'SourcePage'>): ReactNode {
-  return (
-    <LockGate>
-      <SourcePage url={route.params.url} />
-    </LockGate>
-  );
-}

@@ -10,7 +10,6 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { LockGate } from '../../../components/lock/LockGate';
 import { InlineNotice } from '../../../components/states/InlineNotice';
 import { AiNotice } from '../../../components/text/AiNotice';
 import { Text } from '../../../components/text/Text';
@@ -87,7 +86,7 @@ function VoiceContent(): ReactNode {
       <LanguageChip onSelected={restartListening} />
       <ScrollContent contentContainerStyle={tw`pb-2`}>
         <VoiceSun onPress={restartListening} />
-        <View style={tw`min-h-48 gap-3`}>
+        <View style={tw`min-h-2/5 gap-3`}>
           <VoiceCaption />
           {threadId !== null && <VoiceAnswer threadId={threadId} />}
         </View>
@@ -118,10 +117,8 @@ export function VoiceScreen(): ReactNode {
   const { id, mode } = useTheme();
 
   return (
-    <LockGate>
       <ThemeProvider themeId={mode === 'dark' ? id : 'dusk'}>
         <VoiceContent />
       </ThemeProvider>
-    </LockGate>
   );
 }

@@ -11,7 +11,7 @@ import { FADE_DURATION_MS, FIRM_SPRING } from '../../../theme/motion';
 import { useTheme } from '../../../theme/ThemeProvider';
 
 const MAX_DIAMETER = 280;
-const HEIGHT_FRACTION = 0.84;
+const HEIGHT_FRACTION = 0.9;
 const MAX_LEVEL_GROWTH = 0.18;
 const PAUSED_OPACITY = 0.55;
 
