@@ -14,13 +14,15 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean, clearDraft?: 
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave = isSaved.current || await askConfirmation({
-      icon: Trash,
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
+    const canLeave =
+      isSaved.current ||
+      (await askConfirmation({
+        icon: Trash,
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        isDestructive: true,
+      }));
     if (!canLeave) return;
     clearDraft?.();
     navigation.dispatch(data.action);

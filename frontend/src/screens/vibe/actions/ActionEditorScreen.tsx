@@ -52,4 +52,3 @@ export function ActionEditorScreen({ route }: ScreenProps<'ActionEditor'>): Reac
     </Screen>
   );
 }
-

@@ -125,4 +125,3 @@ export function SourcePageScreen({ route }: ScreenProps<'SourcePage'>): ReactNod
     </Screen>
   );
 }
-

@@ -117,8 +117,8 @@ export function VoiceScreen(): ReactNode {
   const { id, mode } = useTheme();
 
   return (
-      <ThemeProvider themeId={mode === 'dark' ? id : 'dusk'}>
-        <VoiceContent />
-      </ThemeProvider>
+    <ThemeProvider themeId={mode === 'dark' ? id : 'dusk'}>
+      <VoiceContent />
+    </ThemeProvider>
   );
 }
