@@ -140,7 +140,7 @@ test('helpline', async ({ backend, openPhone }) => {
   await sendMessage(phone, 'I don’t want to live anymore');
   await expect(getReplies(phone)).toBeVisible();
   await captureScreen(phone, 'journal-helpline');
-  await phone.getButton('Get help').click();
+  await phone.navigateTo('GetHelp');
   await captureScreen(phone, 'journal-get-help');
 });
 

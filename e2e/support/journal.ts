@@ -16,7 +16,7 @@ export async function openCheckIn(phone: Phone): Promise<void> {
 }
 
 export function getComposer(phone: Phone): Locator {
-  return phone.page.getByPlaceholder(/Write whatever comes|Keep writing/);
+  return phone.page.getByPlaceholder(/Write here|Keep writing/);
 }
 
 export async function sendMessage(phone: Phone, text: string): Promise<void> {

@@ -57,7 +57,7 @@ function CalendarCell({ localDate }: { localDate: string }): ReactNode {
       <View
         style={[
           tw.style(
-            'h-9.5 w-9.5 items-center justify-center rounded-pill',
+            'h-9 w-9 items-center justify-center rounded-pill',
             entry && 'bg-border',
             isToday && 'border-2 border-primary',
           ),

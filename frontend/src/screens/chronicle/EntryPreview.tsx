@@ -23,7 +23,7 @@ interface EntryPreviewProps {
 
 export function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNode {
   const theme = useTheme();
-  const { tw } = theme;
+  const { tw, isLargeText } = theme;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { localDate, mood } = entry;
@@ -53,7 +53,7 @@ export function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNod
         >
           <Icon icon={mood ? MOOD_ICONS[mood] : NotebookPen} size={17} />
         </View>
-        <Text weight="semibold" style={tw`flex-1`}>
+        <Text weight="semibold" style={tw`flex-1`} maxScale={1.3}>
           {formatDateWithWeekday(localDate)}
         </Text>
         {mood !== null && (
@@ -66,7 +66,7 @@ export function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNod
         text={excerpt.map((word) => word.text).join(' ')}
         renderRun={renderWords}
         color="textSecondary"
-        numberOfLines={2}
+        numberOfLines={isLargeText ? 4 : 2}
       />
     </Touchable>
   );

@@ -26,11 +26,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactNode {
   }
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('journal.entry.mood')}
-      style={tw.style('flex-row gap-1.5', isLargeText && 'flex-wrap')}
-    >
+    <View role="radiogroup" aria-label={t('journal.entry.mood')} style={tw`flex-row flex-wrap gap-1.5`}>
       {MOODS.map((mood) => {
         const isSelected = mood === value;
         return (
@@ -41,15 +37,20 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactNode {
             onPress={() => selectMood(mood)}
             style={[
               tw.style(
-                'min-h-16 items-center justify-center gap-1 rounded-tile border-2 py-1.5',
-                isLargeText ? 'grow px-3' : 'flex-1',
+                'min-h-16 grow items-center justify-center gap-1 rounded-tile border-2 py-1.5',
+                isLargeText && 'px-2',
                 isSelected ? 'border-text' : 'border-transparent',
               ),
               { backgroundColor: getMoodColor(theme, mood, isSelected ? 'medium' : 'subtle') },
             ]}
           >
             <Icon icon={MOOD_ICONS[mood]} size={22} />
-            <Text variant="caption" weight={isSelected ? 'semibold' : 'regular'} align="center">
+            <Text
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'regular'}
+              align="center"
+              style={tw`min-w-10 px-0.5`}
+            >
               {t(`journal.moods.${MOOD_NAMES[mood]}`)}
             </Text>
           </Touchable>

@@ -66,7 +66,7 @@ function MonthNavigation({ month, onChange }: MonthCardProps): ReactNode {
         onPress={showYears}
         style={tw`min-h-11 flex-1 flex-row items-center gap-1`}
       >
-        <Text aria-live="polite" variant="section" style={tw`shrink`}>
+        <Text aria-live="polite" variant="section" maxScale={1.3} style={tw`shrink`}>
           {formatMonthAndYear(month)}
         </Text>
         {hasEarlierYears && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
@@ -105,7 +105,7 @@ function MoodLegend(): ReactNode {
       {MOODS.map((mood) => (
         <View key={mood} style={tw`flex-row items-center gap-1`}>
           <View
-            style={[tw`h-2.5 w-2.5 rounded-pill`, { backgroundColor: getMoodColor(theme, mood, 'solid') }]}
+            style={[tw`h-3 w-3 rounded-pill`, { backgroundColor: getMoodColor(theme, mood, 'medium') }]}
           />
           <Text variant="caption" color="textSecondary">
             {t(`journal.moods.${MOOD_NAMES[mood]}`)}

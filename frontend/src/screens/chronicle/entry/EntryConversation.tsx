@@ -20,6 +20,22 @@ function isCrisisMessage({ role, text }: JournalMessage): boolean {
   return role === 'member' && containsCrisisWording(text);
 }
 
+function GetHelpLink(): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      isCompact
+      variant="plain"
+      icon={HeartHandshake}
+      label={t('journal.getHelp')}
+      style={tw`self-center`}
+      onPress={() => navigation.navigate('GetHelp')}
+    />
+  );
+}
+
 export function EntryConversation({
   entry,
   isCheckIn,
@@ -29,9 +45,13 @@ export function EntryConversation({
 }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { localDate, messages } = entry;
   const lastCrisisMessage = useMemo(() => messages.filter(isCrisisMessage).at(-1), [messages]);
+  // Right after crisis wording the card is the last item, where the reply cannot scroll it out of view.
+  const isHelplineLast =
+    isCheckIn &&
+    lastCrisisMessage !== undefined &&
+    lastCrisisMessage === messages.filter(({ role }) => role === 'member').at(-1);
 
   // Covers an edited message, and an app that was killed between a save and its reply.
   useEffect(() => {
@@ -51,23 +71,14 @@ export function EntryConversation({
         return (
           <Fragment key={message.id}>
             <MemberMessage localDate={localDate} message={message} />
-            {message === lastCrisisMessage && <HelplineCard />}
+            {message === lastCrisisMessage && !isHelplineLast && <HelplineCard />}
             {isCheckIn && nextMessage?.role !== 'companion' && (
               <PendingReply localDate={localDate} message={message} isLastMessage={!nextMessage} />
             )}
           </Fragment>
         );
       })}
-      {isCheckIn && (
-        <Button
-          isCompact
-          variant="plain"
-          icon={HeartHandshake}
-          label={t('journal.getHelp')}
-          style={tw`-mb-3 mt-auto self-center`}
-          onPress={() => navigation.navigate('GetHelp')}
-        />
-      )}
+      {isCheckIn && <View style={tw`mt-auto`}>{isHelplineLast ? <HelplineCard /> : <GetHelpLink />}</View>}
     </>
   );
 }

@@ -94,7 +94,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>):
       <ScrollContent
         {...(isCheckIn && scrollProps)}
         keyboardDismissMode="interactive"
-        contentContainerStyle={tw`px-5 pb-3`}
+        contentContainerStyle={tw.style('px-5', isCheckIn && 'pb-0')}
       >
         <FailedDayWrites localDate={localDate} />
         {storedEntry || isCheckIn ? (
