@@ -4,6 +4,7 @@ import { hasMessages, type JournalMessage } from '@saanjh/contracts/journal/entr
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { Fragment, useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { HelplineCard } from '../../../components/HelplineCard';
 import { Text } from '../../../components/text/Text';

@@ -1,8 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { journalTextSchema, MAX_JOURNAL_MESSAGE_LENGTH } from '@saanjh/contracts/journal/entries';
 import Info from 'lucide-react-native/icons/info';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -12,16 +10,16 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { IconText } from '../../../components/text/IconText';
 import { LengthCounter } from '../../../components/text/LengthCounter';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useDraft } from '../../../hooks/useDraft';
 import type { ScreenProps } from '../../../navigation/routes';
 import { editMessage, getEditDraftName } from '../../../services/journal/journalActions';
 import { useJournalStore } from '../../../services/journal/journalStore';
-import { askConfirmation } from '../../../store/dialogs';
 import { useTheme } from '../../../theme/ThemeProvider';
 
 const draftSchema = z.string().nullable();
 
-export function MessageEditScreen({ route, navigation }: ScreenProps<'JournalMessageEdit'>): ReactNode {
+export function MessageEditScreen({ route }: ScreenProps<'JournalMessageEdit'>): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { localDate, messageId } = route.params;
@@ -32,28 +30,11 @@ export function MessageEditScreen({ route, navigation }: ScreenProps<'JournalMes
   const text = draft ?? savedText ?? '';
   const validText = journalTextSchema.safeParse(text).data;
   const canSave = validText !== undefined && savedText !== undefined && validText !== savedText;
-  const isSaved = useRef(false);
-
-  usePreventRemove(draft !== null, async ({ data }) => {
-    const canLeave =
-      isSaved.current ||
-      (await askConfirmation({
-        icon: PencilOff,
-        title: t('journal.entry.discardEditTitle'),
-        message: t('journal.entry.discardEditMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('journal.entry.keepEditing'),
-        isDestructive: true,
-      }));
-    if (!canLeave) return;
-    setDraft(null);
-    navigation.dispatch(data.action);
-  });
+  const closeAfterSave = useDiscardConfirmation(draft !== null, () => setDraft(null));
 
   function saveEdit(): void {
     editMessage(localDate, messageId, text.trim());
-    isSaved.current = true;
-    navigation.goBack();
+    closeAfterSave();
   }
 
   return (
