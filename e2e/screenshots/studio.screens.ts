@@ -9,7 +9,7 @@ import {
   requestImage,
 } from '../support/studio';
 
-const SLOW_TOKEN_DELAY_MS = 150;
+const SLOW_TOKEN_DELAY_MS = 250;
 
 test('image sheet', async ({ backend, openPhone }) => {
   const phone = await openPhone(await backend.createUser({ handle: 'meera' }));
@@ -53,12 +53,11 @@ test('writing a story', async ({ backend, openPhone }) => {
   await addCharacter(phone, 'A tortoise');
   await captureScreen(phone, 'studio-story-form', { isMainScreen: true });
 
-  backend.fakes.state.tokenDelayMs = SLOW_TOKEN_DELAY_MS;
-  await phone.getButton('Write the story').click();
-  await phone.page.waitForTimeout(30 * SLOW_TOKEN_DELAY_MS);
-  await captureScreen(phone, 'studio-story-writing');
+  await phone.getButton(/^Story language/).click();
+  await captureScreen(phone, 'studio-story-language');
 
-  backend.fakes.state.tokenDelayMs = 0;
+  await phone.page.getByRole('radio', { name: 'English' }).click();
+  await phone.getButton('Write the story').click();
   await expect(phone.getButton('Save')).toBeVisible();
   await captureScreen(phone, 'studio-story', { isMainScreen: true });
 
@@ -94,7 +93,9 @@ test('story failures', async ({ backend, openPhone }) => {
   backend.fakes.state.faults = {};
   backend.fakes.state.tokenDelayMs = SLOW_TOKEN_DELAY_MS;
   await phone.getButton('Retry').click();
-  await phone.page.waitForTimeout(20 * SLOW_TOKEN_DELAY_MS);
+  await expect(phone.getText('Long ago')).toBeVisible();
+  await captureScreen(phone, 'studio-story-writing');
+
   await phone.setDevice({ isOnline: false });
   await captureScreen(phone, 'studio-story-interrupted');
 });

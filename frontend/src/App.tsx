@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PrivacyCover } from './components/lock/PrivacyCover';
 import { OverlayHost } from './components/overlays/OverlayHost';
 import { ErrorBoundary } from './components/states/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -34,6 +35,7 @@ function LoadedApp(): ReactNode {
               <ErrorBoundary>
                 <RootNavigator />
                 <OverlayHost />
+                <PrivacyCover />
               </ErrorBoundary>
             </ThemeProvider>
           </QueryClientProvider>

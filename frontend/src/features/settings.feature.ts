@@ -1,4 +1,4 @@
-import { PrivacyCover } from '../components/lock/PrivacyCover';
+import { withLockGate } from '../components/lock/LockGate';
 import { PinRemovalScreen } from '../screens/lock/PinRemovalScreen';
 import { PinSetupScreen } from '../screens/lock/PinSetupScreen';
 import { AccountDeletionScreen } from '../screens/settings/AccountDeletionScreen';
@@ -16,7 +16,7 @@ import { MODAL_SCREEN_OPTIONS, type AppFeature } from './appFeature';
 
 export const settingsFeature: AppFeature = {
   screens: {
-    AccountDeletion: { component: AccountDeletionScreen },
+    AccountDeletion: { component: withLockGate(AccountDeletionScreen) },
     Licenses: { component: LicensesScreen },
     NotificationSettings: { component: NotificationSettingsScreen },
     PinRemoval: { component: PinRemovalScreen, options: MODAL_SCREEN_OPTIONS },
@@ -30,5 +30,4 @@ export const settingsFeature: AppFeature = {
     CommunityRules: { component: CommunityRulesScreen },
   },
   startSession: () => combineSubscriptions([startLockSession(), watchAccountDeletion()]),
-  Overlay: PrivacyCover,
 };

@@ -1,22 +1,20 @@
 import type { Photo } from '@saanjh/contracts/media/media';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import { useTextDraft } from '../../hooks/useDraft';
 import type { LocalPhoto } from '../../platform/files';
 import { discardLocalFile } from '../../services/media/localFiles';
 import { showReportSheet } from '../../store/reportSheet';
-import { useTheme } from '../../theme/ThemeProvider';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Sheet } from '../overlays/Sheet';
 import { ImageProgress, PromptSuggestions, SourcePhotoPicker } from './ImagePlaceholders';
-import { ResultPreview, SourcePhotoPreview } from './ImagePreviews';
+import { PreviewFrame, ResultPreview, SourcePhotoPreview } from './ImagePreviews';
 import { IMAGE_MODES, ImageSheetFooter, type ImageMode } from './ImageSheetFooter';
 import { useImageGeneration } from './useImageGeneration';
 
-const SHEET_MARGINS_WIDTH = 40;
-
 interface ImageSheetProps {
+  /** Each screen has its own, so that a prompt typed behind the lock appears nowhere else. */
+  draftName: string;
   isVisible: boolean;
   onClose(): void;
   /** Runs once the sheet has closed. */
@@ -24,12 +22,10 @@ interface ImageSheetProps {
 }
 
 /** Creates an image or edits a photo. Each mode keeps its prompt and result while the sheet is closed. */
-export function ImageSheet({ isVisible, onClose, onUse }: ImageSheetProps): ReactNode {
-  const { tw } = useTheme();
+export function ImageSheet({ draftName, isVisible, onClose, onUse }: ImageSheetProps): ReactNode {
   const { t } = useTranslation();
-  const previewSize = useWindowDimensions().width - SHEET_MARGINS_WIDTH;
   const [mode, setMode] = useState<ImageMode>('create');
-  const [prompt, setPrompt] = useTextDraft(`image/${mode}`);
+  const [prompt, setPrompt] = useTextDraft(`${draftName}/${mode}`);
   const [pickedPhoto, setPickedPhoto] = useState<LocalPhoto | null>(null);
   const generationsByMode = { create: useImageGeneration(), edit: useImageGeneration() };
   const actionAfterClose = useRef<() => void>(null);
@@ -97,9 +93,7 @@ export function ImageSheet({ isVisible, onClose, onUse }: ImageSheetProps): Reac
         value={mode}
         onChange={setMode}
       />
-      <View style={[tw`overflow-hidden rounded-card bg-surfaceMuted`, { minHeight: previewSize }]}>
-        {renderPreview()}
-      </View>
+      <PreviewFrame photo={generation.photo ?? sourcePhoto}>{renderPreview()}</PreviewFrame>
     </Sheet>
   );
 }

@@ -96,12 +96,15 @@ export function PinEntry({
   return (
     <ScrollContent bounces={false} contentContainerStyle={tw`gap-1 pb-1`}>
       <View style={tw`grow justify-center gap-2 py-2`}>
-        {banner ??
-          (!isLargeText && (
+        {banner ? (
+          <View style={tw`mb-3`}>{banner}</View>
+        ) : (
+          !isLargeText && (
             <View style={tw`mb-1 items-center`}>
               <IconTile icon={LockKeyhole} size={56} />
             </View>
-          ))}
+          )
+        )}
         <Text role="heading" variant="headline" align="center">
           {title}
         </Text>
@@ -113,7 +116,7 @@ export function PinEntry({
         >
           {errorMessage ?? message}
         </Text>
-        <Animated.View style={[tw`h-8 items-center justify-center`, shakeStyle]}>
+        <Animated.View style={[tw`h-10 items-center justify-center`, shakeStyle]}>
           {isSubmitting ? (
             <ActivityIndicator color={colors.primary} />
           ) : (

@@ -8,7 +8,7 @@ import { AppMark } from '../artwork/AppMark';
 import { BackgroundPattern } from '../artwork/BackgroundPattern';
 import { Text } from '../text/Text';
 
-/** Hides a private screen while the app is not active. Each sheet has one too, since a native modal is drawn on top. */
+/** Hides a private screen while the app is not active. Each native modal needs its own, since it is drawn on top. */
 export function PrivacyCover(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { useTheme } from '../../theme/ThemeProvider';
+import { PrivacyCover } from '../lock/PrivacyCover';
 import { MediaLabel } from '../text/MediaLabel';
 import { PhotoViewerControls } from './PhotoViewerControls';
 import { ZoomableGallery, type ZoomableGalleryProps } from './ZoomableGallery';
@@ -59,6 +60,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
           <MediaLabel label={t('common.aiGenerated')} style={[tw`start-4 mt-16`, { top }]} />
         )}
       </GestureHandlerRootView>
+      <PrivacyCover />
     </Modal>
   );
 }

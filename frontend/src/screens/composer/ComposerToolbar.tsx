@@ -59,6 +59,7 @@ export function ComposerToolbar(): ReactNode {
           onPress={() => setIsImageSheetVisible(true)}
         />
         <ImageSheet
+          draftName="postImage"
           isVisible={isImageSheetVisible}
           onClose={() => setIsImageSheetVisible(false)}
           onUse={(photo) => addPhotos([photo])}

@@ -17,7 +17,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { CurrentPinEntry } from '../../components/lock/CurrentPinEntry';
-import { LockGate } from '../../components/lock/LockGate';
 import { CenteredMessage } from '../../components/states/CenteredMessage';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { Text } from '../../components/text/Text';
@@ -71,7 +70,7 @@ function DeletionSummary(): ReactNode {
   );
 }
 
-function AccountDeletionFlow(): ReactNode {
+export function AccountDeletionScreen(): ReactNode {
   const { t } = useTranslation();
   const { handle, lock } = useAccount();
   const isOnline = useIsOnline();
@@ -114,13 +113,5 @@ function AccountDeletionFlow(): ReactNode {
         </ScrollContent>
       )}
     </Screen>
-  );
-}
-
-export function AccountDeletionScreen(): ReactNode {
-  return (
-    <LockGate>
-      <AccountDeletionFlow />
-    </LockGate>
   );
 }

@@ -1,4 +1,4 @@
-import { LANGUAGES, type LanguageCode } from '@saanjh/contracts/languages';
+import type { LanguageCode } from '@saanjh/contracts/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { LanguageGrid } from '../../components/languages/LanguageGrid';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { isolateText } from '../../i18n/scripts';
 import { changeAppLanguage, isRestartRequired } from '../../services/appearance';
 import { askConfirmation } from '../../store/dialogs';
 import { useAppLanguage } from '../../store/preferences';
@@ -16,17 +15,17 @@ export function AppLanguageScreen(): ReactNode {
   const { t } = useTranslation();
   const appLanguage = useAppLanguage();
 
-  function confirmRestart(language: LanguageCode): Promise<boolean> {
+  function confirmRestart(): Promise<boolean> {
     return askConfirmation({
       icon: Languages,
-      title: t('settings.language.restartTitle', { language: isolateText(LANGUAGES[language].nativeName) }),
+      title: t('settings.language.restartTitle'),
       message: t('settings.language.restartMessage'),
       confirmLabel: t('settings.language.restart'),
     });
   }
 
   async function selectLanguage(language: LanguageCode): Promise<void> {
-    if (isRestartRequired(language) && !(await confirmRestart(language))) return;
+    if (isRestartRequired(language) && !(await confirmRestart())) return;
     await changeAppLanguage(language).catch(showErrorToast);
   }
 

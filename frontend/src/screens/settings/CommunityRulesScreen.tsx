@@ -33,7 +33,7 @@ export function CommunityRulesScreen(): ReactNode {
       <ScreenHeader title={t('settings.rules.title')} />
       <ScrollContent>
         <View style={tw`card overflow-hidden`}>
-          <View style={tw`h-36`}>
+          <View style={tw`h-42`}>
             <Landscape />
           </View>
           <Text role="heading" variant="headline" style={tw`p-4`}>

@@ -17,10 +17,11 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SwitchRow } from '../../components/layout/SwitchRow';
-import { CenteredMessage } from '../../components/states/CenteredMessage';
+import { ReminderRows } from '../../components/ReminderRows';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { RowsSkeleton } from '../../components/states/Skeleton';
+import { Text } from '../../components/text/Text';
 import { getPlatform } from '../../platform/platformServices';
 import { ensurePermission, PERMISSIONS_KEY } from '../../services/permissions';
 import { PUSH_SETTINGS_QUERY, usePushSettingsEditor } from '../../services/settings/pushSettings';
@@ -46,18 +47,14 @@ function PermissionSummary(): ReactNode {
   if (!status) return null;
   const isGranted = status === 'granted';
   return (
-    <View aria-live="polite" style={tw`gap-4 pb-2`}>
-      <CenteredMessage
-        artwork={
-          <IconTile
-            size={56}
-            icon={isGranted ? BellRing : BellOff}
-            tone={isGranted ? 'success' : 'warning'}
-          />
-        }
-        title={t(isGranted ? 'settings.notifications.allowed' : 'settings.notifications.notAllowed')}
-        message={t('settings.notifications.privacy')}
-      />
+    <View aria-live="polite" style={tw`card gap-3 p-4`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <IconTile icon={isGranted ? BellRing : BellOff} tone={isGranted ? 'success' : 'warning'} />
+        <Text variant="subheadline" style={tw`flex-1`}>
+          {t(isGranted ? 'settings.notifications.allowed' : 'settings.notifications.notAllowed')}
+        </Text>
+      </View>
+      <Text color="textSecondary">{t('settings.notifications.privacy')}</Text>
       {!isGranted && (
         <Button
           label={t('common.permissions.notifications.title')}
@@ -96,6 +93,9 @@ export function NotificationSettingsScreen(): ReactNode {
       {settingsQuery.data && <OfflineNotice />}
       <ScrollContent>
         <PermissionSummary />
+        <ListGroup>
+          <ReminderRows />
+        </ListGroup>
         {settingsQuery.data ? (
           <PushKindSwitches savedSettings={settingsQuery.data} />
         ) : (

@@ -20,6 +20,7 @@ export function VibeImageButton(): ReactNode {
         onPress={() => setIsSheetVisible(true)}
       />
       <ImageSheet
+        draftName="vibeImage"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         onUse={(photo) => navigation.navigate('Composer', { initialPhotos: [photo] })}

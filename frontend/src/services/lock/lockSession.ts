@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { Unsubscribe } from '../../platform/device';
+import { subscribeToForeground } from '../../store/deviceStatus';
 import { closeDialog } from '../../store/dialogs';
 import { closePhotoViewer } from '../../store/photoViewer';
 import { closeReportSheet } from '../../store/reportSheet';
@@ -31,7 +32,7 @@ function isResetPending(): boolean {
   return Boolean(queryClient.getQueryData(ACCOUNT_QUERY.queryKey)?.lock?.resetAt);
 }
 
-/** Someone else may have requested a reset, so the member is told at every connect, on any screen. */
+/** Someone else may have requested a reset, so the member is told on any screen, each time they return. */
 async function refreshLock(): Promise<void> {
   await queryClient.invalidateQueries(ACCOUNT_QUERY);
   // The PIN pad has a notice of its own, and a toast would cover its keys.
@@ -47,6 +48,7 @@ export function startLockSession(): Unsubscribe {
       const hasJustLocked = unlockedPinId === null && previousState.unlockedPinId !== null;
       if (hasJustLocked && privateScreenCount > 0) closeOverlays();
     }),
+    subscribeToForeground(refreshLock),
     subscribeToServerEvent('ready', refreshLock),
     subscribeToServerEvent('lock.changed', refreshLock),
     unloadDeviceLock,

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/layout/ListGroup';
 import { ListRow } from '../../../components/layout/ListRow';
+import { ReminderRows } from '../../../components/ReminderRows';
 import { useJournalStore } from '../../../services/journal/journalStore';
-import { ReminderRows } from './ReminderRows';
 
 export function JournalLinks(): ReactNode {
   const { t } = useTranslation();

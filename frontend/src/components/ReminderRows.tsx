@@ -3,15 +3,15 @@ import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/layout/ListRow';
-import { SwitchRow } from '../../../components/layout/SwitchRow';
-import { Text } from '../../../components/text/Text';
-import { formatTime } from '../../../i18n/dates';
-import { getPlatform } from '../../../platform/platformServices';
-import { useToday } from '../../../services/journal/localDates';
-import { updateReminder, useReminderStore } from '../../../services/journal/reminder';
-import { ensurePermission } from '../../../services/permissions';
-import { useTheme } from '../../../theme/ThemeProvider';
+import { ListRow } from './layout/ListRow';
+import { SwitchRow } from './layout/SwitchRow';
+import { Text } from './text/Text';
+import { formatTime } from '../i18n/dates';
+import { getPlatform } from '../platform/platformServices';
+import { useToday } from '../services/journal/localDates';
+import { updateReminder, useReminderStore } from '../services/journal/reminder';
+import { ensurePermission } from '../services/permissions';
+import { useTheme } from '../theme/ThemeProvider';
 
 export function ReminderRows(): ReactNode {
   const { mode } = useTheme();
