@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTestPost, hideAsModerator } from '../../backend/dev/testing/testPosts';
 import { failRequests, stallRequests } from '../support/apiFaults';
 import { captureScreen } from '../support/captureScreen';
@@ -70,8 +71,21 @@ test('unavailable and hidden posts', async ({ backend, openPhone }) => {
   await expect(phone.getText('No comments yet')).toBeVisible();
   await captureScreen(phone, 'post-no-comments');
 
+  // Other scenarios share this database, and would find the quote in For You.
   await user.delete(`/posts/${quote.id}`);
   await phone.navigateTo('PostDetail', { postId: deletedPost.id });
   await expect(phone.getText('It was deleted or hidden.')).toBeVisible();
   await captureScreen(phone, 'post-unavailable');
+});
+
+test('a post that does not load', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  await failRequests(phone.page, /^\/posts\//);
+  await phone.navigateTo('PostDetail', { postId: randomUUID() });
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'post-error');
+
+  await stallRequests(phone.page, /^\/posts\//);
+  await phone.getButton('Retry').click();
+  await captureScreen(phone, 'post-loading');
 });

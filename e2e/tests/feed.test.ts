@@ -11,6 +11,7 @@ import {
   fetchPostIds,
 } from '../../backend/dev/testing/testPosts';
 import type { TestUser } from '../../backend/dev/testing/testUser';
+import { stallRequests } from '../support/apiFaults';
 import { expect, test } from '../support/fixtures';
 import { choosePostMenuItem, getPostCard } from '../support/posts';
 
@@ -57,6 +58,18 @@ test('Undo restores a post that was hidden offline', async ({ openPhone }) => {
   await phone.getButton('Undo').click();
 
   await expect(phone.getText('Cricket scores')).toBeVisible();
+});
+
+test('a reported post disappears before the server answers', async ({ openPhone }) => {
+  await createTestPost(author, { text: 'Cheap tickets' });
+  const phone = await openPhone(viewer);
+  await stallRequests(phone.page, /^\/reports/);
+  await choosePostMenuItem(phone, 'Cheap tickets', 'Report');
+
+  await phone.page.getByRole('radio', { name: 'Spam' }).click();
+  await phone.getButton(/^Send/).click();
+
+  await expect(phone.getText('Cheap tickets')).toBeHidden();
 });
 
 test('acceptance 9: 3 photos are a grid', async ({ openPhone }) => {

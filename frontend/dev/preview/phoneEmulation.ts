@@ -7,6 +7,7 @@ const FONT_URLS = import.meta.glob<string>('../../src/assets/fonts/*.ttf', {
   import: 'default',
 });
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
+const MAX_TAP_DISTANCE = 20;
 
 function registerFonts(): void {
   for (const [filePath, url] of Object.entries(FONT_URLS)) {
@@ -40,10 +41,26 @@ function emulateFontScale(): void {
   });
 }
 
+/** Lets a mouse swipe as a finger does: the browser neither drags the image under it nor ends the swipe with a click. */
+function emulateSwipes(): void {
+  let startX = 0;
+  document.addEventListener('dragstart', (event) => event.preventDefault());
+  document.addEventListener('mousedown', (event) => (startX = event.clientX), { capture: true });
+  document.addEventListener(
+    'click',
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      if (isPointerClick && Math.abs(event.clientX - startX) > MAX_TAP_DISTANCE) event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
 /** Gives the browser what a phone provides by itself: the bundled fonts, a text size and a layout direction. */
 export function emulatePhone(): void {
   registerFonts();
   emulateFontScale();
+  emulateSwipes();
   watchSetting('isRightToLeft', (isRTL) => {
     Object.assign(I18nManager, { isRTL });
     document.documentElement.dir = isRTL ? 'rtl' : 'ltr';

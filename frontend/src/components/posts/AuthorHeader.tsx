@@ -18,7 +18,7 @@ interface AuthorHeaderProps {
 }
 
 export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const elapsedTime = useTimeValue(() => formatElapsedTime(createdAt));
   return (
     <View style={tw`flex-row items-start justify-between gap-1`}>
@@ -26,7 +26,8 @@ export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps)
         onPress={() => pushScreen('Profile', { userId: author.id })}
         style={tw`min-h-11 shrink flex-row gap-2.5`}
       >
-        <Avatar name={author.displayName} imageUrl={author.avatarUrl} />
+        {/* At a large text size, a long name needs the avatar's width to wrap between words. */}
+        {!isLargeText && <Avatar name={author.displayName} imageUrl={author.avatarUrl} />}
         <View style={tw`shrink`}>
           <Text weight="semibold">{author.displayName}</Text>
           <View style={tw`flex-row flex-wrap gap-x-1`}>

@@ -21,6 +21,7 @@ import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';
 import { getLengthError } from './lengthError';
 
+const INPUT_LABEL_HEIGHT = 30;
 const DURATIONS_IN_DAYS = Array.from({ length: MAX_POLL_DURATION_DAYS }, (_, index) => index + 1);
 
 interface PollEditorProps {
@@ -34,7 +35,7 @@ export function PollEditor({
   onChange,
   onRemove,
 }: PollEditorProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, fontScale } = useTheme();
   const { t } = useTranslation();
   const setOptions = (newOptions: string[]): void => onChange({ options: newOptions, durationDays });
 
@@ -82,7 +83,7 @@ export function PollEditor({
               variant="plain"
               label={t('posts.composer.removeOption', { number: index + 1 })}
               onPress={() => setOptions(options.filter((_, otherIndex) => otherIndex !== index))}
-              style={tw`-me-3 mt-7.5`}
+              style={[tw`-me-3`, { marginTop: INPUT_LABEL_HEIGHT * fontScale }]}
             />
           )}
         </View>

@@ -79,8 +79,10 @@ export function useComposerForm({
   }, [navigation]);
 
   useEffect(() => {
+    // A keyboard can commit a correction as the screen closes, which must not save the posted draft again.
+    if (form.isSubmitting) return;
     setSavedDraft(hasDraftContent(form.values) ? form.values : EMPTY_POST_DRAFT);
-  }, [form.values, setSavedDraft]);
+  }, [form.values, form.isSubmitting, setSavedDraft]);
 
   return form;
 }
