@@ -117,3 +117,16 @@ test('adding a recipient in the editor sends to both people', async ({ backend, 
 
   await expect(phone.getText(/^Sent to/)).toHaveText([/Kavya Nair/, /Zoya Khan/]);
 });
+
+test('an edited poll is published as edited', async ({ backend, openPhone }) => {
+  const user = await backend.createUser();
+  const phone = await openPhone(user);
+  await askVibeOnPhone(phone, 'Make a poll asking tea or coffee');
+
+  await phone.getButton('Edit').click();
+  await phone.page.getByRole('textbox', { name: 'Option 2' }).fill('Lassi');
+  await phone.getButton('Save').click();
+  await phone.getButton('Confirm').click();
+
+  await expect.poll(async () => JSON.stringify(await listPosts(user))).toContain('Lassi');
+});

@@ -7,7 +7,7 @@ import { Paragraph } from '../text/Paragraph';
 import { Text, type TextProps } from '../text/Text';
 import { MarkdownContext } from './markdownContext';
 
-// Takes the place of the space before a citation, so that the line cannot break between it and its word.
+// Keeps a citation on the line of the word before it, and of the punctuation after it.
 const WORD_JOINER = '\u2060';
 
 /** One paragraph, heading or table cell, aligned by its own direction. */
@@ -24,6 +24,7 @@ export function MarkdownText({
         <Fragment key={index}>
           {WORD_JOINER}
           {CitationComponent && <CitationComponent citation={span} />}
+          {WORD_JOINER}
         </Fragment>
       );
     }

@@ -37,9 +37,15 @@ export function finishTurn(answer: VibeAnswer): void {
   // Subscribers, such as voice mode, receive the final answer before the turn is removed.
   setLiveTurn({ ...turn, answer, sendErrorCode: undefined });
   cacheLatestTurn({ question: turn.question, answer });
-  // The query cache notifies components in a later task. Until then, the live turn keeps the answer on screen.
-  setTimeout(() => getLiveTurn(getAnswerAddress(answer)) && removeLiveTurn(answer.threadId));
+  removeLiveTurn(answer.threadId);
   void refreshThreads();
+}
+
+export function requestStop({ answerId }: AnswerAddress): void {
+  callApi({ method: 'post', url: `/vibe/answers/${answerId}/stop` }, vibeAnswerSchema).then(
+    finishTurn,
+    reportUnexpectedError,
+  );
 }
 
 /** Brings a live turn up to date with the server's copy of its answer. */
@@ -47,6 +53,8 @@ export async function fetchStoredAnswer(address: AnswerAddress): Promise<void> {
   try {
     const storedAnswer = await callApi({ url: `/vibe/answers/${address.answerId}` }, vibeAnswerSchema);
     if (storedAnswer.state !== 'streaming') return finishTurn(storedAnswer);
+    // Stop was tapped while the server was unreachable.
+    if (getLiveTurn(address)?.answer.state === 'stopped') return requestStop(address);
     // After a send error, this read shows that only the response was lost.
     updateLiveTurn(address, ({ answer, sendErrorCode }) =>
       sendErrorCode

@@ -2,6 +2,7 @@ import { memorySchema, type Memory } from '@saanjh/contracts/vibe/memories';
 import { callApi } from '../api/apiClient';
 import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
+import { refreshMessages } from './vibeQueries';
 
 const MEMORIES_KEY = ['vibe', 'memories'];
 const MEMORIES_URL = '/vibe/memories';
@@ -11,12 +12,18 @@ export function useMemoriesQuery(): PagedQuery<Memory> {
   return usePagedQuery({ queryKey: MEMORIES_KEY, url: MEMORIES_URL, itemSchema: memorySchema, staleTime: 0 });
 }
 
+function refreshMemories(): Promise<void> {
+  // Answers show the memories that they saved.
+  refreshMessages();
+  return queryClient.invalidateQueries({ queryKey: MEMORIES_KEY });
+}
+
 export async function deleteMemory(memoryId: string): Promise<void> {
   await callApi({ method: 'delete', url: `${MEMORIES_URL}/${memoryId}` });
-  await queryClient.invalidateQueries({ queryKey: MEMORIES_KEY });
+  await refreshMemories();
 }
 
 export async function clearMemories(): Promise<void> {
   await callApi({ method: 'delete', url: MEMORIES_URL });
-  await queryClient.invalidateQueries({ queryKey: MEMORIES_KEY });
+  await refreshMemories();
 }

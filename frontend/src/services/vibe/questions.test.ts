@@ -91,6 +91,18 @@ describe('an answer in progress', () => {
 });
 
 describe('stopAnswer', () => {
+  it('repeats a stop that failed once the socket reconnects', async () => {
+    const { answerId } = startAnswer('Rain');
+    stopAnswer();
+    await dropResponse();
+    storeAnswerOnServer({ state: 'streaming' });
+
+    dispatchServerEvent({ type: 'ready' });
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(vi.mocked(callApi).mock.lastCall?.[0].url).toBe(`/vibe/answers/${answerId}/stop`);
+  });
+
   it('ignores tokens that were already on their way', () => {
     startAnswer('Rain');
 

@@ -1,17 +1,16 @@
 import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
-import { createEmptyAnswer, vibeAnswerSchema, type VibeQuestion } from '@saanjh/contracts/vibe/messages';
+import { createEmptyAnswer, type VibeQuestion } from '@saanjh/contracts/vibe/messages';
 import {
   vibeStreamEventSchema,
   type VibeStreamEvent,
   type VibeStreamRequest,
 } from '@saanjh/contracts/vibe/stream';
 import { getPlatform } from '../../platform/platformServices';
-import { callApi } from '../api/apiClient';
 import { readEventStream } from '../api/eventStream';
 import { getErrorCode } from '../api/requestError';
 import { reportUnexpectedError } from '../errorReports';
 import { createId } from '../ids';
-import { applyLiveEvent, fetchStoredAnswer, finishTurn } from './answerRecovery';
+import { applyLiveEvent, fetchStoredAnswer, finishTurn, requestStop } from './answerRecovery';
 import { getOrCreateThread, useCurrentThread } from './currentThread';
 import {
   getAnswerAddress,
@@ -25,13 +24,6 @@ import type { Turn } from './turns';
 import { cacheLatestTurn } from './vibeQueries';
 
 type SpeechOptions = Pick<VibeStreamRequest, 'language' | 'isSpoken'>;
-
-function requestStop({ answerId }: AnswerAddress): void {
-  callApi({ method: 'post', url: `/vibe/answers/${answerId}/stop` }, vibeAnswerSchema).then(
-    finishTurn,
-    reportUnexpectedError,
-  );
-}
 
 async function streamAnswer(request: VibeStreamRequest & AnswerAddress): Promise<void> {
   let isAccepted = false;
@@ -55,7 +47,6 @@ async function streamAnswer(request: VibeStreamRequest & AnswerAddress): Promise
       eventSchema: vibeStreamEventSchema,
       onEvent: handleEvent,
     });
-    if (getLiveTurn(request)?.answer.state !== 'streaming') return;
   } catch (error) {
     reportUnexpectedError(error);
     if (!isAccepted) {
@@ -66,6 +57,7 @@ async function streamAnswer(request: VibeStreamRequest & AnswerAddress): Promise
     }
   }
 
+  if (!getLiveTurn(request)) return;
   // The response ended early, but the server goes on writing the answer.
   updateLiveTurn(request, () => ({ transport: 'socket' }));
   await fetchStoredAnswer(request);

@@ -11,6 +11,7 @@ import { FormInput } from '../../../components/controls/FormInput';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { PeoplePicker } from '../../../components/people/PeoplePicker';
 import { PersonSummary } from '../../../components/people/PersonSummary';
+import { PollEditor } from '../../../components/posts/PollEditor';
 import { Text } from '../../../components/text/Text';
 import { MAX_TEXT_LENGTHS, type ActionForm } from '../../../services/vibe/actionForm';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -92,6 +93,7 @@ export function ActionFields({ type, form, onChange }: ActionFieldsProps): React
         onChangeText={(text) => onChange({ text })}
         style={tw`max-h-48`}
       />
+      {form.poll && <PollEditor poll={form.poll} onChange={(poll) => onChange({ poll })} />}
       {form.deliverAt !== undefined && (
         <View style={tw`gap-2`}>
           <DeliveryTimeField deliverAt={form.deliverAt} onChange={(deliverAt) => onChange({ deliverAt })} />
