@@ -4,8 +4,31 @@ import { createTestPost } from '../../backend/dev/testing/testPosts';
 import { expect, test } from '../support/fixtures';
 import { PHONE_VIEWPORT, type Phone } from '../support/phone';
 
+const DRAG_START = { x: 340, y: 400 };
+const DRAG_STEPS = [
+  { type: 'mousePressed', fraction: 0 },
+  ...[0.01, 0.02, 0.03, 0.04, 0.1, 0.5, 1].map((fraction) => ({ type: 'mouseMoved', fraction }) as const),
+  { type: 'mouseReleased', fraction: 1 },
+] as const;
+const FRAME_SECONDS = 1 / 60;
+
 let phone: Phone;
 let viewer: Locator;
+
+/** The gallery takes a drag's direction from its initial velocity, which needs short steps at fixed timestamps. */
+async function dragPhoto(offset: { x: number; y: number }): Promise<void> {
+  const session = await phone.page.context().newCDPSession(phone.page);
+  const startSeconds = Date.now() / 1000;
+  for (const [index, { type, fraction }] of DRAG_STEPS.entries()) {
+    await session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: DRAG_START.x + offset.x * fraction,
+      y: DRAG_START.y + offset.y * fraction,
+      timestamp: startSeconds + index * FRAME_SECONDS,
+    });
+  }
+}
 
 test.beforeEach(async ({ backend, openPhone }) => {
   const user = await backend.createUser();
@@ -20,7 +43,7 @@ test.beforeEach(async ({ backend, openPhone }) => {
 });
 
 test('a sideways swipe shows the next photo', async () => {
-  await phone.dragFinger(viewer, { x: -190, y: 0 });
+  await dragPhoto({ x: -300, y: 0 });
 
   await expect(viewer.getByText('2/2')).toBeVisible();
 });
@@ -34,7 +57,7 @@ test('a double tap zooms in', async () => {
 });
 
 test('a downward swipe closes the photo viewer', async () => {
-  await phone.dragFinger(viewer, { x: 0, y: 250 });
+  await dragPhoto({ x: 0, y: 300 });
 
   await expect(viewer).toBeHidden();
 });

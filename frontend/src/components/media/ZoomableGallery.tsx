@@ -2,7 +2,12 @@ import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { Image, type ImageSource } from 'expo-image';
 import { useCallback, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -49,6 +54,7 @@ export function ZoomableGallery({
   const { tw, isRightToLeft } = useTheme();
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
   const pullDistance = useSharedValue(0);
   const isClosing = useSharedValue(false);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -59,7 +65,9 @@ export function ZoomableGallery({
     'worklet';
     if (isClosing.get()) return;
     pullDistance.set(Math.abs(translateY));
-    if (!released || Math.abs(translateY) < CLOSE_DISTANCE) return;
+    // Under Reduce Motion the gallery snaps back at once, and never reports the release.
+    const canClose = released || isMotionReduced;
+    if (!canClose || Math.abs(translateY) < CLOSE_DISTANCE) return;
     isClosing.set(true);
     scheduleOnRN(onClose);
   }
