@@ -34,7 +34,7 @@ type Metric = (typeof METRICS)[number];
 /** One trial of one metric. */
 export type Outcome = [metric: Metric, isSuccess: boolean];
 
-type DatasetPassage = Passage & { id: string; title: string };
+type DatasetPassage = Passage & { id: string };
 
 function isAccepted(claim: string, passage: Passage): boolean {
   return checkClaimLexically(claim, [passage]).verdict === 'match';
@@ -76,7 +76,7 @@ function evaluateClaim(question: Question, questionIndex: number, passages: Data
 
 /** Ranks all passages of one language for each question, and checks the question plus its answer as a claim. */
 export async function evaluateDataset(dataset: RetrievalDataset): Promise<Outcome[]> {
-  const passages = dataset.passages.map(({ id, title, text }) => ({ ...createPassage(text), id, title }));
+  const passages = dataset.passages.map(({ id, title, text }) => ({ ...createPassage(text, title), id }));
   const outcomes: Outcome[] = [];
   for (const [questionIndex, question] of dataset.questions.entries()) {
     const rankedIds = (await rankPassages(question.text, passages)).map(({ passage }) => passage.id);
@@ -95,7 +95,9 @@ export function evaluateParaphrases(
 ): Outcome[] {
   return claims.flatMap((claim): Outcome[] => {
     const passage = passages.find(({ id }) => id === claim.passageId);
-    return passage ? [['paraphraseAccepted', isAccepted(claim.text, createPassage(passage.text))]] : [];
+    return passage
+      ? [['paraphraseAccepted', isAccepted(claim.text, createPassage(passage.text, passage.title))]]
+      : [];
   });
 }
 

@@ -14,7 +14,7 @@ const SHARED_SCRIPT_MARKERS: Partial<Record<LanguageCode, RegExp>> = {
 };
 
 const ROMANIZED_WORDS: Partial<Record<LanguageCode, RegExp>> = {
-  hi: /\b(hai|hain|hoon|ho|kya|kab|kaise|kaisa|kyun|kahan|mujhe|mera|meri|maine|nahi|aaj|kal|bahut|yaar|karo|batao|chahiye|aur|ka|ki|ke|ko|mein|bhejo|likho|shukriya)\b/gi,
+  hi: /\b(hai|hain|hoon|ho|kya|kab|kaise|kaisa|kyun|kahan|mujhe|mera|meri|maine|nahi|aaj|kal|bahut|yaar|karo|batao|chahiye|aur|ka|ki|ke|ko|mein|bhejo|likho|shukriya|neend|aaye|hota|hoti|karun|accha|theek)\b/gi,
   ta: /\b(enna|eppadi|eppo|irukku|irukeenga|irukinga|vanakkam|naan|enakku|romba|illa|sollu|nandri)\b/gi,
 };
 const MIN_ROMANIZED_WORD_COUNT = 2;

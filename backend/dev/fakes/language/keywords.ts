@@ -36,7 +36,7 @@ export function extractStems(text: string): string[] {
 // Words that say what is asked about a subject, and name no subject themselves.
 const ASPECT_STEMS = new Set(
   extractStems(
-    'better visit see first next time long day reach stay pack cost make start celebrate work mean detail place photo picture',
+    'plan better visit see first next time long day reach stay pack cost make start celebrate work mean detail place photo picture',
   ),
 );
 

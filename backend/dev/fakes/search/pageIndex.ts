@@ -50,7 +50,9 @@ function scorePage({ titleStems, stems }: IndexedPage, queryStems: string[]): nu
 
 /** Best first. */
 export function searchPages(pages: IndexedPage[], query: string): IndexedPage[] {
-  const queryStems = [...new Set(extractStems(extractSubjectWords(query).join(' ') || query))];
+  const queryStems = [...new Set(extractStems(extractSubjectWords(query).join(' ') || query))].filter(
+    (stem) => stem.length > 1,
+  );
   const scoredPages = pages
     .map((page) => ({ page, score: scorePage(page, queryStems) }))
     .sort((first, second) => second.score - first.score);

@@ -50,7 +50,7 @@ const COMMANDS: [ActionIntent, string][] = [
   ],
   [
     'post',
-    String.raw`^(?<rest>.+?)[,\s]+(?:please |can you )?(?:post|share) (?:about )?(?:that|this|it)\W*$`,
+    String.raw`^(?<rest>.+?)[,\s]+(?:please |can you )?(?:${MAKE} a )?(?:post|share) (?:about )?(?:that|this|it)\W*$`,
   ],
   ['post', String.raw`(?:पोस्ट|post)${HINDI_VERB}(?<rest>.+)`],
   ['post', String.raw`^(?<rest>.*?)(?:,? (?:यह|ये|yeh|ye|என்று))? ?(?:(?:पोस्ट|post)${HINDI_VERB}|பதிவிடு\S*)$`],

@@ -1,4 +1,5 @@
 import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
+import { LANGUAGE_CODES, LANGUAGES } from '@saanjh/contracts/languages';
 import type {
   Classification,
   ClassificationInput,
@@ -15,6 +16,7 @@ const REVISION =
   /\b(make it|shorte[rn]|longer|warmer|formal|casual|funnier|instead|rewrite|rephrase)\b|^(please )?(change|add|replace|remove)\b|छोटा|लंबा|chhota/i;
 const SELF = /^(me|myself|my future self|future me|खुद|khud)$/i;
 const NEW_RECIPIENT = /\bto (\S+(?: \p{Lu}\S+)?) instead\b/u;
+const LANGUAGE_REQUEST = /\b(?:reply|answer|speak|talk)\b.*?\bin (\w+)/i;
 const LANGUAGE_NEUTRAL_MESSAGE = /^(?:\P{L}*|ok|okay|https?:\S+)$/iu;
 
 const QUESTION_WORDS =
@@ -37,13 +39,14 @@ const SEARCH_INTENTS: [Classification['intent'], RegExp][] = [
 ];
 
 const WEB_REQUEST =
-  /[?؟]|https?:|^(please )?(what|when|where|which|who|why|how|is|are|does|do|can|should|tell me|explain|describe|compare|summari[sz]e|search|look up|find|show me|give me|list|suggest|recommend|plan|help me)\b/i;
+  /[?؟]|https?:|\bcan(['’]|no)t sleep|^(please )?(what|when|where|which|who|why|how|is|are|does|do|can|should|tell me|explain|describe|compare|summari[sz]e|search|look up|find|show me|give me|list|suggest|recommend|plan|help me)\b/i;
+const PERSONAL_DECISION = /^should i\b.*\bmy\b|\bwhat (should i do|do you think)\W*$/i;
 const PERSONAL_WORD = /\b(i|my|me|we|our|you|it|today|feeling|so|very|yes|no|not|that|was)\b/i;
 const MAX_KEYWORD_SEARCH_WORD_COUNT = 5;
 
 /** A question, or a few bare keywords such as "Hampi in winter". */
 function needsWebSearch(message: string): boolean {
-  if (isSmallTalk(message)) return false;
+  if (isSmallTalk(message) || PERSONAL_DECISION.test(message) || !/\p{L}/u.test(message)) return false;
   if (WEB_REQUEST.test(message) || QUESTION_WORDS.test(message)) return true;
   const isShort = message.split(/\s+/).length <= MAX_KEYWORD_SEARCH_WORD_COUNT;
   return isShort && detectLanguage(message).language === 'en' && !PERSONAL_WORD.test(message);
@@ -77,9 +80,15 @@ export function classifyMessage(input: ClassificationInput): Classification {
   const languageSample = [...earlierMessages, message].findLast(
     (text) => !LANGUAGE_NEUTRAL_MESSAGE.test(text),
   );
+  const requestedName = LANGUAGE_REQUEST.exec(message)?.[1]?.toLowerCase();
+  const requestedLanguage = LANGUAGE_CODES.find(
+    (code) => LANGUAGES[code].englishName.toLowerCase() === requestedName,
+  );
   return {
     safety: judgeSafety(message),
-    ...detectLanguage(languageSample ?? ''),
+    ...(requestedLanguage
+      ? { language: requestedLanguage, isRomanized: false }
+      : detectLanguage(languageSample ?? '')),
     intent,
     recipients: names.map((name) => ({ name, latinName: name, isSelf: SELF.test(name) })),
     hasPersonalFact: findFacts(message).length > 0,

@@ -23,6 +23,7 @@ const REWORDING_RULES: [pattern: RegExp, replacement: string][] = [
   [/^(?:asking )?(?:if|whether) (?:he|she|they) (\w+?)s? (.+?)\W*$/i, 'Do you $1 $2?'],
   [/^to (.+?)\W*$/i, 'Could you $1?'],
   [/^about how (.+)/i, '$1'],
+  [/^about (finish|complet|start|visit|mov|pass|join|cook|climb)ing (.+)/i, 'I $1ed $2'],
   [/^about (.+)/i, 'I’ve been meaning to tell you about $1'],
 ];
 

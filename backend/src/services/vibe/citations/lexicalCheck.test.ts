@@ -15,6 +15,7 @@ describe('checkClaimLexically', () => {
     ['₹40.00', '₹40'],
     ['₹100,000', '₹1,00,000'],
     ['9:00', '09'],
+    ['4 days', 'four days'],
   ])('treats %s as equal to %s', (claimNumber, sourceNumber) => {
     expect(
       getVerdict(`The museum ticket says ${claimNumber}`, `The museum ticket says ${sourceNumber}.`),

@@ -1,12 +1,12 @@
-import { convertDigitsToAscii } from '@saanjh/contracts/digits';
 import { getCharacterGrams, getPaddedWords, type Passage } from '../sources/passages';
+import { containsNumbers, extractNumbers } from './numbers';
 
 const MIN_TRIGRAM_COVERAGE = 0.6;
 
 /** What the check compares: the character trigrams and the numbers of a claim. */
 export interface ClaimTerms {
   trigrams: string[];
-  numbers: string[];
+  numbers: number[];
 }
 
 export interface LexicalResult {
@@ -14,14 +14,6 @@ export interface LexicalResult {
   verdict: 'match' | 'number_absent' | 'undecided';
   /** The passage that matched, or else the closest one. */
   passage: Passage | undefined;
-}
-
-/** Gives `1,00,000` and `100000`, `४०` and `40.00`, and `09:00` and `9` one spelling each. */
-export function extractNumbers(text: string): string[] {
-  const plainText = convertDigitsToAscii(text)
-    .replace(/(?<=\d),(?=(?:\d\d,)*\d{3}(?!\d))/g, '')
-    .replace(/(?<=\d):00(?!\d)/g, '');
-  return (plainText.match(/\d+(?:\.\d+)?/g) ?? []).map((digits) => String(Number(digits)));
 }
 
 export function getClaimTerms(claim: string): ClaimTerms {
@@ -33,11 +25,6 @@ export function getClaimTerms(claim: string): ClaimTerms {
 
 export function computeTrigramCoverage({ trigrams }: ClaimTerms, normalizedText: string): number {
   return trigrams.filter((trigram) => normalizedText.includes(trigram)).length / (trigrams.length || 1);
-}
-
-function containsNumbers({ title, heading, text }: Passage, numbers: string[]): boolean {
-  const passageNumbers = extractNumbers(`${title} ${heading} ${text}`);
-  return numbers.every((number) => passageNumbers.includes(number));
 }
 
 /** Compares `claim` with the passages of the source that it cites. */

@@ -1,7 +1,8 @@
 import type { Citation } from '@saanjh/contracts/vibe/sources';
-import { normalizeWords, type Passage } from '../sources/passages';
+import { normalizeForMatching, type Passage } from '../sources/passages';
 import { findSentenceRanges, type TextRange } from '../sources/sentences';
-import { computeTrigramCoverage, extractNumbers, getClaimTerms, type ClaimTerms } from './lexicalCheck';
+import { computeTrigramCoverage, getClaimTerms, type ClaimTerms } from './lexicalCheck';
+import { extractNumbers } from './numbers';
 
 const MAX_QUOTE_SENTENCE_COUNT = 3;
 // One more sentence joins the quote only when it covers this much more of the claim.
@@ -29,7 +30,7 @@ export function cutExcerpt({ text }: Passage, { start, end }: TextRange): Excerp
 function scoreQuote(terms: ClaimTerms, quote: string): number {
   const quoteNumbers = extractNumbers(quote);
   const sharedNumberCount = terms.numbers.filter((number) => quoteNumbers.includes(number)).length;
-  return computeTrigramCoverage(terms, normalizeWords(quote)) + sharedNumberCount * NUMBER_BONUS;
+  return computeTrigramCoverage(terms, normalizeForMatching(quote)) + sharedNumberCount * NUMBER_BONUS;
 }
 
 /** The run of sentences in `passage` that is closest to `claim`. Empty when none resembles it. */

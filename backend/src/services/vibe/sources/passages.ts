@@ -2,6 +2,7 @@ import { convertDigitsToAscii } from '@saanjh/contracts/digits';
 import { normalizeSearchText } from '@saanjh/contracts/posts/searchText';
 import type { PageBlock } from '../../../integrations/pages/pageFetcher';
 import { splitSentences } from './sentences';
+import { foldSpellingVariants } from './spellingVariants';
 
 const MAX_PASSAGE_LENGTH = 700;
 const WORD_RUN = new RegExp(`\\S.{0,${MAX_PASSAGE_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_PASSAGE_LENGTH}}`, 'gu');
@@ -12,7 +13,7 @@ export interface Passage {
   title: string;
   heading: string;
   text: string;
-  /** All three after `normalizeWords`. */
+  /** All three after `normalizeForMatching`. */
   normalizedText: string;
 }
 
@@ -22,9 +23,13 @@ export function normalizeWords(text: string): string {
   return ` ${words.join(' ')} `;
 }
 
+export function normalizeForMatching(text: string): string {
+  return foldSpellingVariants(normalizeWords(text));
+}
+
 /** The normalized words of `text`, each with the space on either side that marks its boundaries. */
 export function getPaddedWords(text: string): string[] {
-  return normalizeWords(text)
+  return normalizeForMatching(text)
     .split(' ')
     .filter(Boolean)
     .map((word) => ` ${word} `);
@@ -37,7 +42,7 @@ export function getCharacterGrams(text: string, gramLength: number): string[] {
 }
 
 export function createPassage(text: string, title = '', heading = ''): Passage {
-  return { title, heading, text, normalizedText: normalizeWords(`${title} ${heading} ${text}`) };
+  return { title, heading, text, normalizedText: normalizeForMatching(`${title} ${heading} ${text}`) };
 }
 
 function splitLongBlock(text: string): string[] {

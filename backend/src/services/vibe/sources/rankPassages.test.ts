@@ -21,6 +21,10 @@ describe('rankPassages', () => {
     expect(await rankTexts('दिल', ['दाल बनी'])).toEqual([]);
   });
 
+  it('finds another spelling of a Hindi word', async () => {
+    expect(await rankTexts('फ़ीस', ['फिस'])).toEqual(['फिस']);
+  });
+
   it('ranks a rare word above a common one', async () => {
     const [best] = await rankTexts('temple chariot', [
       'The temple gate',
