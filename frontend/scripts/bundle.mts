@@ -11,6 +11,7 @@ const require = createRequire(import.meta.url);
 /** These bundles are checked and never shipped, so they build without a deployed backend. */
 const FALLBACK_API_URL = 'https://api.saanjh.invalid';
 
+const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -45,7 +46,7 @@ function compileBytecode(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     path.resolve(require.resolve('hermes-compiler/package.json'), '../hermesc', hermescPath),
-    ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath],
+    ['-emit-binary', '-w', ...HERMES_FLAGS, '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
   return statSync(bytecodePath).size;

@@ -1,12 +1,13 @@
-// The part of expo-crypto that the app uses, on Node's Web Crypto.
-import { randomBytes, subtle } from 'node:crypto';
+// The part of expo-crypto that the app uses. Node's synchronous ciphers keep tests with fake timers deterministic.
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
 export { randomUUID } from 'node:crypto';
 
 const NONCE_LENGTH_BYTES = 12;
+const TAG_LENGTH_BYTES = 16;
 
 interface Options {
-  additionalData: Uint8Array<ArrayBuffer>;
+  additionalData: Uint8Array;
 }
 
 export const AESKeySize = { AES256: 256 };
@@ -16,29 +17,22 @@ export const AESEncryptionKey = {
     const keyBytes = randomBytes(sizeBits / 8);
     return { encoded: async (encoding: 'base64') => keyBytes.toString(encoding) };
   },
-  import: (encodedKey: string, encoding: 'base64') =>
-    subtle.importKey('raw', Buffer.from(encodedKey, encoding), 'AES-GCM', false, ['encrypt', 'decrypt']),
+  import: async (encodedKey: string, encoding: 'base64') => Buffer.from(encodedKey, encoding),
 };
 
 export const AESSealedData = { fromCombined: (bytes: Uint8Array) => bytes };
 
-export async function aesEncryptAsync(
-  plaintext: Uint8Array<ArrayBuffer>,
-  key: CryptoKey,
-  { additionalData }: Options,
-) {
-  const iv = randomBytes(NONCE_LENGTH_BYTES);
-  const ciphertext = await subtle.encrypt({ name: 'AES-GCM', iv, additionalData }, key, plaintext);
-  return {
-    combined: async (encoding: 'base64') => Buffer.concat([iv, Buffer.from(ciphertext)]).toString(encoding),
-  };
+export async function aesEncryptAsync(plaintext: Uint8Array, key: Buffer, { additionalData }: Options) {
+  const nonce = randomBytes(NONCE_LENGTH_BYTES);
+  const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
+  const combined = Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+  return { combined: async (encoding: 'base64') => combined.toString(encoding) };
 }
 
-export async function aesDecryptAsync(
-  combined: Uint8Array<ArrayBuffer>,
-  key: CryptoKey,
-  { additionalData }: Options,
-) {
-  const algorithm = { name: 'AES-GCM', iv: combined.slice(0, NONCE_LENGTH_BYTES), additionalData };
-  return new Uint8Array(await subtle.decrypt(algorithm, key, combined.slice(NONCE_LENGTH_BYTES)));
+export async function aesDecryptAsync(combined: Uint8Array, key: Buffer, { additionalData }: Options) {
+  const decipher = createDecipheriv('aes-256-gcm', key, combined.subarray(0, NONCE_LENGTH_BYTES))
+    .setAAD(additionalData)
+    .setAuthTag(combined.subarray(-TAG_LENGTH_BYTES));
+  const ciphertext = combined.subarray(NONCE_LENGTH_BYTES, -TAG_LENGTH_BYTES);
+  return new Uint8Array(Buffer.concat([decipher.update(ciphertext), decipher.final()]));
 }

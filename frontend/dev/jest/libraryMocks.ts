@@ -42,20 +42,22 @@ jest.mock('expo-speech-recognition', () => {
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => undefined) }));
 jest.mock('react-native-keychain', () => {
   const passwords = new Map<string, string>();
-  type Options = { service: string };
   return {
-    ...jest.requireActual<object>('react-native-keychain'),
+    ACCESS_CONTROL: { BIOMETRY_CURRENT_SET: 'BiometryCurrentSet' },
+    ACCESSIBLE: {},
+    STORAGE_TYPE: {},
     getSupportedBiometryType: jest.fn(async () => null),
     getGenericPassword: jest.fn(
-      async ({ service }: Options) => passwords.has(service) && { password: passwords.get(service) },
+      async ({ service }: { service: string }) => passwords.has(service) && { password: passwords.get(service) },
     ),
-    setGenericPassword: jest.fn(async (_username: string, password: string, { service }: Options) => {
+    setGenericPassword: jest.fn(async (_username: string, password: string, { service }: { service: string }) => {
       passwords.set(service, password);
       return { service };
     }),
-    resetGenericPassword: jest.fn(async ({ service }: Options) => passwords.delete(service)),
+    resetGenericPassword: jest.fn(async ({ service }: { service: string }) => passwords.delete(service)),
   };
 });
+jest.mock('react-native-modal-datetime-picker', () => 'DateTimePickerModal');
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: jest.fn(() => ({})) },
 }));

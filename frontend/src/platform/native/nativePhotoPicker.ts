@@ -1,10 +1,10 @@
+import { MAX_PHOTO_DIMENSION } from '@saanjh/contracts/media/media';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
 import type { LocalPhoto, PhotoPicker } from '../files';
 import { deleteIfPresent, moveIntoStorage } from './nativeFiles';
 
-const MAX_PHOTO_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.85;
 
 /** Decoding applies the EXIF orientation, and encoding drops all metadata, the location included. */
@@ -14,7 +14,7 @@ async function compressPhoto(uri: string): Promise<ImageResult> {
     // The picker's dimensions ignore the orientation on some phones, so measure the decoded image.
     const original = await context.renderAsync();
     const longerSide = original.width >= original.height ? 'width' : 'height';
-    if (original[longerSide] > MAX_PHOTO_SIDE_PX) context.resize({ [longerSide]: MAX_PHOTO_SIDE_PX });
+    if (original[longerSide] > MAX_PHOTO_DIMENSION) context.resize({ [longerSide]: MAX_PHOTO_DIMENSION });
     const resized = await context.renderAsync();
     const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     original.release();

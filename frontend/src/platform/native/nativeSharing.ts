@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
@@ -7,7 +8,7 @@ import type { Sharing } from '../sharing';
 import { deleteIfPresent } from './nativeFiles';
 
 const EXTERNAL_URL_PATTERN = /^(https?|tel|mailto):/i;
-const ANDROID_FILE_RETENTION_MS = 5 * 60_000;
+const ANDROID_FILE_RETENTION_MS = 5 * MINUTE_MS;
 
 function releaseSharedFile(file: File): void {
   // Android reports the share when the member picks an app, before that app has read the file.
