@@ -15,12 +15,33 @@ const WAIT_OPTIONS = { timeout: 30_000 };
 
 const RESPONSE_BODIES: Record<string, AppConfig | SignInResponse | Account> = {
   '/config': {
-    providers: [{ id: 'example', displayName: 'Example', issuer: 'https://issuer.test', clientId: 'saanjh', redirectUrl: 'app.saanjh:/oauth/callback' }],
+    providers: [
+      {
+        id: 'example',
+        displayName: 'Example',
+        issuer: 'https://issuer.test',
+        clientId: 'saanjh',
+        redirectUrl: 'app.saanjh:/oauth/callback',
+      },
+    ],
     supportEmail: 'help@example.test',
     hasTranscription: false,
   },
   '/auth/example': { userId: USER_ID, accessToken: 'access', refreshToken: 'refresh', isNew: false },
-  '/me': { id: USER_ID, handle: 'meera', displayName: 'Meera Iyer', avatarUrl: null, bio: '', appLanguage: 'en', vibeLanguage: null, themeId: 'system', memoryEnabled: false, lock: null, timeZone: 'Asia/Kolkata', createdAt: '2027-01-01T00:00:00.000Z' },
+  '/me': {
+    id: USER_ID,
+    handle: 'meera',
+    displayName: 'Meera Iyer',
+    avatarUrl: null,
+    bio: '',
+    appLanguage: 'en',
+    vibeLanguage: null,
+    themeId: 'system',
+    memoryEnabled: false,
+    lock: null,
+    timeZone: 'Asia/Kolkata',
+    createdAt: '2027-01-01T00:00:00.000Z',
+  },
 };
 
 // Every other request fails as unreachable, and the socket never opens.

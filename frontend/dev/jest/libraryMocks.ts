@@ -48,12 +48,15 @@ jest.mock('react-native-keychain', () => {
     STORAGE_TYPE: {},
     getSupportedBiometryType: jest.fn(async () => null),
     getGenericPassword: jest.fn(
-      async ({ service }: { service: string }) => passwords.has(service) && { password: passwords.get(service) },
+      async ({ service }: { service: string }) =>
+        passwords.has(service) && { password: passwords.get(service) },
     ),
-    setGenericPassword: jest.fn(async (_username: string, password: string, { service }: { service: string }) => {
-      passwords.set(service, password);
-      return { service };
-    }),
+    setGenericPassword: jest.fn(
+      async (_username: string, password: string, { service }: { service: string }) => {
+        passwords.set(service, password);
+        return { service };
+      },
+    ),
     resetGenericPassword: jest.fn(async ({ service }: { service: string }) => passwords.delete(service)),
   };
 });

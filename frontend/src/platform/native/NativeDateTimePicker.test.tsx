@@ -2,7 +2,6 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
-
 const minimumDate = new Date('2027-03-01T10:00Z');
 const maximumDate = new Date('2028-03-01T09:00Z');
 
