@@ -127,3 +127,12 @@ test('the outcome of a report arrives on the bell and in Activity', async ({ bac
   await phone.getButton('Back').click();
   await expect(phone.getButton('Activity')).toBeVisible();
 });
+
+test('Message opens a direct chat with the member', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.navigateTo('Profile', { userId: (await backend.createUser()).id });
+
+  await phone.getButton('Message').click();
+
+  await expect(phone.page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+});

@@ -132,3 +132,21 @@ test('a status that failed to send is still there after a restart', async ({ bac
 
   await expect(phone.page.getByLabel('What’s on your mind?')).toHaveValue('First rain');
 });
+
+test('a photo status is shared on a second attempt, after its photo was uploaded', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.getButton('New status').click();
+  await phone.page.getByRole('tab', { name: 'Photo' }).click();
+  await phone.getButton('Choose a photo').click();
+  await failRequests(phone.page, /^\/statuses/);
+  await phone.getButton('Share').click();
+  await expect(phone.getText('having trouble')).toBeVisible();
+
+  await phone.page.unrouteAll();
+  await phone.getButton('Share').click();
+
+  await expect(phone.getButton('Your status')).toBeVisible();
+});

@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
 import { ValidationError } from '../../errors';
 import { recordActivity, withdrawActivity } from '../activity/activity.service';
+import { resetSharedConversations } from '../conversations/blockChange.service';
 import { createUserSummary } from '../users/userSummaries';
 import { assertUserVisible } from '../users/visibility';
 import * as relationshipRepository from './relationship.repository';
@@ -49,10 +50,12 @@ export async function blockUser(context: Context, blockerId: string, blockedId: 
   });
   await withdrawFollowActivity(context, blockerId, blockedId);
   await withdrawFollowActivity(context, blockedId, blockerId);
+  await resetSharedConversations(context, [blockerId, blockedId]);
 }
 
-export function unblockUser(context: Context, blockerId: string, blockedId: string): Promise<void> {
-  return relationshipRepository.deleteBlock(context.db, blockerId, blockedId);
+export async function unblockUser(context: Context, blockerId: string, blockedId: string): Promise<void> {
+  await relationshipRepository.deleteBlock(context.db, blockerId, blockedId);
+  await resetSharedConversations(context, [blockerId, blockedId]);
 }
 
 export async function listBlockedUsers(

@@ -10,6 +10,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Avatar } from '../artwork/Avatar';
 import { Icon } from '../artwork/Icon';
 import { Skeleton, SkeletonShape } from '../states/Skeleton';
+import { RetryRing } from './RetryRing';
 import { RING_CONTENT_SIZE, RingButton } from './RingButton';
 
 const SKELETON_RING_COUNT = 4;
@@ -50,7 +51,7 @@ export function StatusRings(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rings, isLoading } = useStatusRings();
+  const { rings, isLoading, isLoadingError } = useStatusRings();
   const addButton = (
     <RingButton
       caption={t('social.status.add')}
@@ -67,7 +68,8 @@ export function StatusRings(): ReactNode {
       keyExtractor={(ring) => ring.author.id}
       renderItem={({ item }) => <AuthorRing ring={item} />}
       ListHeaderComponent={addButton}
-      ListFooterComponent={isLoading ? RingsSkeleton : null}
+      ListEmptyComponent={isLoading ? RingsSkeleton : null}
+      ListFooterComponent={isLoadingError ? RetryRing : null}
       showsHorizontalScrollIndicator={false}
       style={tw`grow-0`}
       contentContainerStyle={tw`px-2.5 pb-3`}

@@ -1,9 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { bioSchema, MAX_BIO_LENGTH } from '@saanjh/contracts/account/users';
 import { useMutation } from '@tanstack/react-query';
 import { FormikProvider, useFormik } from 'formik';
-import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { FormInput } from '../../components/controls/FormInput';
@@ -15,16 +13,15 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { useAccount } from '../../hooks/useAccount';
-import type { ScreenProps } from '../../navigation/routes';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { saveProfile } from '../../services/social/profileWrites';
-import { askConfirmation } from '../../store/dialogs';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface ProfileValues extends IdentityValues {
   bio: string;
 }
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+export function EditProfileScreen(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { displayName, handle, bio, avatarUrl } = useAccount();
@@ -37,24 +34,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         bio: t('auth.setup.nameTooLong', { max: MAX_BIO_LENGTH }),
       }),
     }),
-    onSubmit: (values) => saveMutation.mutate(values),
+    onSubmit: (values): void => saveMutation.mutate(values, { onSuccess: closeAfterSave }),
   });
-
-  usePreventRemove(form.dirty && !saveMutation.isSuccess, async ({ data }) => {
-    const shouldDiscard = await askConfirmation({
-      icon: Trash,
-      title: t('social.profile.discardTitle'),
-      message: t('social.profile.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (shouldDiscard) navigation.dispatch(data.action);
-  });
-
-  // Leaves in an effect, because removal is prevented until the render that follows the save.
-  useEffect(() => {
-    if (saveMutation.isSuccess) navigation.goBack();
-  }, [saveMutation.isSuccess, navigation]);
+  const closeAfterSave = useDiscardConfirmation(form.dirty);
 
   return (
     <Screen>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Status } from '@saanjh/contracts/social/statuses';
 import Quote from 'lucide-react-native/icons/quote';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { FlatList } from 'react-native';
 import { GradientFill } from '../../components/artwork/GradientFill';
 import { Icon } from '../../components/artwork/Icon';
 import { Photo } from '../../components/media/Photo';
+import { RetryRing } from '../../components/statuses/RetryRing';
 import { RingButton } from '../../components/statuses/RingButton';
 import { formatDate } from '../../i18n/dates';
 import { getPagedItems } from '../../services/api/pagedQuery';
@@ -42,23 +42,17 @@ function HighlightRing({ highlight }: { highlight: Status }): ReactNode {
 
 export function HighlightRings({ userId }: { userId: string }): ReactNode {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const query = useHighlights(userId);
   const highlights = getPagedItems(query.data);
   if (highlights.length === 0 && !query.isError) return null;
 
-  const retryButton = (
-    <RingButton caption={t('common.retry')} label={t('common.retry')} onPress={() => query.refetch()}>
-      <Icon icon={RotateCw} color="primary" />
-    </RingButton>
-  );
   return (
     <FlatList
       horizontal
       data={highlights}
       renderItem={({ item }) => <HighlightRing highlight={item} />}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      ListEmptyComponent={retryButton}
+      ListEmptyComponent={RetryRing}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={tw`px-2.5 pb-3`}
     />

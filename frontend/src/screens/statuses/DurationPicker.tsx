@@ -16,7 +16,7 @@ interface DurationPickerProps {
 
 /** Narrower than `ChoiceChips`, so that all six durations share one row. */
 export function DurationPicker({ value, onChange }: DurationPickerProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
 
   function renderChip(hours: StatusDurationHours): ReactNode {
@@ -27,7 +27,7 @@ export function DurationPicker({ value, onChange }: DurationPickerProps): ReactN
         role="radio"
         aria-checked={hours === value}
         onPress={() => onChange(hours)}
-        style={tw`min-w-11 grow px-0.5 py-1`}
+        style={tw.style('grow px-0.5 py-1', isLargeText ? 'min-w-[30%]' : 'min-w-11')}
       >
         <View style={tw.style('min-h-9 items-center justify-center rounded-pill px-1', classNames)}>
           <Text variant="secondary" weight="semibold" color={contentColor} maxScale={1.5}>

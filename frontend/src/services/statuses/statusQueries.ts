@@ -24,8 +24,8 @@ const ACTIVE_STATUSES_QUERY = queryOptions({
 });
 
 /** The member's own ring comes first. Statuses expire by the phone's clock too, so that they do so offline. */
-export function useStatusRings(): { rings: StatusRing[]; isLoading: boolean } {
-  const { data, isLoading } = useQuery(ACTIVE_STATUSES_QUERY);
+export function useStatusRings(): { rings: StatusRing[]; isLoading: boolean; isLoadingError: boolean } {
+  const { data, isLoading, isLoadingError } = useQuery(ACTIVE_STATUSES_QUERY);
   const statuses = data?.items ?? [];
   // Re-renders when another status expires.
   useTimeValue((now) => statuses.filter((status) => isStatusExpired(status, now)).length);
@@ -33,7 +33,11 @@ export function useStatusRings(): { rings: StatusRing[]; isLoading: boolean } {
   const { id: userId } = useAccount();
   const rings = createStatusRings(statuses, getPlatform().clock.getCurrentTime());
   const ownRings = rings.filter((ring) => ring.author.id === userId);
-  return { rings: [...ownRings, ...rings.filter((ring) => ring.author.id !== userId)], isLoading };
+  return {
+    rings: [...ownRings, ...rings.filter((ring) => ring.author.id !== userId)],
+    isLoading,
+    isLoadingError,
+  };
 }
 
 export function useHighlights(authorId: string): PagedQuery<Status> {
