@@ -24,7 +24,7 @@ test('voice conversation', async ({ backend, openPhone }) => {
 });
 
 test('voice limits', async ({ backend, openPhone }) => {
-  const phone = await openPhone(await backend.createUser(), {
+  const phone = await openPhone(await backend.createUser({ displayName: 'Nila Thomas' }), {
     device: { permissions: { speech: 'denied' }, languagesWithoutSpeech: ['ta'] },
   });
   await openVoiceMode(phone);

@@ -36,6 +36,7 @@ export function createFakePlatformServices(apiUrl: string): PlatformServices {
         useDeviceSettings.setState({ isRightToLeft });
         location.reload();
       },
+      setScreenKeptAwake: () => Promise.resolve(),
       setContentProtected: async (isContentProtected) => useDeviceLog.setState({ isContentProtected }),
     },
     audioPlayer: fakeAudioPlayer,

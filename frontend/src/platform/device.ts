@@ -34,4 +34,6 @@ export interface AppShell {
   restartWithDirection(isRightToLeft: boolean): Promise<void>;
   /** While true, the app switcher shows no picture of the app. Android also blocks screenshots. */
   setContentProtected(isProtected: boolean): Promise<void>;
+  /** While true, the screen does not sleep for lack of touches. */
+  setScreenKeptAwake(isKeptAwake: boolean): Promise<void>;
 }

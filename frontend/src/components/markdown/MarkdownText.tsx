@@ -7,7 +7,8 @@ import { Paragraph } from '../text/Paragraph';
 import { Text, type TextProps } from '../text/Text';
 import { MarkdownContext } from './markdownContext';
 
-// Keeps a citation on the line of the word before it, and of the punctuation after it.
+// These keep a citation on the line of the word before it, and of the punctuation after it.
+const NARROW_NO_BREAK_SPACE = '\u202F';
 const WORD_JOINER = '\u2060';
 
 /** One paragraph, heading or table cell, aligned by its own direction. */
@@ -22,7 +23,7 @@ export function MarkdownText({
     if (span.type === 'citation') {
       return (
         <Fragment key={index}>
-          {WORD_JOINER}
+          {NARROW_NO_BREAK_SPACE}
           {CitationComponent && <CitationComponent citation={span} />}
           {WORD_JOINER}
         </Fragment>

@@ -1,6 +1,7 @@
 import type { ThemeId } from '@saanjh/contracts/account/users';
 import { reloadAppAsync } from 'expo';
 import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as ScreenCapture from 'expo-screen-capture';
 import { I18nManager, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
@@ -30,6 +31,8 @@ export const nativeAppShell: AppShell = {
     I18nManager.forceRTL(isRightToLeft);
     await reloadAppAsync('Layout direction changed');
   },
+
+  setScreenKeptAwake: (isKeptAwake) => (isKeptAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 
   setContentProtected(isProtected) {
     // Android's FLAG_SECURE blanks the app switcher, and blocks screenshots too.

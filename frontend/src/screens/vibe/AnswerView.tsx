@@ -10,6 +10,7 @@ import { PersonRow } from '../../components/people/PersonRow';
 import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import { IconText } from '../../components/text/IconText';
 import { isolateText } from '../../i18n/scripts';
+import { hasActionEnded } from '../../services/vibe/actions';
 import { retryTurn } from '../../services/vibe/questions';
 import type { AnsweredTurn } from '../../services/vibe/turns';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -59,6 +60,8 @@ export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
   const { answer } = turn;
   const onRetry = canRetry ? () => retryTurn(turn) : undefined;
   const isStreaming = answer.state === 'streaming';
+  // The text above a card introduces a draft, which is wrong once the card is executed or cancelled.
+  const isTextShown = answer.content !== '' && !(answer.action && hasActionEnded(answer.action));
   const hasToolbar = answer.state === 'stopped' || (!isStreaming && answer.content !== '');
 
   return (
@@ -66,7 +69,7 @@ export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
       <AnswerStatus answer={answer} />
       <View style={tw`gap-2`}>
         {answer.content === '' && isStreaming && <AnswerSkeleton />}
-        {answer.content !== '' && <AnswerText answer={answer} />}
+        {isTextShown && <AnswerText answer={answer} />}
         {answer.people.length > 0 && (
           <View style={tw`card px-4 py-1`}>
             {answer.people.map((person) => (

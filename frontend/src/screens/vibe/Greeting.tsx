@@ -5,7 +5,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AssistantIndicator } from '../../components/artwork/AssistantIndicator';
 import { IconTile } from '../../components/artwork/IconTile';
 import { Button } from '../../components/controls/Button';
@@ -21,6 +21,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { HorizontalList } from './HorizontalList';
 
 const STARTER_ICONS = { lookUp: Globe, post: PencilLine, letter: Mail, story: ScrollText };
+const SHORT_SCREEN_HEIGHT = 820;
 const SUGGESTION_NAMES = ['sleep', 'travel', 'festival', 'running', 'money'] as const;
 
 function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
@@ -51,6 +52,7 @@ export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNod
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const dayPeriod = useTimeValue(getDayPeriod);
   const [firstName = ''] = useAccount().displayName.split(/\s/);
 
@@ -62,7 +64,7 @@ export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNod
   return (
     <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={tw`gap-2 pb-0`}>
       <View style={tw`grow items-center justify-center gap-1.5 pb-3`}>
-        <AssistantIndicator size={168} hasHalo />
+        <AssistantIndicator size={isShortScreen ? 88 : 168} hasHalo />
         <Text role="heading" variant="title" align="center" style={tw`mt-2`}>
           {t(`vibe.greeting.${dayPeriod}`, { name: isolateText(firstName) })}
         </Text>

@@ -7,6 +7,7 @@ import {
 } from '@saanjh/contracts/vibe/actions';
 import type { AxiosRequestConfig } from 'axios';
 import { callApi } from '../api/apiClient';
+import { refreshPosts } from '../posts/postCache';
 import { cacheAction, refreshMessages } from './vibeQueries';
 
 // A confirmed image is drawn before the server responds.
@@ -24,6 +25,7 @@ async function sendActionRequest(threadId: string, config: AxiosRequestConfig): 
   try {
     const action = await callApi(config, vibeActionSchema);
     cacheAction(threadId, action);
+    if (action.postId) refreshPosts();
     return action;
   } catch (error) {
     // The card may have changed on another phone, or only the response may have been lost.
@@ -55,6 +57,10 @@ export function editAction(
     url: `/actions/${id}`,
     data: { ...changes, revision },
   });
+}
+
+export function hasActionEnded({ state }: VibeAction): boolean {
+  return state === 'executed' || state === 'cancelled';
 }
 
 export function getRecipients({ payload }: VibeAction): Recipient[] {

@@ -14,29 +14,19 @@ import { Text } from '../../../components/text/Text';
 import { formatDateTime } from '../../../i18n/dates';
 import { isolateText } from '../../../i18n/scripts';
 import { navigationRef } from '../../../navigation/navigationRef';
-import { getActionText } from '../../../services/vibe/actions';
+import { getActionText, getRecipients } from '../../../services/vibe/actions';
 import { openPhotoViewer } from '../../../store/photoViewer';
 import { useTheme } from '../../../theme/ThemeProvider';
 
 interface OutcomeRow {
   title: string;
+  isCancelled?: boolean;
   openResult?(): void;
 }
 
-function getOutcomeRows(action: VibeAction): OutcomeRow[] {
-  const { postId } = action;
-  if (action.state === 'cancelled') return [{ title: t('actions.cancelled') }];
-  if (action.type === 'image') return [{ title: t('actions.executed.image') }];
-  if (action.type === 'post' || action.type === 'poll') {
-    return [
-      {
-        title: t('actions.executed.post'),
-        openResult: postId ? () => navigationRef.navigate('PostDetail', { postId }) : undefined,
-      },
-    ];
-  }
-
-  return action.payload.recipients.map(({ user, conversationId, ...recipient }) => {
+function getDeliveryRows(action: VibeAction): OutcomeRow[] {
+  return getRecipients(action).flatMap(({ user, conversationId, ...recipient }) => {
+    if (conversationId === null) return [];
     const name = isolateText(user?.displayName ?? recipient.name);
     if (action.type === 'letter') {
       const date = formatDateTime(action.payload.deliverAt);
@@ -47,21 +37,35 @@ function getOutcomeRows(action: VibeAction): OutcomeRow[] {
     }
     return {
       title: t('actions.executed.message', { name }),
-      openResult: conversationId ? () => navigationRef.navigate('ChatRoom', { conversationId }) : undefined,
+      openResult: () => navigationRef.navigate('ChatRoom', { conversationId }),
     };
   });
+}
+
+function getOutcomeRows(action: VibeAction): OutcomeRow[] {
+  const { postId } = action;
+  // A multi-send that partly failed has reached some people by the time it is cancelled.
+  if (action.state === 'cancelled')
+    return [...getDeliveryRows(action), { title: t('actions.cancelled'), isCancelled: true }];
+  if (action.type === 'image') return [{ title: t('actions.executed.image') }];
+  if (action.type === 'post' || action.type === 'poll') {
+    const openResult = postId ? () => navigationRef.navigate('PostDetail', { postId }) : undefined;
+    return [{ title: t('actions.executed.post'), openResult }];
+  }
+  // No row is left once every recipient has deleted their account.
+  const deliveryRows = getDeliveryRows(action);
+  return deliveryRows.length > 0 ? deliveryRows : [{ title: t('actions.sent') }];
 }
 
 /** An executed or cancelled action, with a link to each result. */
 export function ActionOutcome({ action }: { action: VibeAction }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const isCancelled = action.state === 'cancelled';
   const { photo } = action;
 
   return (
     <View style={tw`card gap-2 py-3`}>
-      {getOutcomeRows(action).map(({ title, openResult }, index) => (
+      {getOutcomeRows(action).map(({ title, isCancelled, openResult }, index) => (
         <View key={index} style={tw.style('flex-row items-center gap-2.5 ps-4', !openResult && 'pe-4')}>
           <Icon
             icon={isCancelled ? CircleX : CircleCheck}

@@ -8,7 +8,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { AnswerSourcesContext } from './answerSourcesContext';
 import { getSourceNumberSize, SourceNumber } from './SourceNumber';
 
-const SIDE_GAP = 3;
+const SIDE_GAP = 1;
 const HIT_SLOP = 14;
 const HEIGHT_ABOVE_BASELINE = 0.78;
 

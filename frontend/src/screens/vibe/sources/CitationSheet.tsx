@@ -71,11 +71,19 @@ export function CitationSheet({ source, citation, isCheckPending, onHidden }: Ci
       onClose={() => setIsVisible(false)}
       onHidden={onHidden}
       footer={
-        <Button
-          icon={ExternalLink}
-          label={t(`vibe.sources.open.${getSourceCategory(source)}`)}
-          onPress={openOriginal}
-        />
+        <>
+          {' '}
+          <IconText {...STATUS_STYLES[supportStatus]} weight="semibold" aria-live="polite">
+            {t(
+              !citation && isCheckPending ? 'vibe.stages.checking' : `vibe.citation.status.${supportStatus}`,
+            )}
+          </IconText>
+          <Button
+            icon={ExternalLink}
+            label={t(`vibe.sources.open.${getSourceCategory(source)}`)}
+            onPress={openOriginal}
+          />
+        </>
       }
     >
       <View style={tw`gap-1.5`}>
@@ -101,9 +109,6 @@ export function CitationSheet({ source, citation, isCheckPending, onHidden }: Ci
           <MemberText text={citation.claim} />
         </View>
       )}
-      <IconText {...STATUS_STYLES[supportStatus]} weight="semibold" aria-live="polite">
-        {t(!citation && isCheckPending ? 'vibe.stages.checking' : `vibe.citation.status.${supportStatus}`)}
-      </IconText>
     </Sheet>
   );
 }

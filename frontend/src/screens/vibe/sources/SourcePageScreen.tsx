@@ -111,7 +111,7 @@ export function SourcePageScreen({ route }: ScreenProps<'SourcePage'>): ReactNod
     <Screen>
       <ScreenHeader
         isModal
-        title={domain ?? ''}
+        title={domain ?? t('vibe.sources.title')}
         titleIcon={currentUrl.startsWith('https:') ? Lock : LockOpen}
       >
         <IconButton
