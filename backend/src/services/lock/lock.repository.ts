@@ -23,6 +23,16 @@ export async function upsertLock(db: Database, lock: LockRow): Promise<void> {
     .execute();
 }
 
+/** Changes nothing when the PIN has been replaced since `lock` was read. */
+export async function updateLock(db: Database, lock: LockRow, changes: Partial<LockRow>): Promise<void> {
+  await db
+    .updateTable('appLocks')
+    .set(changes)
+    .where('userId', '=', lock.userId)
+    .where('pinId', '=', lock.pinId)
+    .execute();
+}
+
 export async function deleteLock(db: Database, userId: string): Promise<void> {
   await db.deleteFrom('appLocks').where('userId', '=', userId).execute();
 }

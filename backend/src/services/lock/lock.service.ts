@@ -40,22 +40,37 @@ export async function getLock(context: Context, userId: string): Promise<AppLock
   return lock ? createLockResponse(lock) : null;
 }
 
-/** An accepted PIN cancels a pending reset. The row lock makes concurrent attempts count one by one. */
-export async function checkPin(context: Context, userId: string, pin: string): Promise<PinCheck> {
-  const cipher = await context.keyStore.getCipher(userId);
+/** Counts an attempt as failed before its PIN is hashed, so that concurrent attempts cannot exceed the limit. */
+function recordAttempt(
+  context: Context,
+  userId: string,
+  now: Date,
+): Promise<{ lock: lockRepository.LockRow; isAllowed: boolean } | null> {
   return context.db.transaction().execute(async (transaction) => {
-    let lock = await lockRepository.findLockForUpdate(transaction, userId);
-    if (!lock) return { isAccepted: true, retryDelayMs: 0, lock: null };
+    const storedLock = await lockRepository.findLockForUpdate(transaction, userId);
+    if (!storedLock) return null;
+    if (getRemainingDelayMs(storedLock, now) > 0) return { lock: storedLock, isAllowed: false };
 
-    const now = context.clock.getCurrentTime();
-    let isAccepted = false;
-    if (getRemainingDelayMs(lock, now) === 0) {
-      isAccepted = await isMatchingPin(cipher, lock.encryptedPinHash, pin);
-      lock = isAccepted ? { ...lock, ...NO_FAILURES_OR_RESET } : addFailedAttempt(lock, now);
-      await lockRepository.upsertLock(transaction, lock);
-    }
-    return { isAccepted, retryDelayMs: getRemainingDelayMs(lock, now), lock: createLockResponse(lock) };
+    const lock = addFailedAttempt(storedLock, now);
+    await lockRepository.upsertLock(transaction, lock);
+    return { lock, isAllowed: true };
   });
+}
+
+/** An accepted PIN clears the failure count and cancels a pending reset. */
+export async function checkPin(context: Context, userId: string, pin: string): Promise<PinCheck> {
+  const now = context.clock.getCurrentTime();
+  const attempt = await recordAttempt(context, userId, now);
+  if (!attempt) return { isAccepted: true, retryDelayMs: 0, lock: null };
+
+  const { lock, isAllowed } = attempt;
+  const cipher = await context.keyStore.getCipher(userId);
+  const isAccepted = isAllowed && (await isMatchingPin(cipher, lock.encryptedPinHash, pin));
+  if (!isAccepted)
+    return { isAccepted, retryDelayMs: getRemainingDelayMs(lock, now), lock: createLockResponse(lock) };
+
+  await lockRepository.updateLock(context.db, lock, NO_FAILURES_OR_RESET);
+  return { isAccepted, retryDelayMs: 0, lock: { pinId: lock.pinId, resetAt: null } };
 }
 
 /** Throws 403 when the account has a lock that does not accept `currentPin`. */

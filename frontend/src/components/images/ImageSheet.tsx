@@ -5,6 +5,7 @@ import { useTextDraft } from '../../hooks/useDraft';
 import type { LocalPhoto } from '../../platform/files';
 import { discardLocalFile } from '../../services/media/localFiles';
 import { showReportSheet } from '../../store/reportSheet';
+import { useTheme } from '../../theme/ThemeProvider';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Sheet } from '../overlays/Sheet';
 import { ImageProgress, PromptSuggestions, SourcePhotoPicker } from './ImagePlaceholders';
@@ -23,6 +24,7 @@ interface ImageSheetProps {
 
 /** Creates an image or edits a photo. Each mode keeps its prompt and result while the sheet is closed. */
 export function ImageSheet({ draftName, isVisible, onClose, onUse }: ImageSheetProps): ReactNode {
+  const { isLargeText } = useTheme();
   const { t } = useTranslation();
   const [mode, setMode] = useState<ImageMode>('create');
   const [prompt, setPrompt] = useTextDraft(`${draftName}/${mode}`);
@@ -84,7 +86,7 @@ export function ImageSheet({ draftName, isVisible, onClose, onUse }: ImageSheetP
     <Sheet
       isVisible={isVisible}
       title={t('studio.image.title')}
-      footer={footer}
+      footer={!isLargeText && footer}
       onClose={onClose}
       onHidden={handleHidden}
     >
@@ -94,6 +96,8 @@ export function ImageSheet({ draftName, isVisible, onClose, onUse }: ImageSheetP
         onChange={setMode}
       />
       <PreviewFrame photo={generation.photo ?? sourcePhoto}>{renderPreview()}</PreviewFrame>
+      {/* At this text size a fixed footer would fill the sheet, so it scrolls with the image. */}
+      {isLargeText && footer}
     </Sheet>
   );
 }

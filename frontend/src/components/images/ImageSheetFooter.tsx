@@ -77,14 +77,16 @@ export function ImageSheetFooter({
     <>
       {!isOnline && <InlineNotice tone="warning" icon={WifiOff} message={t('common.needsInternet')} />}
       {isOnline && generation.errorMessage !== null && <InlineNotice message={generation.errorMessage} />}
-      <View style={tw`outlined min-h-12 flex-row items-center gap-2 rounded-field bg-surface px-4`}>
+      <View
+        style={tw`outlined min-h-12 flex-row flex-wrap items-center justify-end gap-x-2 rounded-field bg-surface px-4`}
+      >
         <TextInput
           multiline
           placeholder={t(`studio.image.${mode}.placeholder`)}
           readOnly={generation.isGenerating}
           value={request.prompt}
           onChangeText={onChangePrompt}
-          style={tw`max-h-28 flex-1 py-3`}
+          style={tw`max-h-28 shrink grow basis-3/4 py-3`}
         />
         <LengthCounter text={request.prompt} maxGraphemeCount={MAX_IMAGE_PROMPT_LENGTH} />
       </View>

@@ -45,7 +45,7 @@ function FormSection({ title, children }: { title: string; children: ReactNode }
 }
 
 export function StoryStudioScreen({ navigation }: ScreenProps<'StoryStudio'>): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { vibeLanguage } = useAccount();
@@ -82,6 +82,7 @@ export function StoryStudioScreen({ navigation }: ScreenProps<'StoryStudio'>): R
           <TraditionPicker value={sceneName} onChange={setSceneName} />
         </FormSection>
         <FormInput
+          multiline={isLargeText}
           label={t(tradition ? 'studio.form.optionalTheme' : 'studio.traditions.custom')}
           placeholder={t('studio.form.themePlaceholder')}
           maxGraphemeCount={MAX_STORY_THEME_LENGTH}
