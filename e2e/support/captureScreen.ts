@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { THEME_IDS } from '@saanjh/contracts/account/users';
 import { LANGUAGE_CODES } from '@saanjh/contracts/languages';
+import { listLayoutFindings } from './layoutFindings';
 import { PHONE_VIEWPORT, type Phone } from './phone';
 
 const DEFAULT_VARIANT = 'dawn';
@@ -29,7 +30,10 @@ async function waitForRendering({ page }: Phone): Promise<void> {
   );
 }
 
-/** Saves the current screen as `<variant>/<name>.png`. A main screen is also saved in Dusk and at 320 wide. */
+/**
+ * Saves the current screen as `<variant>/<name>.png`, and prints its layout findings.
+ * A main screen is also saved in Dusk and at 320 wide.
+ */
 export async function captureScreen(
   phone: Phone,
   name: string,
@@ -46,6 +50,8 @@ export async function captureScreen(
       path: path.join(SCREENSHOT_DIRECTORY, variant, `${name}.png`),
       animations: 'disabled',
     });
+    for (const finding of await phone.page.evaluate(listLayoutFindings))
+      console.log(`${variant}/${name}: ${finding}`);
   }
   if (appliedVariant !== DEFAULT_VARIANT) await applyVariant(phone, DEFAULT_VARIANT);
 }

@@ -76,8 +76,7 @@ export function SheetFrame({
             role="button"
             aria-label={t('common.close')}
             onPress={onClose}
-            hitSlop={10}
-            style={tw`h-7 items-center pt-2`}
+            style={tw`-mb-4 h-11 items-center pt-2`}
           >
             <View style={tw`h-1 w-10 rounded-full bg-border`} />
           </Pressable>
