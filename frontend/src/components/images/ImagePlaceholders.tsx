@@ -19,7 +19,7 @@ const SUGGESTION_NAMES = ['moonrise', 'monsoon', 'desert'] as const;
 function PlaceholderFrame({ children }: { children: ReactNode }): ReactNode {
   const { tw } = useTheme();
   return (
-    <View style={tw`grow items-center justify-center bg-primarySubtle p-4`}>
+    <View style={tw`grow items-center justify-center gap-1 bg-primarySubtle p-4`}>
       <BackgroundPattern />
       {children}
     </View>
