@@ -10,13 +10,12 @@ export function createSearchVector(text: string): RawBuilder<string> {
   return sql<string>`array_to_tsvector(${extractSearchTerms(text)}::text[])`;
 }
 
-/**
- * A `tsquery` that requires every term of `text`, or null when it has none. A term of at least `minPrefixLength`
- * code units matches as a prefix; a shorter one matches a whole word.
- */
-export function createTextQuery(text: string, minPrefixLength: number): RawBuilder<string> | null {
+/** One `tsquery` operand for each term of `text`. A term shorter than `minPrefixLength` matches only a whole word. */
+export function createQueryOperands(text: string, minPrefixLength: number): string[] {
   const terms = extractSearchTerms(text).slice(0, MAX_QUERY_TERM_COUNT);
-  if (terms.length === 0) return null;
-  const operands = terms.map((term) => (term.length >= minPrefixLength ? `'${term}':*` : `'${term}'`));
-  return sql<string>`${operands.join(' & ')}::tsquery`;
+  return terms.map((term) => (term.length >= minPrefixLength ? `'${term}':*` : `'${term}'`));
+}
+
+export function matchesAllOperands(operands: string[]): RawBuilder<boolean> {
+  return sql<boolean>`search_vector @@ ${operands.join(' & ')}::tsquery`;
 }

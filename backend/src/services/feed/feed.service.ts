@@ -11,48 +11,40 @@ import { getVisiblePosts } from '../posts/postReading.service';
 import { rankForYouPosts } from './forYouRanking.repository';
 import { rankHomePosts } from './homeRanking.repository';
 import * as snapshotRepository from './snapshot.repository';
-import type { FeedSnapshot } from './snapshot.repository';
+import type { FeedSnapshot, SnapshotKey } from './snapshot.repository';
 
 const SNAPSHOT_LIFETIME_MS = DAY_MS;
 const RANKING_FUNCTIONS = { home: rankHomePosts, for_you: rankForYouPosts };
 
 const cursorSchema = z.tuple([idSchema, z.int().min(0)]);
 
-interface FeedPosition {
-  snapshot: FeedSnapshot;
-  offset: number;
-}
-
-function createStartPosition(context: Context, userId: string, feedName: FeedName): FeedPosition {
-  const rankedAt = context.clock.getCurrentTime();
-  return {
-    snapshot: { id: randomUUID(), userId, feedName, postIds: [], isComplete: false, rankedAt },
-    offset: 0,
-  };
-}
-
-async function getCursorPosition(
+/** Ranks a further batch, stores it, and returns all the post ids of the snapshot. */
+async function extendSnapshot(
   context: Context,
-  userId: string,
-  feedName: FeedName,
-  cursor: string,
-): Promise<FeedPosition> {
-  const [id, offset] = decodeCursor(cursor, cursorSchema);
-  const snapshot = await snapshotRepository.findSnapshot(context.db, { id, userId, feedName });
-  if (!snapshot) throw new HttpError(410, 'feed_expired', 'cursor has expired; request the first page again');
-  return { snapshot, offset };
-}
-
-async function extendSnapshot(context: Context, snapshot: FeedSnapshot): Promise<FeedSnapshot> {
+  snapshot: Omit<FeedSnapshot, 'isComplete'>,
+): Promise<string[]> {
   const { posts, isComplete } = await RANKING_FUNCTIONS[snapshot.feedName](context.db, {
     viewerId: snapshot.userId,
     rankedAt: snapshot.rankedAt,
     excludedPostIds: snapshot.postIds,
   });
   const postIds = [...snapshot.postIds, ...posts.map((post) => post.id)];
-  const extendedSnapshot = { ...snapshot, postIds, isComplete };
-  await snapshotRepository.upsertSnapshot(context.db, extendedSnapshot);
-  return extendedSnapshot;
+  await snapshotRepository.upsertSnapshot(context.db, { ...snapshot, postIds, isComplete });
+  return postIds;
+}
+
+async function readSnapshotPostIds(
+  context: Context,
+  key: SnapshotKey,
+  offset: number,
+  postCount: number,
+): Promise<string[]> {
+  const slice = await snapshotRepository.findSnapshotSlice(context.db, key, offset, offset + postCount);
+  if (!slice) throw new HttpError(410, 'feed_expired', 'cursor has expired; request the first page again');
+  if (slice.isComplete || slice.postIds.length === postCount) return slice.postIds;
+
+  const postIds = await extendSnapshot(context, await snapshotRepository.getSnapshot(context.db, key.id));
+  return postIds.slice(offset, offset + postCount);
 }
 
 /** A request with no `cursor` ranks the feed again; a request with one continues the order of that ranking. */
@@ -62,17 +54,14 @@ export async function getFeedPage(
   feedName: FeedName,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Post>> {
-  const position = cursor
-    ? await getCursorPosition(context, userId, feedName, cursor)
-    : createStartPosition(context, userId, feedName);
-  const endOffset = position.offset + limit;
-  const needsMorePosts = !position.snapshot.isComplete && position.snapshot.postIds.length <= endOffset;
-  const { id, postIds } = needsMorePosts
-    ? await extendSnapshot(context, position.snapshot)
-    : position.snapshot;
+  const [id, offset] = cursor ? decodeCursor(cursor, cursorSchema) : [randomUUID(), 0];
+  const key = { id, userId, feedName };
+  const postIds = cursor
+    ? await readSnapshotPostIds(context, key, offset, limit + 1)
+    : await extendSnapshot(context, { ...key, postIds: [], rankedAt: context.clock.getCurrentTime() });
   return {
-    items: await getVisiblePosts(context, userId, postIds.slice(position.offset, endOffset)),
-    nextCursor: endOffset < postIds.length ? encodeCursor([id, endOffset]) : null,
+    items: await getVisiblePosts(context, userId, postIds.slice(0, limit)),
+    nextCursor: postIds.length > limit ? encodeCursor([id, offset + limit]) : null,
   };
 }
 

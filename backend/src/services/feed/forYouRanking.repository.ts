@@ -12,7 +12,6 @@ import {
   type RankingRequest,
 } from './ranking';
 
-const RECENT_CANDIDATE_COUNT = 1000;
 const TOP_AFFINITY_COUNT = 25;
 const CANDIDATE_COUNT_PER_AFFINITY = 10;
 
@@ -28,7 +27,7 @@ function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
   const columns = sql`posts.id, posts.author_id, posts.created_at, like_count, comment_count, repost_count`;
 
   return sql`
-    (select ${columns} from posts where ${isCandidate} order by created_at desc limit ${RECENT_CANDIDATE_COUNT})
+    (select ${columns} from posts where ${isCandidate} order by created_at desc limit ${RANKING_BATCH_SIZE})
     union
     select author_posts.* from (
       select author_id from author_affinities

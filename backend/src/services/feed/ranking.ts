@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 export const FRESHNESS_HALF_LIFE_SECONDS = 24 * 3600;
 
 /** The most posts that one ranking adds to a snapshot. */
-export const RANKING_BATCH_SIZE = 600;
+export const RANKING_BATCH_SIZE = 1000;
 
 export interface RankingRequest {
   viewerId: string;

@@ -1,14 +1,23 @@
+import { sql } from 'kysely';
 import type { Database, Tables } from '../../db/schema';
 
 export type FeedSnapshot = Tables['feedSnapshots'];
+export type SnapshotKey = Pick<FeedSnapshot, 'id' | 'userId' | 'feedName'>;
 
-export function findSnapshot(
+export function getSnapshot(db: Database, snapshotId: string): Promise<FeedSnapshot> {
+  return db.selectFrom('feedSnapshots').selectAll().where('id', '=', snapshotId).executeTakeFirstOrThrow();
+}
+
+/** Reads only `postIds.slice(startOffset, endOffset)`, so that the time does not grow with the snapshot. */
+export function findSnapshotSlice(
   db: Database,
-  key: Pick<FeedSnapshot, 'id' | 'userId' | 'feedName'>,
-): Promise<FeedSnapshot | undefined> {
+  key: SnapshotKey,
+  startOffset: number,
+  endOffset: number,
+): Promise<Pick<FeedSnapshot, 'postIds' | 'isComplete'> | undefined> {
   return db
     .selectFrom('feedSnapshots')
-    .selectAll()
+    .select(['isComplete', sql<string[]>`post_ids[${startOffset + 1}:${endOffset}]`.as('postIds')])
     .where((expression) => expression.and(key))
     .executeTakeFirst();
 }

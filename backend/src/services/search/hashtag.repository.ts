@@ -50,12 +50,12 @@ export async function listPopularHashtagRows(
   const { rows } = await sql<Hashtag>`
     select name, post_count from (
       select hashtag, count(distinct author_id) as author_count from (
-        select hashtag, post_id from post_hashtags
+        select hashtag, (select author_id from posts where id = post_id and ${isPostVisible(viewerId)})
+        from post_hashtags
         where created_at > ${startTime}
         order by created_at desc limit ${POPULARITY_SAMPLE_SIZE}
       ) latest_uses
-      join posts on posts.id = post_id
-      where ${isPostVisible(viewerId)}
+      where author_id is not null
       group by hashtag order by author_count desc, hashtag limit ${limit}
     ) popular_hashtags
     join hashtags on name = hashtag

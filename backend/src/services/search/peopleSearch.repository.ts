@@ -1,9 +1,9 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { Database } from '../../db/schema';
-import { createSearchVector } from '../../db/textSearch';
+import { createSearchVector, matchesAllOperands } from '../../db/textSearch';
 import { USER_SUMMARY_COLUMNS, type UserSummaryRow } from '../users/userSummaries';
 import { isVisibleTo } from '../users/visibility';
 
@@ -13,8 +13,8 @@ export interface PersonRow extends UserSummaryRow {
 }
 
 interface PeopleFilter {
-  /** Null selects the accounts that the viewer follows. */
-  textQuery: RawBuilder<string> | null;
+  /** An empty list selects the accounts that the viewer follows. */
+  operands: string[];
   exactHandle: string;
 }
 
@@ -33,14 +33,15 @@ export async function upsertUserSearchVector(db: Database, userId: string, text:
 export async function searchPersonRows(
   db: Database,
   viewerId: string,
-  { textQuery, exactHandle }: PeopleFilter,
+  { operands, exactHandle }: PeopleFilter,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PersonRow>> {
   const [cursorRank, cursorHandle] = cursor ? decodeCursor(cursor, positionSchema) : [0, ''];
   const isFollowing = sql<boolean>`users.id in (select followee_id from follows where follower_id = ${viewerId})`;
-  const isMatch = textQuery
-    ? sql<boolean>`users.id in (select user_id from user_search_vectors where search_vector @@ ${textQuery})`
-    : isFollowing;
+  const isMatch =
+    operands.length > 0
+      ? sql<boolean>`users.id in (select user_id from user_search_vectors where ${matchesAllOperands(operands)})`
+      : isFollowing;
   const rank = sql<number>`case when handle = ${exactHandle} then 0 when ${isFollowing} then 1 else 2 end`;
 
   const rows = await db

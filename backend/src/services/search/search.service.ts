@@ -4,7 +4,7 @@ import type { Post } from '@saanjh/contracts/posts/posts';
 import type { Hashtag, PersonResult, SearchQuery } from '@saanjh/contracts/posts/search';
 import { normalizeSearchText } from '@saanjh/contracts/posts/searchText';
 import type { Context } from '../../context';
-import { createTextQuery } from '../../db/textSearch';
+import { createQueryOperands } from '../../db/textSearch';
 import { getPostPage } from '../posts/postReading.service';
 import { createUserSummary, type UserSummaryRow } from '../users/userSummaries';
 import { listPopularHashtagRows, searchHashtagRows } from './hashtag.repository';
@@ -23,9 +23,9 @@ export async function searchPosts(
   viewerId: string,
   { query, ...pageQuery }: SearchQuery,
 ): Promise<Page<Post>> {
-  const textQuery = createTextQuery(query, MIN_POST_PREFIX_LENGTH);
-  if (!textQuery) return { items: [], nextCursor: null };
-  return getPostPage(context, viewerId, await searchPostIds(context.db, viewerId, textQuery, pageQuery));
+  const operands = createQueryOperands(query, MIN_POST_PREFIX_LENGTH);
+  if (operands.length === 0) return { items: [], nextCursor: null };
+  return getPostPage(context, viewerId, await searchPostIds(context.db, viewerId, operands, pageQuery));
 }
 
 /** Matches the words of handles and display names. An empty `query` lists the accounts that the viewer follows. */
@@ -35,13 +35,13 @@ export async function searchPeople(
   { query, ...pageQuery }: SearchQuery,
 ): Promise<Page<PersonResult>> {
   const exactHandle = query.replace(/^@/, '').toLowerCase();
-  const textQuery = createTextQuery(query, MIN_PERSON_PREFIX_LENGTH);
-  if (!textQuery && exactHandle !== '') return { items: [], nextCursor: null };
+  const operands = createQueryOperands(query, MIN_PERSON_PREFIX_LENGTH);
+  if (operands.length === 0 && exactHandle !== '') return { items: [], nextCursor: null };
 
   const { items, nextCursor } = await searchPersonRows(
     context.db,
     viewerId,
-    { textQuery, exactHandle },
+    { operands, exactHandle },
     pageQuery,
   );
   return {

@@ -52,6 +52,13 @@ describe('GET /search/posts', () => {
     expect(await fetchPostIds(viewer, '/search/posts?query=coffee filter')).toEqual([post.id]);
   });
 
+  it('requires a word that is too common for the index', async () => {
+    for (let index = 0; index < 50; index += 1) await createTestPost(author, { text: 'the' });
+    await createTestPost(author, { text: 'An aurora' });
+
+    expect(await fetchPostIds(viewer, '/search/posts?query=the aurora')).toEqual([]);
+  });
+
   it('pages newest first', async () => {
     const word = createUniqueWord();
     const olderPost = await createTestPost(author, { text: word });

@@ -7,6 +7,7 @@ import { MediaLabel } from '../text/MediaLabel';
 import { PhotoTile } from './PhotoTile';
 
 const SWIPE_THRESHOLD = 10;
+const MOMENTUM_SECONDS = 0.12;
 const RENDERED_PHOTO_COUNT = 3;
 
 // A vertical drag that starts on a photo must scroll the list.
@@ -24,6 +25,9 @@ export function PhotoCarousel({ photos }: Pick<Post, 'photos'>): ReactNode {
         data={photos}
         loop={false}
         overscrollEnabled={false}
+        // The default mode returns to the previous photo when the finger stops before it lifts.
+        snapMode="nearest"
+        snapMomentum={MOMENTUM_SECONDS}
         renderWindowSize={RENDERED_PHOTO_COUNT}
         renderItem={({ index }) => <PhotoTile photos={photos} index={index} size="full" />}
         onProgressChange={(progress) => setActiveIndex(Math.round(progress))}
