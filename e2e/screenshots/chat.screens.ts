@@ -100,6 +100,7 @@ test('voice notes and photos', async ({ backend, openPhone }) => {
   await phone.getButton('Discard').click();
 
   await phone.getButton('Add a photo').click();
+  await captureScreen(phone, 'chat-attach-menu');
   await phone.getText('Choose a photo').click();
   await expect(phone.page.getByRole('switch')).toBeVisible();
   await captureScreen(phone, 'chat-send-photo');

@@ -5,8 +5,14 @@ import {
   setUpDirectChat,
   setUpGroup,
 } from '../../backend/dev/testing/testChats';
+import type { TestUser } from '../../backend/dev/testing/testUser';
 import { getMessageInput, getTextBubbles, openMessageMenu, openRoom, sendText } from '../support/chatActions';
 import { expect, test } from '../support/fixtures';
+
+async function sendNumberedMessages(sender: TestUser, chatId: string, messageCount: number): Promise<void> {
+  for (let number = 1; number <= messageCount; number += 1)
+    await sendTestMessage(sender, chatId, { body: `Line ${number}.` });
+}
 
 test('acceptance 12: a message is queued in airplane mode and sent on reconnect', async ({
   backend,
@@ -87,8 +93,7 @@ test('a reconnect brings the messages and deletions that were missed', async ({ 
 
 test('older messages load without moving those on screen', async ({ backend, openPhone }) => {
   const { sender, chatId } = await setUpDirectChat(backend);
-  for (let number = 1; number <= 80; number += 1)
-    await sendTestMessage(sender, chatId, { body: `Line ${number}.` });
+  await sendNumberedMessages(sender, chatId, 80);
   const phone = await openRoom(await openPhone(sender), chatId);
   await expect(phone.getText('Line 80.')).toBeInViewport();
   const olderPageRoute = new Promise<Route>((resolve) => void phone.page.route(/cursor=31/, resolve));
@@ -135,15 +140,32 @@ test('an open room closes when its member is removed', async ({ backend, openPho
   await expect(phone.getText('This chat isn’t available')).toBeVisible();
 });
 
-test('five typed lines and Send fit above the keyboard of a 360×640 phone', async ({
+test('the last message, five typed lines and Send fit above the keyboard at 360×640', async ({
   backend,
   openPhone,
 }) => {
   const { sender, chatId } = await setUpDirectChat(backend);
-  const phone = await openRoom(await openPhone(sender, { viewport: { width: 360, height: 360 } }), chatId);
+  await sendNumberedMessages(sender, chatId, 20);
+  const phone = await openRoom(await openPhone(sender, { viewport: { width: 360, height: 640 } }), chatId);
+  await expect(phone.getText('Line 20.')).toBeInViewport();
 
+  await phone.page.setViewportSize({ width: 360, height: 380 });
+  await expect(phone.getText('Line 20.')).toBeInViewport();
   await getMessageInput(phone).fill('1\n2\n3\n4\n5');
 
+  await expect(phone.getText('Line 20.')).toBeInViewport();
   await expect(getMessageInput(phone)).toBeInViewport({ ratio: 1 });
   await expect(phone.getButton('Send')).toBeInViewport({ ratio: 1 });
+});
+
+test('a room with many unread messages opens at the first of them', async ({ backend, openPhone }) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  await sendNumberedMessages(sender, chatId, 45);
+  await recipient.put(`/conversations/${chatId}/read-position`, { sequenceNumber: 15 });
+
+  const phone = await openRoom(await openPhone(recipient), chatId);
+  await expect(phone.getText('Line 16.')).toBeInViewport();
+
+  await phone.getButton('Go to the latest message').click();
+  await expect(phone.getText('Line 45.')).toBeInViewport();
 });

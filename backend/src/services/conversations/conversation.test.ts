@@ -12,7 +12,6 @@ import {
   setUpGroup,
 } from '../../../dev/testing/testChats';
 import { removeAccountFromConversations } from './accountRemoval.service';
-import { resetSharedConversations } from './blockChange.service';
 
 const backend = await startTestBackend();
 
@@ -25,11 +24,11 @@ describe('a direct chat', () => {
     expect(firstId).toBe(secondId);
   });
 
-  it('must be read again by both phones after a block changes', async () => {
+  it('must be read again after a block', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
     await sendTestMessage(sender, chatId);
 
-    await resetSharedConversations(backend.context, [sender.id, recipient.id]);
+    await sender.put(`/users/${recipient.id}/block`);
 
     expect((await recipient.get(`/conversations/${chatId}/changes?after=0`)).body.isComplete).toBe(false);
   });

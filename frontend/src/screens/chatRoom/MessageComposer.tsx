@@ -15,9 +15,14 @@ import { VoiceDraftBar } from './VoiceDraftBar';
 
 const optionalVoiceDraftSchema = voiceDraftSchema.nullable();
 
-function TextComposer({ conversation }: { conversation: Conversation }): ReactNode {
+export function MessageComposer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useMessageDraft(conversation.id);
+  const [voiceDraft, setVoiceDraft] = useDraft(
+    getVoiceDraftName(conversation.id),
+    optionalVoiceDraftSchema,
+    null,
+  );
   const [isHeld, setIsHeld] = useState(false);
   const isRecording = useRecordingStore(({ recording }) => recording?.conversationId === conversation.id);
 
@@ -29,6 +34,16 @@ function TextComposer({ conversation }: { conversation: Conversation }): ReactNo
   function sendText(body: string): void {
     enqueueMessage(conversation.id, { kind: 'text', body });
     setText('');
+  }
+
+  if (voiceDraft && !isHeld) {
+    return (
+      <VoiceDraftBar
+        conversationId={conversation.id}
+        draft={voiceDraft}
+        onClear={() => setVoiceDraft(null)}
+      />
+    );
   }
 
   const recordButton = (
@@ -50,17 +65,5 @@ function TextComposer({ conversation }: { conversation: Conversation }): ReactNo
       actionButton={(text === '' || isRecording) && recordButton}
       fieldOverlay={isRecording && <RecordingBar isHeld={isHeld} />}
     />
-  );
-}
-
-export function MessageComposer({ conversation }: { conversation: Conversation }): ReactNode {
-  const [voiceDraft, setVoiceDraft] = useDraft(
-    getVoiceDraftName(conversation.id),
-    optionalVoiceDraftSchema,
-    null,
-  );
-  if (!voiceDraft) return <TextComposer conversation={conversation} />;
-  return (
-    <VoiceDraftBar conversationId={conversation.id} draft={voiceDraft} onClear={() => setVoiceDraft(null)} />
   );
 }

@@ -5,21 +5,25 @@ import { MessageStateMark } from '../../components/chat/MessageStateMark';
 import { Text } from '../../components/text/Text';
 import { formatTime } from '../../i18n/dates';
 import type { MessageRowData } from '../../services/chat/roomRows';
+import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getBubbleColors } from './Bubble';
+
+interface MessageFooterProps {
+  row: MessageRowData;
+  color?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** The time of a message, with its state for the sender. */
 export function MessageFooter({
   row,
+  color = getBubbleColors(row).secondary,
   style,
-}: {
-  row: MessageRowData;
-  style?: StyleProp<ViewStyle>;
-}): ReactNode {
+}: MessageFooterProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { message, state } = row;
-  const color = getBubbleColors(row).secondary;
 
   return (
     <View style={[tw`grow flex-row items-center justify-end gap-1`, style]}>

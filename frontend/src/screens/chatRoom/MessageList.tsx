@@ -5,7 +5,7 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -19,13 +19,13 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { HeadingRow } from './HeadingRow';
 import { MessageRow } from './MessageRow';
 import { OlderPageStatus } from './OlderPageStatus';
+import { useBottomAnchor } from './useBottomAnchor';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 };
-const SCROLL_BUTTON_THRESHOLD = 300;
 /** With more unread messages than about one screen holds, the room opens at the first of them. */
 const MAX_UNREAD_COUNT_ON_SCREEN = 8;
 
@@ -39,7 +39,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
   const { t } = useTranslation();
   const { id: userId } = useAccount();
   const listRef = useRef<FlashListRef<RoomRow>>(null);
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { isScrolledUp, handleScroll, handleLayout } = useBottomAnchor(listRef);
   const [initialUnreadCount] = useState(conversation.unreadCount);
   const [readSequenceNumber] = useState(initialUnreadCount > 0 ? conversation.readSequenceNumber : Infinity);
   const queuedMessages = useQueuedMessages(conversation.id);
@@ -59,13 +59,6 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
     if (lastQueuedId) listRef.current?.scrollToEnd({ animated: false });
   }, [lastQueuedId]);
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    setIsScrolledUp(
-      contentSize.height - contentOffset.y - layoutMeasurement.height > SCROLL_BUTTON_THRESHOLD,
-    );
-  }
-
   function requestOlderPage(): void {
     if (timeline.hasOlderMessages && !olderPageMutation.isPending) olderPageMutation.mutate();
   }
@@ -84,7 +77,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
     );
   }
   return (
-    <>
+    <View onLayout={handleLayout} style={tw`flex-1`}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -116,6 +109,6 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
           style={tw`absolute bottom-2 end-4`}
         />
       )}
-    </>
+    </View>
   );
 }

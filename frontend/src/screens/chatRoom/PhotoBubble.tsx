@@ -21,13 +21,17 @@ export function PhotoBubble({
   return (
     <Bubble {...props} onPress={() => openPhotoViewer([photo])} style={tw`w-64 py-0 pe-0 ps-0`}>
       <Photo photo={photo} size="thumbnail" style={{ aspectRatio }} />
-      <View style={tw`px-3.5 py-1.5`}>
-        {row.message.body === null ? (
-          <MessageFooter row={row} />
-        ) : (
+      {row.message.body === null ? (
+        <MessageFooter
+          row={row}
+          color="onMedia"
+          style={tw`absolute bottom-2 end-2 rounded-pill bg-scrim px-2 py-0.5`}
+        />
+      ) : (
+        <View style={tw`px-3.5 py-2`}>
           <MessageBody row={row} body={row.message.body} />
-        )}
-      </View>
+        </View>
+      )}
     </Bubble>
   );
 }

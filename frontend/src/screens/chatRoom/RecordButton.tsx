@@ -51,7 +51,8 @@ export function RecordButton({
 
   function startHold({ nativeEvent: { pageX, timestamp } }: GestureResponderEvent): void {
     touchStart.current = { pageX, timestamp };
-    onHoldChange(!isRecording);
+    if (isRecording) return;
+    onHoldChange(true);
     toggleRecording();
   }
 
@@ -69,8 +70,11 @@ export function RecordButton({
     endHold('discard');
   }
 
-  function handleRelease({ nativeEvent }: GestureResponderEvent): void {
-    const isTap = nativeEvent.timestamp - touchStart.current.timestamp < MAX_TAP_DURATION_MS;
+  function handleRelease(event: GestureResponderEvent): void {
+    // This release must not also press the Send button of a draft, which replaces this button.
+    event.preventDefault();
+    if (isHandsFree) return endHold('keep');
+    const isTap = event.nativeEvent.timestamp - touchStart.current.timestamp < MAX_TAP_DURATION_MS;
     endHold(isTap ? undefined : 'send');
   }
 

@@ -1,6 +1,7 @@
 import type { VoiceNote } from '@saanjh/contracts/media/media';
 import { t } from 'i18next';
 import { create } from 'zustand';
+import type { AudioPlayer } from '../../platform/audio';
 import { getPlatform } from '../../platform/platformServices';
 import { isOnline } from '../../store/deviceStatus';
 import { showToast } from '../../store/toasts';
@@ -17,6 +18,13 @@ const NO_PLAYBACK: Playback = { key: null, isPlaying: false, positionMs: 0 };
 
 const usePlaybackStore = create<Playback>(() => NO_PLAYBACK);
 
+/** Resolves when the loaded note has started, which takes a while on a slow connection. */
+let playbackStart = Promise.resolve();
+
+function isLoaded(key: string): boolean {
+  return usePlaybackStore.getState().key === key;
+}
+
 export function usePlayback({ key }: VoiceNote): Playback {
   return usePlaybackStore((playback) => (playback.key === key ? playback : NO_PLAYBACK));
 }
@@ -27,37 +35,40 @@ export function stopVoiceNote(): void {
   getPlatform().audioPlayer.stopPlayback().catch(reportUnexpectedError);
 }
 
-function startVoiceNote({ key, url }: VoiceNote): Promise<void> {
-  usePlaybackStore.setState({ key, isPlaying: true, positionMs: 0 });
-  return getPlatform().audioPlayer.startPlayback(url, {
-    onProgress: (positionMs) => usePlaybackStore.setState({ positionMs }),
-    onEnd: () => usePlaybackStore.setState(NO_PLAYBACK),
-  });
-}
-
-function handlePlaybackFailure(): void {
-  stopVoiceNote();
-  showToast(t(isOnline() ? 'chat.voice.playbackFailed' : 'common.needsInternet'));
-}
-
-export async function toggleVoiceNote(voiceNote: VoiceNote): Promise<void> {
+/** Loads `voiceNote` if needed, and runs `command` once the player has started, unless it was stopped. */
+async function controlPlayer(
+  { key, url }: VoiceNote,
+  command?: (player: AudioPlayer) => Promise<void>,
+): Promise<void> {
   const { audioPlayer } = getPlatform();
-  const { key, isPlaying } = usePlaybackStore.getState();
-  if (key !== voiceNote.key) return startVoiceNote(voiceNote).catch(handlePlaybackFailure);
+  if (!isLoaded(key)) {
+    usePlaybackStore.setState({ key, isPlaying: true, positionMs: 0 });
+    playbackStart = audioPlayer.startPlayback(url, {
+      onProgress: (positionMs) => usePlaybackStore.setState({ positionMs }),
+      onEnd: () => usePlaybackStore.setState(NO_PLAYBACK),
+    });
+  }
+  try {
+    await playbackStart;
+    if (isLoaded(key)) await command?.(audioPlayer);
+  } catch {
+    if (!isLoaded(key)) return;
+    stopVoiceNote();
+    showToast(t(isOnline() ? 'chat.voice.playbackFailed' : 'common.needsInternet'));
+  }
+}
+
+export function toggleVoiceNote(voiceNote: VoiceNote): Promise<void> {
+  if (!isLoaded(voiceNote.key)) return controlPlayer(voiceNote);
+  const { isPlaying } = usePlaybackStore.getState();
   usePlaybackStore.setState({ isPlaying: !isPlaying });
-  return (isPlaying ? audioPlayer.pausePlayback() : audioPlayer.resumePlayback()).catch(
-    handlePlaybackFailure,
-  );
+  return controlPlayer(voiceNote, (player) => (isPlaying ? player.pausePlayback() : player.resumePlayback()));
 }
 
 /** `fraction` is from 0 to 1. A note that is not loaded starts playing from there. */
-export async function seekVoiceNote(voiceNote: VoiceNote, fraction: number): Promise<void> {
+export function seekVoiceNote(voiceNote: VoiceNote, fraction: number): Promise<void> {
   const positionMs = fraction * voiceNote.durationMs;
-  try {
-    if (usePlaybackStore.getState().key !== voiceNote.key) await startVoiceNote(voiceNote);
-    usePlaybackStore.setState({ positionMs });
-    await getPlatform().audioPlayer.seekTo(positionMs);
-  } catch {
-    handlePlaybackFailure();
-  }
+  const seek = controlPlayer(voiceNote, (player) => player.seekTo(positionMs));
+  usePlaybackStore.setState({ positionMs });
+  return seek;
 }
