@@ -44,6 +44,12 @@ const ICON_BARREL_IMPORT = {
   message: 'Import from lucide-react-native/icons/<name>; Metro would bundle every icon.',
 };
 
+const STRING_OUTSIDE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|^Paragraph$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'React Native renders a string only inside Text.',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/build/', '**/test-results/', '.data/', 'frontend/{ios,android}/']),
   eslint.configs.recommended,
@@ -70,6 +76,7 @@ export default defineConfig(
     files: ['frontend/src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'frontend/src/platform/native/**'],
     rules: {
+      'no-restricted-syntax': ['error', STRING_OUTSIDE_TEXT],
       'no-restricted-imports': [
         'error',
         {

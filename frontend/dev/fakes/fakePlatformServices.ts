@@ -70,6 +70,7 @@ export function createFakePlatformServices(apiUrl: string): PlatformServices {
     permissions: fakePermissions,
     photoPicker: fakePhotoPicker,
     pushService: new FakePushService(),
+    screenReader: { subscribe: () => () => undefined },
     secretStore: fakeSecretStore,
     sharing: {
       copyText: (text) => appendToLog('copiedTexts', text),

@@ -8,6 +8,7 @@ import { showToast } from '../store/toasts';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './artwork/Icon';
 import { Button } from './controls/Button';
+import { Announcement } from './text/Announcement';
 import { Text } from './text/Text';
 
 const TELE_MANAS_NUMBER = '14416';
@@ -35,6 +36,7 @@ export function HelplineCard(): ReactNode {
         </Text>
       </View>
       <Text>{t('journal.helpline.message')}</Text>
+      <Announcement message={t('journal.helpline.message')} isAnnouncedOnMount />
       <View style={tw`gap-2`}>
         <Button
           icon={Phone}

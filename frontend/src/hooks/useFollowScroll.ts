@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type Ref } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
 const END_THRESHOLD = 24;
@@ -6,7 +6,7 @@ const END_THRESHOLD = 24;
 interface FollowScroll {
   isFollowing: boolean;
   setFollowing(shouldFollow: boolean): void;
-  scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
+  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
 }
 
 /** Keeps a scroll view at its end as it grows, except while the member has scrolled up. */

@@ -26,6 +26,11 @@ export interface Lifecycle {
   subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
 }
 
+export interface ScreenReader {
+  /** Calls `listener` with whether VoiceOver or TalkBack is on soon after subscribing, and then on every change. */
+  subscribe(listener: (isEnabled: boolean) => void): Unsubscribe;
+}
+
 /** The parts of the app that the operating system draws. */
 export interface AppShell {
   hideSplashScreen(): Promise<void>;

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { AppShell, Clock, Device, Lifecycle, Network } from './device';
+import type { AppShell, Clock, Device, Lifecycle, Network, ScreenReader } from './device';
 import type { AudioPlayer, AudioRecorder } from './audio';
 import type { AuthBrowser, Biometrics } from './authentication';
 import type { DateTimePickerProps, WebPageProps } from './components';
@@ -33,6 +33,7 @@ export interface PlatformServices {
   permissions: Permissions;
   photoPicker: PhotoPicker;
   pushService: PushService;
+  screenReader: ScreenReader;
   secretStore: SecretStore;
   sharing: Sharing;
   speechRecognizer: SpeechRecognizer;

@@ -10,13 +10,14 @@ import { restoreSession } from './session/authentication';
 import { combineSubscriptions } from './subscriptions';
 
 export function watchDeviceStatus(): Unsubscribe {
-  const { network, lifecycle } = getPlatform();
+  const { network, lifecycle, screenReader } = getPlatform();
   return combineSubscriptions([
     startTimeUpdates(),
     network.subscribe((isOnline) => {
       useDeviceStatus.setState({ isOnline });
       onlineManager.setOnline(isOnline);
     }),
+    screenReader.subscribe((isScreenReaderEnabled) => useDeviceStatus.setState({ isScreenReaderEnabled })),
     lifecycle.subscribe((lifecycleState) => {
       useDeviceStatus.setState({ lifecycleState });
       focusManager.setFocused(lifecycleState !== 'background');

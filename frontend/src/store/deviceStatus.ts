@@ -3,13 +3,22 @@ import type { LifecycleState, Unsubscribe } from '../platform/device';
 
 interface DeviceStatus {
   isOnline: boolean;
+  isScreenReaderEnabled: boolean;
   lifecycleState: LifecycleState;
 }
 
-export const useDeviceStatus = create<DeviceStatus>(() => ({ isOnline: true, lifecycleState: 'active' }));
+export const useDeviceStatus = create<DeviceStatus>(() => ({
+  isOnline: true,
+  isScreenReaderEnabled: false,
+  lifecycleState: 'active',
+}));
 
 export function useIsOnline(): boolean {
   return useDeviceStatus((status) => status.isOnline);
+}
+
+export function useIsScreenReaderEnabled(): boolean {
+  return useDeviceStatus((status) => status.isScreenReaderEnabled);
 }
 
 export function isOnline(): boolean {

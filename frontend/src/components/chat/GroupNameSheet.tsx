@@ -1,7 +1,8 @@
 import { groupNameSchema, MAX_GROUP_NAME_LENGTH } from '@saanjh/contracts/chat/conversations';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button } from '../controls/Button';
 import { FormInput } from '../controls/FormInput';
 import { Sheet } from '../overlays/Sheet';
@@ -18,6 +19,7 @@ export function GroupNameSheet({
   ...sheetProps
 }: GroupNameSheetProps): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [editedName, setEditedName] = useState<string>();
   const name = editedName ?? initialName;
   const saveMutation = useMutation({
@@ -34,9 +36,14 @@ export function GroupNameSheet({
     />
   );
   return (
-    <Sheet {...sheetProps} footer={saveButton} onHidden={() => setEditedName(undefined)}>
+    <Sheet
+      {...sheetProps}
+      onShown={() => inputRef.current?.focus()}
+      footer={saveButton}
+      onHidden={() => setEditedName(undefined)}
+    >
       <FormInput
-        autoFocus
+        ref={inputRef}
         label={t('chat.group.name')}
         value={name}
         onChangeText={setEditedName}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
+import { Announcement } from '../text/Announcement';
 import { LengthCounter } from '../text/LengthCounter';
 import { Text } from '../text/Text';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -59,11 +60,14 @@ export function FormInput({
         <TextInput
           {...inputProps}
           aria-label={label}
+          // A multiline input grows instead, so that iOS scrolls the form to the caret.
+          scrollEnabled={!inputProps.multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[tw.style('flex-1 py-3', inputProps.multiline ? 'min-h-24' : 'min-h-12'), style]}
         />
       </View>
+      {error !== undefined && <Announcement message={error} isAnnouncedOnMount />}
       {note !== undefined && (
         <Text variant="secondary" color={error === undefined ? hintColor : 'danger'} aria-live="polite">
           {note}

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { FADE_DURATION_MS, SHEET_DURATION_MS } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PrivacyCover } from '../lock/PrivacyCover';
@@ -17,6 +18,8 @@ export interface SheetProps {
   isVisible: boolean;
   /** Called on a tap outside, a tap on the handle, or Android's back button. */
   onClose(): void;
+  /** Called after the opening animation. Focus an input here: Android shows no keyboard for `autoFocus` in a modal. */
+  onShown?(): void;
   /** Called after the closing animation. iOS can present another sheet or a picker only then. */
   onHidden?(): void;
   title?: string;
@@ -30,6 +33,7 @@ export interface SheetProps {
 export function SheetFrame({
   isVisible,
   onClose,
+  onShown,
   onHidden,
   title,
   children,
@@ -43,12 +47,17 @@ export function SheetFrame({
   const isMotionReduced = useReducedMotion();
   const openingMs = isMotionReduced ? INSTANT_MS : SHEET_DURATION_MS;
   const closingMs = isMotionReduced ? INSTANT_MS : FADE_DURATION_MS;
+  const scrollRef = useRef<ScrollView>(null);
+  useFocusedInputScroll(scrollRef);
 
   return (
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalShow={() => onShown?.()}
+      // On iOS, onModalHide precedes the native dismissal, which would also dismiss a picker that onHidden opened.
+      onModalHide={() => Platform.OS !== 'ios' && onHidden?.()}
+      onDismiss={() => Platform.OS === 'ios' && onHidden?.()}
       animationInTiming={openingMs}
       animationOutTiming={closingMs}
       backdropTransitionInTiming={openingMs}
@@ -81,6 +90,7 @@ export function SheetFrame({
             <View style={tw`h-1 w-10 rounded-full bg-border`} />
           </Pressable>
           <ScrollView
+            ref={scrollRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`gap-3 px-5 pb-3`}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconTile } from '../artwork/IconTile';
 import { Button } from '../controls/Button';
+import { Announcement } from '../text/Announcement';
 import { CenteredMessage } from './CenteredMessage';
 
 interface ErrorStateProps {
@@ -23,6 +24,7 @@ export function ErrorState({ icon = CloudAlert, title, message, onRetry }: Error
     <View aria-live="polite" style={tw`grow items-center justify-center gap-4 px-4 py-8`}>
       <CenteredMessage artwork={<IconTile icon={icon} size={64} />} title={title} message={message} />
       {onRetry && <Button icon={RotateCw} label={t('common.retry')} onPress={() => onRetry()} />}
+      <Announcement message={title} isAnnouncedOnMount />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { ColorName } from '../../theme/colors';
 import type { FontWeight } from '../../theme/fonts';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getFontStyle, type FontOptions, type TextVariant } from '../../theme/typography';
+import { Announcement } from './Announcement';
 
 // React Native mirrors `left` and `right` in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
@@ -57,6 +58,7 @@ export function Text({
       style={[getFontStyle(theme, font), paragraphStyle, color && { color: theme.colors[color] }, style]}
     >
       <ParentFontContext value={font}>{children}</ParentFontContext>
+      {props['aria-live'] && typeof children === 'string' && <Announcement message={children} />}
     </NativeText>
   );
 }

@@ -1,8 +1,8 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { getLocales, type Locale } from 'react-native-localize';
-import { createNativeNetwork, nativeDevice, nativeLifecycle } from './nativeDevice';
+import { createNativeNetwork, nativeDevice, nativeLifecycle, nativeScreenReader } from './nativeDevice';
 
 describe('nativeDevice', () => {
   it('lists each preferred language once, in order', () => {
@@ -45,5 +45,15 @@ describe('nativeLifecycle', () => {
     }
 
     expect(listener.mock.calls.flat()).toEqual(['inactive', 'background', 'active']);
+  });
+});
+
+describe('nativeScreenReader', () => {
+  it('reports a screen reader that was on before the app started', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+    const isEnabled = await new Promise((resolve) => nativeScreenReader.subscribe(resolve));
+
+    expect(isEnabled).toBe(true);
   });
 });

@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import { getLocales, getTimeZone } from 'react-native-localize';
-import type { Device, Lifecycle, Network } from '../device';
+import type { Device, Lifecycle, Network, ScreenReader } from '../device';
 
 export const nativeDevice: Device = {
   getTimeZone: () => getTimeZone(),
@@ -24,6 +24,14 @@ export const nativeLifecycle: Lifecycle = {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active' || state === 'inactive' || state === 'background') listener(state);
     });
+    return () => subscription.remove();
+  },
+};
+
+export const nativeScreenReader: ScreenReader = {
+  subscribe(listener) {
+    void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
     return () => subscription.remove();
   },
 };

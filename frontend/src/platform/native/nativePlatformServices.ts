@@ -6,7 +6,7 @@ import { nativeBiometrics } from './nativeBiometrics';
 import { nativeCipher } from './nativeCipher';
 import { startCrashReporter } from './nativeCrashReporter';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
-import { createNativeNetwork, nativeDevice, nativeLifecycle } from './nativeDevice';
+import { createNativeNetwork, nativeDevice, nativeLifecycle, nativeScreenReader } from './nativeDevice';
 import { nativeFiles } from './nativeFiles';
 import { nativeHaptics } from './nativeHaptics';
 import { createNativeLocalNotifications } from './nativeLocalNotifications';
@@ -42,6 +42,7 @@ export function createNativePlatformServices(apiUrl: string): PlatformServices {
     permissions: nativePermissions,
     photoPicker: nativePhotoPicker,
     pushService: createSocketPushService(),
+    screenReader: nativeScreenReader,
     secretStore: nativeSecretStore,
     sharing: createNativeSharing(),
     speechRecognizer: createNativeSpeechRecognizer(),

@@ -3,6 +3,7 @@ import type { Status } from '@saanjh/contracts/social/statuses';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsScreenReaderEnabled } from '../../store/deviceStatus';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PullToClose } from './PullToClose';
 import { StatusPage } from './StatusPage';
@@ -20,7 +21,8 @@ export function StatusPlayer({ statuses, initialStatusId }: StatusPlayerProps): 
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { status, ...playlist } = useStatusPlaylist(statuses, initialStatusId);
-  const [isPaused, setIsPaused] = useState(false);
+  // A status would advance before a screen reader has reached its text.
+  const [isPaused, setIsPaused] = useState(useIsScreenReaderEnabled());
   const hasEnded = status === undefined;
 
   useEffect(() => {

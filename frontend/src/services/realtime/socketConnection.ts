@@ -33,6 +33,8 @@ export function runSocketConnection(accessToken: string, signal: AbortSignal): P
     function closeConnection(closeCode?: number): void {
       clearInterval(heartbeatTimer);
       if (readySocket === socket) readySocket = undefined;
+      // Android ignores close() on a socket that is still connecting, so that socket must not authenticate later.
+      socket.onopen = null;
       socket.onmessage = null;
       socket.close();
       if (closeCode === UNAUTHORIZED_CLOSE_CODE) reject(new RequestError('unauthorized', 401));

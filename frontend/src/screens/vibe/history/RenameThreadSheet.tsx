@@ -1,7 +1,8 @@
 import { MAX_THREAD_TITLE_LENGTH, threadUpdateSchema, type VibeThread } from '@saanjh/contracts/vibe/threads';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { FormInput } from '../../../components/controls/FormInput';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -9,6 +10,7 @@ import { renameThread } from '../../../services/vibe/threadMutations';
 
 export function RenameThreadSheet({ thread, onHidden }: { thread: VibeThread; onHidden(): void }): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [isVisible, setIsVisible] = useState(true);
   const [title, setTitle] = useState(thread.title);
   const renameMutation = useMutation({
@@ -22,6 +24,7 @@ export function RenameThreadSheet({ thread, onHidden }: { thread: VibeThread; on
       title={t('vibe.history.rename')}
       isVisible={isVisible}
       onClose={() => setIsVisible(false)}
+      onShown={() => inputRef.current?.focus()}
       onHidden={onHidden}
       footer={
         <Button
@@ -33,7 +36,7 @@ export function RenameThreadSheet({ thread, onHidden }: { thread: VibeThread; on
       }
     >
       <FormInput
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         returnKeyType="done"
         label={t('vibe.history.nameLabel')}

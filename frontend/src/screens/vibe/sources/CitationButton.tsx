@@ -2,8 +2,10 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { Text } from '../../../components/text/Text';
 import type { CitationSpan } from '../../../services/markdown/markdownTypes';
 import { findCitation } from '../../../services/vibe/sources';
+import { useIsScreenReaderEnabled } from '../../../store/deviceStatus';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { AnswerSourcesContext } from './answerSourcesContext';
 import { getSourceNumberSize, SourceNumber } from './SourceNumber';
@@ -17,16 +19,28 @@ export function CitationButton({ citation }: { citation: CitationSpan }): ReactN
   const { tw, fontScale } = useTheme();
   const { t } = useTranslation();
   const { citations, onSelectCitation } = useContext(AnswerSourcesContext);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const index = citation.sourceIndex;
   const isUnsupported = findCitation(citations, citation)?.supportStatus === 'unsupported';
   const { width, height } = getSourceNumberSize(fontScale, isUnsupported);
+  const label = t(isUnsupported ? 'vibe.citation.unsupportedLabel' : 'vibe.citation.label', { index });
+  const selectCitation = (): void => onSelectCitation?.(citation);
+
+  // VoiceOver skips a view inside text, and reaches only nested text that has a role.
+  if (isScreenReaderEnabled) {
+    return (
+      <Text role="link" color={isUnsupported ? 'warning' : 'primary'} onPress={selectCitation}>
+        {`(${label})`}
+      </Text>
+    );
+  }
 
   // A view inside text stands on the baseline. The pill hangs below its box, so that it does not stretch the line.
   return (
     <Touchable
-      aria-label={t(isUnsupported ? 'vibe.citation.unsupportedLabel' : 'vibe.citation.label', { index })}
+      aria-label={label}
       hitSlop={HIT_SLOP}
-      onPress={() => onSelectCitation?.(citation)}
+      onPress={selectCitation}
       style={{ width: width + 2 * SIDE_GAP, height: height * HEIGHT_ABOVE_BASELINE }}
     >
       <View style={tw`absolute inset-x-0 top-0 items-center`}>

@@ -72,7 +72,6 @@ export function CitationSheet({ source, citation, isCheckPending, onHidden }: Ci
       onHidden={onHidden}
       footer={
         <>
-          {' '}
           <IconText {...STATUS_STYLES[supportStatus]} weight="semibold" aria-live="polite">
             {t(
               !citation && isCheckPending ? 'vibe.stages.checking' : `vibe.citation.status.${supportStatus}`,
