@@ -3,6 +3,7 @@ import { askVibe, setSearchPages } from '../../backend/dev/testing/testVibe';
 import { expect, test } from '../support/fixtures';
 import { askVibeOnPhone, createUserWithJournalAccess, sendToVibe } from '../support/vibe';
 
+const MIN_WORD_WIDTH = 10;
 const SMALL_TALK = 'Hello';
 const LONG_ANSWER = `First line.\n\n${'A line.\n\n'.repeat(50)}Last line.`;
 const SLOW_LONG_ANSWER = { nextModelResponse: LONG_ANSWER, tokenDelayMs: 100 };
@@ -39,6 +40,20 @@ test('a citation with a changed number is marked, and its sheet quotes the page'
   await phone.getButton('Source 1, which doesn’t say this').click();
 
   await expect(phone.page.getByRole('dialog')).toContainText('costs ₹40');
+});
+
+test('a citation marker never starts a line', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  const wordsOfEveryLength = Array.from({ length: 60 }, (_, index) => 'z'.repeat(2 + ((index * 7) % 11)));
+  backend.fakes.state.nextModelResponse = wordsOfEveryLength.map((word) => `${word} [1].`).join(' ');
+
+  await askVibeOnPhone(phone, 'How can I sleep better?');
+
+  const lineStartX = await phone.getText(/^zz$/).evaluate((firstWord) => firstWord.getBoundingClientRect().x);
+  const minMarkerX = await phone
+    .getButton(/^Source 1/)
+    .evaluateAll((markers) => Math.min(...markers.map((marker) => marker.getBoundingClientRect().x)));
+  expect(minMarkerX).toBeGreaterThan(lineStartX + MIN_WORD_WIDTH);
 });
 
 test('an image that retrieval did not return is never requested', async ({ backend, openPhone }) => {

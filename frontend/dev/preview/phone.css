@@ -96,3 +96,8 @@ body > [style*='safe-area-inset'] {
   src: local('Noto Sans Tamil Bold');
   unicode-range: U+0B80-0BFF;
 }
+
+/* Unicode allows no line break between a no-break character and an inline view, but Chromium breaks there. */
+span:has(> button) {
+  white-space: nowrap !important;
+}

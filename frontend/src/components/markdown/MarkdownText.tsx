@@ -1,4 +1,4 @@
-import { Fragment, useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import type { Span } from '../../services/markdown/markdownTypes';
 import { getSpanText } from '../../services/markdown/spans';
 import { CODE_FONT } from '../../theme/codeFont';
@@ -22,11 +22,11 @@ export function MarkdownText({
   function renderSpan(span: Span, index: number): ReactNode {
     if (span.type === 'citation') {
       return (
-        <Fragment key={index}>
+        <Text key={index}>
           {NARROW_NO_BREAK_SPACE}
           {CitationComponent && <CitationComponent citation={span} />}
           {WORD_JOINER}
-        </Fragment>
+        </Text>
       );
     }
     const { text, isBold, isItalic, isStruck, isCode } = span;

@@ -72,7 +72,7 @@ export function CitationSheet({ source, citation, isCheckPending, onHidden }: Ci
       onHidden={onHidden}
       footer={
         <>
-          <IconText {...STATUS_STYLES[supportStatus]} weight="semibold" aria-live="polite">
+          <IconText {...STATUS_STYLES[supportStatus]} maxScale={1.4} weight="semibold" aria-live="polite">
             {t(
               !citation && isCheckPending ? 'vibe.stages.checking' : `vibe.citation.status.${supportStatus}`,
             )}
