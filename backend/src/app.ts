@@ -3,10 +3,11 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
 import { NotFoundError } from './errors';
+import { FILE_ROUTE } from './integrations/storage/urlSigner';
 import { requireProfile, requireSession } from './middleware/authentication';
 import { createErrorHandler } from './middleware/errorHandler';
 import { parseJsonBody } from './middleware/jsonBody';
-import { limitRequestRate } from './middleware/rateLimits';
+import { limitAnonymousRate, limitRequestRate } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
 import type { FeatureModule } from './modules/featureModule';
 import { createAccountRouter } from './services/account/account.routes';
@@ -26,6 +27,8 @@ export function createApp(context: Context, modules: FeatureModule[]): Express {
   app.use(logRequests(logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ origin: settings.allowedOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+  // A signed URL can be repeated, and each upload is written to disk before a duplicate is refused.
+  app.put(FILE_ROUTE, limitAnonymousRate(context));
   app.use(integrations.storage.router);
   for (const router of modules.flatMap((module) => module.createPublicRouters?.(context) ?? []))
     app.use(router);

@@ -68,11 +68,10 @@ export async function startBackend(dependencies: BackendDependencies): Promise<B
 
   async function stop(): Promise<void> {
     socketServer.stop();
-    const activeWork = Promise.all([
-      once(httpServer.close(), 'close'),
-      context.backgroundTasks.waitUntilIdle(),
-      jobWorker.stop(),
-    ]);
+    // Requests and jobs start background tasks, so those are awaited last.
+    const activeWork = Promise.all([once(httpServer.close(), 'close'), jobWorker.stop()]).then(
+      context.backgroundTasks.waitUntilIdle,
+    );
     await Promise.race([activeWork, sleep(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false })]);
     httpServer.closeAllConnections();
     await eventBus.stop();

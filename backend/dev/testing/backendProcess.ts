@@ -1,10 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import getPort from 'get-port';
+import packageJson from '../../package.json';
 
-const ENTRY_POINT = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+const BACKEND_DIRECTORY = new URL('../..', import.meta.url);
+const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
+/** Node's arguments in `npm start`, which runs the output of `npm run build`. */
+export const BUILD_ARGUMENTS = packageJson.scripts.start.replace(/^.*node /, '').split(' ');
 const HOST = '127.0.0.1';
 const READY_POLL_INTERVAL_MS = 100;
 
@@ -21,8 +24,13 @@ function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 
-async function spawnBackend(environment: NodeJS.ProcessEnv, apiUrl: string): Promise<ChildProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT], {
+async function spawnBackend(
+  nodeArguments: string[],
+  environment: NodeJS.ProcessEnv,
+  apiUrl: string,
+): Promise<ChildProcess> {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: BACKEND_DIRECTORY,
     env: environment,
     stdio: 'inherit',
   });
@@ -35,11 +43,14 @@ async function spawnBackend(environment: NodeJS.ProcessEnv, apiUrl: string): Pro
 }
 
 /** Runs the production entry point in its own process. Pass a test backend's `environment` to share its data. */
-export async function startBackendProcess(environment: NodeJS.ProcessEnv): Promise<BackendProcess> {
+export async function startBackendProcess(
+  environment: NodeJS.ProcessEnv,
+  nodeArguments = SOURCE_ARGUMENTS,
+): Promise<BackendProcess> {
   const port = await getPort({ host: HOST });
   const apiUrl = `http://${HOST}:${port}`;
   const variables = { LOG_LEVEL: 'error', ...environment, HOST, API_PORT: String(port), PUBLIC_URL: apiUrl };
-  let child = await spawnBackend(variables, apiUrl);
+  let child = await spawnBackend(nodeArguments, variables, apiUrl);
 
   async function kill(): Promise<void> {
     if (hasExited(child)) return;
@@ -49,7 +60,7 @@ export async function startBackendProcess(environment: NodeJS.ProcessEnv): Promi
 
   async function restart(): Promise<void> {
     await kill();
-    child = await spawnBackend(variables, apiUrl);
+    child = await spawnBackend(nodeArguments, variables, apiUrl);
   }
 
   return { apiUrl, getProcessId: () => Number(child.pid), kill, restart };

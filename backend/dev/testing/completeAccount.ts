@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@saanjh/contracts/durations';
+import { storeCover } from '../../src/services/journal/recaps/coverStorage';
+import { drawLandscape } from '../illustrations';
 import type { TemporaryBackend } from './temporaryBackend';
 import { createTestChat, createTestGroup, postMessage } from './testChats';
 import { requestJournalReply, saveJournalMessage } from './testJournal';
@@ -23,6 +25,7 @@ async function addJournalData(backend: TemporaryBackend, user: TestUser): Promis
     })
     .expect(200);
   await backend.advanceTime(RECAP_DUE_DELAY_MS);
+  await storeCover(backend.context, user.id, await drawLandscape('A cover that awaits its purge'));
 }
 
 async function addVibeData(user: TestUser, friend: TestUser): Promise<void> {

@@ -9,9 +9,12 @@ import { startDevBackend, type DevBackend, type DevBackendOptions } from '../sta
 import type { TestLogin } from '../testLogins';
 import { createTestUser, type TestUser } from './testUser';
 
-export type TemporaryBackendOptions = Partial<
+export interface TemporaryBackendOptions extends Partial<
   Pick<DevBackendOptions, 'environment' | 'prepareData' | 'logger'>
->;
+> {
+  /** Runs on the empty database, before the backend migrates it. */
+  prepareDatabase?(databaseUrl: string): Promise<void>;
+}
 
 export interface TemporaryBackend extends DevBackend {
   databaseUrl: string;
@@ -30,6 +33,7 @@ export async function startTemporaryBackend(
   options: TemporaryBackendOptions = {},
 ): Promise<TemporaryBackend> {
   const databaseUrl = await createTemporaryDatabase();
+  await options.prepareDatabase?.(databaseUrl);
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'saanjh-storage-'));
   const logLines: string[] = [];
   const host = '127.0.0.1';

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { runAsUser } from '../../src/db/rowSecurity';
 import { getUserKeyPrefix } from '../../src/integrations/storage/objectStore';
 import { dumpTables } from './markerSearch';
 import type { TemporaryBackend } from './temporaryBackend';
@@ -12,4 +14,23 @@ export async function findUserData(
     tables: Object.keys(contentsByTable).filter((table) => contentsByTable[table]?.includes(userId)),
     fileKeys: await backend.context.integrations.storage.listKeys(getUserKeyPrefix(userId)),
   };
+}
+
+/** As text, every row that holds one of `ids` and that row-level security shows to `userId`. */
+export function listRowsWithIds(
+  { context }: TemporaryBackend,
+  userId: string,
+  ids: string[],
+): Promise<string[]> {
+  return runAsUser(context.db, userId, async (db) => {
+    const tables = await sql<{
+      name: string;
+    }>`select tablename as name from pg_tables where schemaname = 'public'`.execute(db);
+    const selections = tables.rows.map(({ name }) => sql`select item::text from ${sql.table(name)} as item`);
+    const { rows } = await sql<{ item: string }>`
+      select item from (${sql.join(selections, sql` union all `)}) as items
+      where item like any (${ids.map((id) => `%${id}%`)}) order by item
+    `.execute(db);
+    return rows.map(({ item }) => item);
+  });
 }

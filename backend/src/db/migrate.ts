@@ -18,11 +18,12 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
 }
 
+export function createMigrator(db: Database): Migrator {
+  return new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
+}
+
 /** Kysely holds an advisory lock while it migrates, so several processes may call this at once. */
 export async function migrateDatabase(db: Database): Promise<void> {
-  const { error } = await new Migrator({
-    db: db.withoutPlugins(),
-    provider: { getMigrations },
-  }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw error;
 }

@@ -7,7 +7,12 @@ const PROVIDER_TIMEOUT_MS = 5000;
 const CLOCK_TOLERANCE_SECONDS = 60;
 
 const discoveryDocumentSchema = z.object({ jwks_uri: z.url() });
-const claimsSchema = z.object({ sub: z.string().min(1), nonce: z.string(), name: z.string().catch('') });
+const claimsSchema = z.object({
+  sub: z.string().min(1),
+  nonce: z.string(),
+  azp: z.string().optional(),
+  name: z.string().catch(''),
+});
 
 // Every other jose error describes the token itself.
 const KEY_SET_ERROR_CODES = [errors.JOSEError.code, errors.JWKSTimeout.code, errors.JWKSInvalid.code];
@@ -63,6 +68,9 @@ export function createIdentityVerifier(): IdentityVerifier {
       const claims = claimsSchema.safeParse(await getVerifiedPayload(provider, idToken)).data;
       if (claims?.nonce !== nonce)
         throw new UnauthorizedError('idToken must have a subject and a matching nonce', 'sign_in_rejected');
+      // An issuer can list several of its clients in `aud`. `azp` names the one that received the token.
+      if (claims.azp !== undefined && claims.azp !== provider.clientId)
+        throw new UnauthorizedError(`azp of idToken must be ${provider.clientId}`, 'sign_in_rejected');
       return { subject: claims.sub, name: claims.name };
     },
   };

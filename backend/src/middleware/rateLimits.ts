@@ -21,6 +21,11 @@ export function limitRequestRate(
   };
 }
 
+/** For routes that take no access token. Each returned handler has its own count for each IP address. */
+export function limitAnonymousRate({ settings }: Context): RequestHandler {
+  return limitRequestRate(settings.rateLimits.anonymousRequestsPerMinute, (request) => request.ip ?? '');
+}
+
 function createAiLimiter({ pool }: Context, keyPrefix: string, points: number): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: pool,

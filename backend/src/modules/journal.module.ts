@@ -1,6 +1,7 @@
 import { EVERY_MINUTE } from '../jobs/jobWorker';
 import { createEntryRouter } from '../services/journal/entries/entry.routes';
 import { createPrivacyRouter } from '../services/journal/privacy/privacy.routes';
+import { purgeDueCovers } from '../services/journal/recaps/coverStorage';
 import { createRecapRouter } from '../services/journal/recaps/recap.routes';
 import { writeDueRecaps } from '../services/journal/recaps/recapJob.service';
 import { createReplyRouter } from '../services/journal/replies/reply.routes';
@@ -13,5 +14,8 @@ export const journalModule: FeatureModule = {
     createRecapRouter(context),
     createPrivacyRouter(context),
   ],
-  scheduledJobs: [{ name: 'write_due_recaps', cronSchedule: EVERY_MINUTE, run: writeDueRecaps }],
+  scheduledJobs: [
+    { name: 'write_due_recaps', cronSchedule: EVERY_MINUTE, run: writeDueRecaps },
+    { name: 'purge_due_covers', cronSchedule: EVERY_MINUTE, run: purgeDueCovers },
+  ],
 };

@@ -16,15 +16,16 @@ import { authenticateAccessToken, type ActiveSession } from '../services/auth/se
 import { BUS_RECONNECTED_TOPIC } from './eventBus';
 import { SESSION_ENDED_TOPIC, USER_EVENT_TOPIC, type SessionEnded, type UserEvent } from './userEvents';
 
-const MAX_FRAME_BYTES = 4096;
-const MAX_FRAMES_PER_HEARTBEAT = 2500;
+export const MAX_FRAME_BYTES = 4096;
+export const MAX_FRAMES_PER_HEARTBEAT = 2500;
+export const MAX_SOCKETS_PER_USER = 20;
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 
 // RFC 6455 close codes.
-const POLICY_VIOLATION = 1008;
+export const POLICY_VIOLATION = 1008;
 const INTERNAL_ERROR = 1011;
-const SERVICE_RESTART = 1012;
+export const SERVICE_RESTART = 1012;
 
 interface Connection {
   socket: WebSocket;
@@ -53,8 +54,10 @@ export function startSocketServer(
       throw new UnauthorizedError(`first frame must be auth; received ${event.type}`);
     const session = await authenticateAccessToken(context, event.accessToken);
     if (!connections.has(connection) || connection.session) return;
-    connection.session = session;
     const userConnections = connectionsByUserId.get(session.userId) ?? new Set();
+    // Each socket has its own frame limit, so more sockets would multiply it.
+    if (userConnections.size >= MAX_SOCKETS_PER_USER) return connection.socket.close(POLICY_VIOLATION);
+    connection.session = session;
     connectionsByUserId.set(session.userId, userConnections.add(connection));
     sendEvent(connection, { type: 'ready' });
   }

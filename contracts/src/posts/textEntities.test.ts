@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { extractHashtags, findTextEntities, MAX_HASHTAG_LENGTH } from './textEntities';
 
@@ -47,5 +48,45 @@ describe('findTextEntities', () => {
 
   it('adds https to a link with no scheme', () => {
     expect(findTextEntities('example.org/route')[0]?.value).toBe('https://example.org/route');
+  });
+});
+
+describe('any text', () => {
+  const RUN_OPTIONS = { seed: 9, numRuns: 500 };
+  // prettier-ignore
+  const FRAGMENTS = ['#', '＃', 'chai', 'பொங்கல்', 'ज़िंदगी', 'İ', '7', '_', ' ', '\n', '.', '(', ')', '\u200d', '🙏', 'https://', 'a.in/'];
+  const texts = fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 30, size: 'max' });
+
+  it('has entities whose values are the text of their ranges', () => {
+    fc.assert(
+      fc.property(texts, (text) => {
+        for (const { type, value, start, end } of findTextEntities(text)) {
+          const source = text.slice(start, end);
+          expect(value).toBeOneOf(type === 'hashtag' ? [source.slice(1)] : [source, `https://${source}`]);
+        }
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
+  it('keeps its hashtags when another line follows it', () => {
+    fc.assert(
+      fc.property(texts, texts, (first, second) => {
+        const expectedHashtags = new Set([...extractHashtags(first), ...extractHashtags(second)]);
+
+        expect(extractHashtags(`${first}\n${second}`)).toEqual([...expectedHashtags]);
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
+  it('has hashtags that read the same when they are typed again', () => {
+    fc.assert(
+      fc.property(texts, (text) => {
+        for (const hashtag of extractHashtags(text))
+          expect(extractHashtags(`#${hashtag}`)).toEqual([hashtag]);
+      }),
+      RUN_OPTIONS,
+    );
   });
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   findCitationMarkers,
@@ -51,5 +52,42 @@ describe('removeCitationMarkers', () => {
 describe('removeIncompleteMarker', () => {
   it('drops an unclosed marker at the end', () => {
     expect(removeIncompleteMarker('Rain [1]. Sun [1')).toBe('Rain [1]. Sun ');
+  });
+});
+
+describe('any markdown', () => {
+  const RUN_OPTIONS = { seed: 9, numRuns: 500 };
+  // prettier-ignore
+  const FRAGMENTS = ['[1]', '[2, 3]', '【४】', '[', ']', '12', '(https://a.example)', '`', '```', '\n', ' ', 'Rain.', '🙏'];
+  const markdowns = fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 30, size: 'max' });
+
+  it('is unchanged when each marker is replaced by its own text', () => {
+    fc.assert(
+      fc.property(markdowns, (markdown) => {
+        expect(replaceCitationMarkers(markdown, ({ start, end }) => markdown.slice(start, end))).toBe(
+          markdown,
+        );
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
+  it('has markers whose ranges hold their source numbers', () => {
+    fc.assert(
+      fc.property(markdowns, (markdown) => {
+        for (const { start, end, sourceIndexes } of findCitationMarkers(markdown))
+          expect(findSourceIndexes(markdown.slice(start, end))).toEqual(sourceIndexes);
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
+  it('has no marker inside a code fence', () => {
+    fc.assert(
+      fc.property(markdowns, (markdown) => {
+        expect(findCitationMarkers(`~~~\n${markdown}\n~~~`)).toEqual([]);
+      }),
+      RUN_OPTIONS,
+    );
   });
 });

@@ -49,6 +49,14 @@ create table journal_recap_weeks (
 create index on journal_recap_weeks (user_id, change_number);
 create index on journal_recap_weeks (due_date) where due_date is not null;
 
+-- Cover objects that no recap uses. A row stays until its object has been deleted.
+create table journal_cover_purges (
+  cover_key uuid primary key,
+  user_id uuid not null references users on delete cascade,
+  purge_at timestamptz not null
+);
+create index on journal_cover_purges (user_id);
+
 -- Content tables.
 
 create table journal_messages (

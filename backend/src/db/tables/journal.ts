@@ -44,6 +44,7 @@ export interface JournalTables {
     coverKey: string | null;
     createdAt: Date;
   };
+  journalCoverPurges: { coverKey: string; userId: string; purgeAt: Date };
   journalAccessRecords: {
     id: Generated<string>;
     userId: string;

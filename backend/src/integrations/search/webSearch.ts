@@ -19,6 +19,10 @@ const searchResponseSchema = z.object({
 });
 
 const MODERATE_SAFE_SEARCH = '1';
+const SETTINGS_HINTS: Record<number, string> = {
+  403: '; add json to search.formats in its settings.yml',
+  429: '; set server.limiter to false in its settings.yml',
+};
 
 /** SearXNG reads a term that starts with `!`, `:` or `<` as a command, and `!!` redirects to another site. */
 function removeCommandPrefixes(query: string): string {
@@ -43,7 +47,7 @@ export function createWebSearch(serverUrl: string, timeoutMs: number): WebSearch
     });
     const body = await response.text();
     if (!response.ok) {
-      const hint = response.status === 403 ? '; add json to search.formats in its settings.yml' : '';
+      const hint = SETTINGS_HINTS[response.status] ?? '';
       throw new UpstreamError('search_unavailable', `SearXNG answered ${response.status}${hint}`);
     }
     const { results, unresponsive_engines } = searchResponseSchema.parse(JSON.parse(body));

@@ -3,7 +3,7 @@ import { link, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/p
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { Router } from 'express';
-import { HttpError, NotFoundError } from '../../errors';
+import { HttpError, NotFoundError, UpstreamError } from '../../errors';
 import { UPLOAD_URL_LIFETIME_SECONDS, type ObjectStore } from './objectStore';
 import { FILE_ROUTE, type UrlSigner } from './urlSigner';
 
@@ -38,7 +38,9 @@ export function createDirectoryStore(rootDirectory: string, urlSigner: UrlSigner
     );
     // Unlike rename, link fails when its target exists.
     await writeAtomically(getFilePath(key), request, link).catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'EEXIST' ? new HttpError(412, 'conflict', `object ${key} already exists`) : error;
+      throw error.code === 'EEXIST'
+        ? new HttpError(412, 'conflict', `object ${key} already exists`)
+        : new UpstreamError('storage_unavailable', `object ${key} could not be written`, { cause: error });
     });
     response.end();
   });

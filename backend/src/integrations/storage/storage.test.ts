@@ -60,6 +60,19 @@ describe.each(Object.entries(environmentsByStoreName))('%s store', async (_store
     expect((await putBytes(target, Buffer.concat([BYTES, BYTES]))).status).toBe(403);
   });
 
+  it('refuses a chunked upload, which declares no length', async () => {
+    const { url, headers } = await storage.createUploadTarget(createKey(), CONSTRAINTS);
+
+    const response = await fetch(url, {
+      method: 'PUT',
+      headers,
+      body: new Blob([BYTES, BYTES]).stream(),
+      duplex: 'half',
+    });
+
+    expect(response.ok).toBe(false);
+  });
+
   it('refuses an upload of another content type', async () => {
     const target = await storage.createUploadTarget(createKey(), CONSTRAINTS);
     target.headers['Content-Type'] = 'text/html';

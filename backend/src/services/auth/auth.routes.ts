@@ -1,18 +1,15 @@
 import { refreshRequestSchema, signInRequestSchema, type AppConfig } from '@saanjh/contracts/account/auth';
 import { Router } from 'express';
 import type { Context } from '../../context';
-import { limitRequestRate } from '../../middleware/rateLimits';
+import { limitAnonymousRate } from '../../middleware/rateLimits';
 import { refreshSession, signOut } from './session.service';
 import { signInWithProvider } from './signIn.service';
 
 /** The routes that take no access token. */
 export function createAuthRouter(context: Context): Router {
-  const { authProviders, supportEmail, rateLimits } = context.settings;
+  const { authProviders, supportEmail } = context.settings;
   const router = Router();
-  router.use(
-    ['/config', '/auth'],
-    limitRequestRate(rateLimits.anonymousRequestsPerMinute, (request) => request.ip ?? ''),
-  );
+  router.use(['/config', '/auth'], limitAnonymousRate(context));
 
   router.get('/config', (_request, response) => {
     const hasTranscription = context.integrations.transcriber !== null;

@@ -53,6 +53,7 @@ describe('POST /auth/{provider}', () => {
   it.each([
     ['issuer', { iss: 'https://other.example' }],
     ['audience', { aud: 'another-app' }],
+    ['authorized party', { aud: ['saanjh', 'another-app'], azp: 'another-app' }],
     ['expiry', { exp: Math.floor(Date.now() / 1000) - 3600 }],
     ['nonce', { nonce: 'n2' }],
     ['subject', { sub: undefined }],

@@ -5,7 +5,8 @@ import {
   type DeletedAnswer,
 } from '../vibe/threads/journalAnswers.service';
 import { writeJournal, type JournalWriteScope } from './journalScope';
-import { deleteCovers } from './recaps/coverStorage';
+import { scheduleCoverPurges } from './recaps/coverPurge.repository';
+import { purgeDueCovers } from './recaps/coverStorage';
 import { deleteRecaps } from './recaps/recap.repository';
 import { discardRecap } from './recaps/recap.service';
 
@@ -29,11 +30,14 @@ export async function removeJournalText(
     async function discardDerivedContent(removedText: RemovedText): Promise<void> {
       const coverKeys =
         removedText === 'all' ? await deleteRecaps(scope) : await discardRecap(scope, removedText.localDate);
+      await scheduleCoverPurges(scope, coverKeys, context.clock.getCurrentTime());
       unusedCoverKeys.push(...coverKeys);
       deletedAnswers.push(...(await deleteJournalAnswers(scope, removedText)));
     }
     return remove({ ...scope, discardDerivedContent });
   });
-  deleteCovers(context, userId, unusedCoverKeys);
+  // No route serves a cover without its recap, so a storage outage need not fail the request.
+  if (unusedCoverKeys.length > 0)
+    context.backgroundTasks.startTask('purge_due_covers', () => purgeDueCovers(context));
   publishAnswerDeletions(context, userId, deletedAnswers);
 }

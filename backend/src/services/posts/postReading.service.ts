@@ -99,6 +99,16 @@ export async function getPost(context: Context, viewerId: string, postId: string
   return post;
 }
 
+/** Those of `postIds` that are not deleted, hidden by a moderator, or behind a block. */
+export async function getReadablePostIds(
+  context: Context,
+  viewerId: string,
+  postIds: string[],
+): Promise<Set<string>> {
+  if (postIds.length === 0) return new Set();
+  return new Set((await listReadablePosts(context.db, viewerId, postIds)).map((post) => post.id));
+}
+
 /** The post that an action on `postId` applies to: for a repost, its original. Throws 404 unless it is readable. */
 export async function getTargetPost(context: Context, viewerId: string, postId: string): Promise<PostRow> {
   const [post] = await listReadablePosts(context.db, viewerId, [postId]);

@@ -1,10 +1,8 @@
-import { userSummarySchema } from '@saanjh/contracts/account/users';
 import { letterBodySchema, MAX_LETTER_LENGTH } from '@saanjh/contracts/chat/letters';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { DeliveryTimeField } from '../../components/chat/DeliveryTimeField';
 import { Button } from '../../components/controls/Button';
 import { TextInput } from '../../components/controls/TextInput';
@@ -19,6 +17,7 @@ import { formatDateTime } from '../../i18n/dates';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { getPlatform } from '../../platform/platformServices';
+import { letterDraftSchema, type LetterDraft } from '../../services/chat/letterDraft';
 import { editLetter, getLetterDraftName, scheduleLetter } from '../../services/chat/letters';
 import { getSuggestedDeliveryTime } from '../../services/chat/letterTimes';
 import { reportUnexpectedError } from '../../services/errorReports';
@@ -28,11 +27,6 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { LetterPaper } from './LetterPaper';
 import { RecipientField } from '../../components/chat/RecipientField';
 
-/** The fields that the member has changed. */
-const letterDraftSchema = z
-  .object({ recipient: userSummarySchema, body: z.string(), deliverAt: z.string() })
-  .partial();
-type LetterDraft = z.infer<typeof letterDraftSchema>;
 const EMPTY_DRAFT: LetterDraft = {};
 
 export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEditor'>): ReactNode {

@@ -5,7 +5,7 @@ import { saveDraft } from '../../services/storage/drafts';
 const DRAFT_NAME = 'story';
 
 /** What the member typed in Story studio. `newCharacter` is the name that is still in the input. */
-const storyDraftSchema = z.object({
+export const storyDraftSchema = z.object({
   theme: z.string(),
   characters: z.array(z.string()),
   newCharacter: z.string(),

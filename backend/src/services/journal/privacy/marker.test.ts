@@ -3,6 +3,9 @@ import { DAY_MS, HOUR_MS } from '@saanjh/contracts/durations';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { findMarkerLocations } from '../../../../dev/testing/markerSearch';
+import { ROUTE_TABLE } from '../../../../dev/testing/routeTable/routeTable';
+import { createScenario } from '../../../../dev/testing/routeTable/scenario';
+import { sendRouteRequest } from '../../../../dev/testing/routeTable/sendRequest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import {
   getJournalChanges,
@@ -11,9 +14,13 @@ import {
 } from '../../../../dev/testing/testJournal';
 import type { TestSocket } from '../../../../dev/testing/testSocket';
 import type { TestUser } from '../../../../dev/testing/testUser';
+import { askVibe, confirmTestAction, listModelRequests } from '../../../../dev/testing/testVibe';
 import { runAsUser } from '../../../db/rowSecurity';
 import { getUserKeyPrefix } from '../../../integrations/storage/objectStore';
 import { sendPush } from '../../push/notification.service';
+import { DRAFT_SCHEMA_NAME } from '../../vibe/prompts/draftAction.prompt';
+import { MEMORY_SCHEMA_NAME } from '../../vibe/prompts/extractMemories.prompt';
+import { QUERY_SCHEMA_NAME } from '../../vibe/prompts/writeQueries.prompt';
 
 const backend = await startTestBackend();
 const { context, fakes } = backend;
@@ -79,6 +86,69 @@ describe('a marker phrase in a journal', () => {
     const storedBytes = (await storage.getObject(objectKey)) ?? undefined;
 
     await expect(sharp(storedBytes).metadata()).rejects.toThrow('unsupported image format');
+  });
+});
+
+describe('a marker phrase that Vibe has read from a journal', () => {
+  /** After an answer that quotes the marker, asks for everything that leaves a thread, and reports each answer. */
+  async function exerciseVibe(friend: TestUser): Promise<void> {
+    await user.patch('/me', { memoryEnabled: true });
+    await user.patch('/journal/settings', { vibeAccessEnabled: true });
+    await saveJournalMessage(user, { text: `At the lake I saw a ${marker}.` });
+    const { threadId, content } = await askVibe(user, 'What did I write in my journal about the lake?');
+    expect(content).toContain(marker);
+
+    const followUps = [
+      'What did I write in my journal about the lake?',
+      'Tell me more',
+      'When should I visit Hampi?',
+      'Search the feed for that',
+      'Remember that I like it',
+      'Post that',
+      `Send that to @${friend.handle}`,
+      `Write @${friend.handle} a letter in 2 hours saying that`,
+      'Draw that',
+    ];
+    for (const text of followUps) {
+      const { id: targetId, action } = await askVibe(user, text, { threadId });
+      if (action) await confirmTestAction(user, action);
+      await user.post('/reports', { id: randomUUID(), targetType: 'vibe_answer', targetId, reason: 'other' });
+    }
+  }
+
+  it('reaches only the socket of its owner, as the tokens of an answer', async () => {
+    await exerciseVibe(await backend.createUser());
+
+    const markedEvents = socket.events.filter((event) => JSON.stringify(event).includes(marker));
+    expect(markedEvents.filter(({ type }) => type !== 'vibe.token')).toEqual([]);
+    expect((await findMarker()).filter((location) => location !== 'socket events and pushes')).toEqual([]);
+  });
+
+  it('is in no model call that writes a search query, a draft or a memory', async () => {
+    await exerciseVibe(await backend.createUser());
+
+    const requestLists = [QUERY_SCHEMA_NAME, DRAFT_SCHEMA_NAME, MEMORY_SCHEMA_NAME].map((schemaName) =>
+      listModelRequests(backend, schemaName),
+    );
+    expect(requestLists).not.toContainEqual([]);
+    expect(JSON.stringify(requestLists)).not.toContain(marker);
+  });
+
+  // Reports, memories and thread titles are stored as ciphertext, so only a response can reveal a leak into them.
+  it('is returned by no route outside the journal and its thread, also to staff', async () => {
+    const scenario = await createScenario(backend, user);
+    await exerciseVibe(scenario.friend);
+
+    const markedRoutes: string[] = [];
+    for (const [route, , prepareRequest] of ROUTE_TABLE.filter(([route]) => route.startsWith('GET'))) {
+      const { text } = await sendRouteRequest(backend.apiUrl, route, {
+        caller: user,
+        ...(await prepareRequest(scenario)),
+      });
+      if (text.includes(marker)) markedRoutes.push(route);
+    }
+
+    expect(markedRoutes).toEqual(['GET /journal/entries', 'GET /journal/changes']);
   });
 });
 

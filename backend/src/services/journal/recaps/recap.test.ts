@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@saanjh/contracts/durations';
 import type { RecapWeek } from '@saanjh/contracts/journal/recaps';
 import sharp from 'sharp';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import {
   getJournalChanges,
@@ -186,6 +186,17 @@ describe('a written recap', () => {
     await user.delete(`/journal/messages/${message.id}`);
 
     expect(await getRecapWeek()).toMatchObject({ status: 'none', recap: null });
+  });
+
+  it('loses its cover object after a failed deletion', async () => {
+    const { storage } = backend.context.integrations;
+    vi.spyOn(storage, 'deleteObjects').mockRejectedValueOnce(new Error('injected fault'));
+    await eraseJournal();
+    await backend.context.backgroundTasks.waitUntilIdle();
+
+    await backend.advanceTime(MINUTE_MS);
+
+    expect(await storage.listKeys(getUserKeyPrefix(user.id))).toEqual([]);
   });
 
   it('loses its cover object when the journal is erased', async () => {

@@ -6,8 +6,9 @@ import { listEntries } from '../entries/entry.repository';
 import { readJournal, writeJournal, type JournalWriteScope } from '../journalScope';
 import { recordAccess } from '../privacy/accessRecord.service';
 import { getJournalSettings } from '../privacy/settings.service';
+import { cancelCoverPurge } from './coverPurge.repository';
 import { createCoverPrompt, type CoverScene } from './coverScene';
-import { deleteCovers, storeCover } from './coverStorage';
+import { storeCover } from './coverStorage';
 import * as recapRepository from './recap.repository';
 import { createRecapRequest } from './recapPrompt';
 import { findWeek, updateWeek, type RecapWeekRow } from './recapWeek.repository';
@@ -73,14 +74,10 @@ async function writeRecapCover(context: Context, week: RecapWeekRow, scene: Cove
     size: '1536x1024',
   });
   const coverKey = await storeCover(context, week.userId, image);
-  let isStored = false;
-  try {
-    isStored = await writeIfCurrent(context, week, (scope) =>
-      recapRepository.setCoverKey(scope, week.id, coverKey),
-    );
-  } finally {
-    if (!isStored) deleteCovers(context, week.userId, [coverKey]);
-  }
+  await writeIfCurrent(context, week, async (scope) => {
+    await recapRepository.setCoverKey(scope, week.id, coverKey);
+    await cancelCoverPurge(scope, coverKey);
+  });
 }
 
 /** The text is stored first, so a failed cover does not hold it back, and a retry repeats only what is missing. */

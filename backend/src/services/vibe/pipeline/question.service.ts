@@ -9,6 +9,7 @@ import { consumeAiQuota } from '../../../middleware/rateLimits';
 import { getAccount } from '../../account/account.service';
 import { findPastedUrls } from '../sources/pastedUrls';
 import { waitUntilAnswerEnds } from '../threads/answer.service';
+import { withholdAnswersOfUnreadablePosts } from '../threads/postAnswers.service';
 import { startTurn, type StartedTurn } from '../threads/turnStart';
 import { answerTurn } from './answerTurn';
 import { startAnswerWriter } from './answerWriter';
@@ -54,7 +55,7 @@ async function writeAnswer(
       mode: request.mode,
       isSpoken: request.isSpoken ?? false,
       chosenLanguage: request.language ?? account.vibeLanguage,
-      history: createHistory(earlierMessages),
+      history: createHistory(await withholdAnswersOfUnreadablePosts(context, account.id, earlierMessages)),
       openDraft,
       signal,
       sendEvent,

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
-import { createTestFollower, createTestPost } from '../../../../dev/testing/testPosts';
-import { askVibe } from '../../../../dev/testing/testVibe';
+import { createTestFollower, createTestPost, createUniqueWord } from '../../../../dev/testing/testPosts';
+import { askVibe, fetchThreadMessages, listModelRequests } from '../../../../dev/testing/testVibe';
 
 const backend = await startTestBackend();
 const author = await backend.createUser({ displayName: 'Farida Sheikh' });
@@ -21,6 +21,51 @@ describe('feed sources', () => {
     const follower = await createTestFollower(backend, author);
 
     expect((await askVibe(follower, 'What is new in my feed?')).sources).toMatchObject([{ postId: post.id }]);
+  });
+});
+
+describe('a stored answer', () => {
+  async function createAnswerFromPost() {
+    const [poster, reader] = await Promise.all([backend.createUser(), backend.createUser()]);
+    const topic = createUniqueWord();
+    const { id: postId } = await createTestPost(poster, { text: `The ${topic} kiln is fired at dawn.` });
+    const { threadId, content } = await askVibe(reader, `Search the feed for ${topic}`);
+    expect(content).toContain('kiln');
+    return { poster, reader, postId, threadId };
+  }
+
+  const WITHHELD_ANSWER = {
+    content: '',
+    sources: [],
+    citations: [],
+    state: 'failed',
+    errorCode: 'post_unavailable',
+  };
+
+  it('is withheld after its post is deleted', async () => {
+    const { poster, reader, postId, threadId } = await createAnswerFromPost();
+
+    await poster.delete(`/posts/${postId}`);
+
+    expect((await fetchThreadMessages(reader, threadId))[1]).toMatchObject(WITHHELD_ANSWER);
+  });
+
+  it('is withheld after the author of its post blocks the member', async () => {
+    const { poster, reader, threadId } = await createAnswerFromPost();
+
+    await poster.put(`/users/${reader.id}/block`);
+
+    expect((await fetchThreadMessages(reader, threadId))[1]).toMatchObject(WITHHELD_ANSWER);
+  });
+
+  it('leaves the context of the model after its post is deleted', async () => {
+    const { poster, reader, postId, threadId } = await createAnswerFromPost();
+    await poster.delete(`/posts/${postId}`);
+    backend.resetFakes();
+
+    await askVibe(reader, 'Thank you', { threadId });
+
+    expect(JSON.stringify(listModelRequests(backend))).not.toContain('kiln');
   });
 });
 

@@ -10,6 +10,7 @@ import {
   getDownloadUrlExpiry,
   type UrlSigner,
 } from '../../../integrations/storage/urlSigner';
+import { limitAnonymousRate } from '../../../middleware/rateLimits';
 
 const PROXY_PATH = '/vibe/images';
 const SIGNATURE_SCOPE = 'GET source image';
@@ -46,13 +47,14 @@ async function fetchThumbnail(context: Context, url: string): Promise<Buffer> {
 
 export function createImageProxyRouter(context: Context): Router {
   const signer = createProxySigner(context);
-  const fileRouter = Router().get(FILE_ROUTE, async (request, response) => {
-    const url = Buffer.from(signer.verifyRequest(request, SIGNATURE_SCOPE), 'base64url').toString();
-    const thumbnail = await fetchThumbnail(context, url);
-    response
-      .set('Cache-Control', `private, max-age=${DAY_MS / SECOND_MS}`)
-      .type('jpeg')
-      .send(thumbnail);
-  });
-  return Router().use(PROXY_PATH, fileRouter);
+  return Router()
+    .use(PROXY_PATH, limitAnonymousRate(context))
+    .get(`${PROXY_PATH}${FILE_ROUTE}`, async (request, response) => {
+      const url = Buffer.from(signer.verifyRequest(request, SIGNATURE_SCOPE), 'base64url').toString();
+      const thumbnail = await fetchThumbnail(context, url);
+      response
+        .set('Cache-Control', `private, max-age=${DAY_MS / SECOND_MS}`)
+        .type('jpeg')
+        .send(thumbnail);
+    });
 }

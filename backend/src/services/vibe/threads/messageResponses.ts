@@ -7,6 +7,7 @@ import { createActionResponse, getActionReferences } from '../actions/actionResp
 import { listMemoriesByAnswer } from '../memory/memory.repository';
 import { signImageUrls } from '../sources/imageProxy';
 import type { StoredMessage } from './message.repository';
+import { withholdAnswersOfUnreadablePosts } from './postAnswers.service';
 
 /** Adds to each answer what other tables hold: its card, its people and its memories. */
 export async function createMessageResponses(
@@ -34,7 +35,8 @@ export async function createMessageResponses(
     storedMessages.flatMap(({ personIds }) => personIds),
   );
 
-  return storedMessages.map(({ message, personIds }) => {
+  const readableMessages = await withholdAnswersOfUnreadablePosts(context, userId, storedMessages);
+  return readableMessages.map(({ message, personIds }) => {
     if (message.role === 'user') return message;
     const action = actions.find(({ questionId }) => questionId === message.questionId);
     return {

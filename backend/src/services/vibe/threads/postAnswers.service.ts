@@ -1,0 +1,37 @@
+import type { Context } from '../../../context';
+import { getReadablePostIds } from '../../posts/postReading.service';
+import type { StoredMessage } from './message.repository';
+
+function listSourcePostIds({ message }: StoredMessage): string[] {
+  if (message.role === 'user') return [];
+  return message.sources.flatMap((source) => (source.kind === 'post' ? source.postId : []));
+}
+
+/**
+ * Empties each answer that was written from a post which `userId` can no longer read. The whole text goes, because
+ * the model can repeat a post in a sentence that has no marker. Nothing is stored, so unblocking restores the answer.
+ */
+export async function withholdAnswersOfUnreadablePosts(
+  context: Context,
+  userId: string,
+  storedMessages: StoredMessage[],
+): Promise<StoredMessage[]> {
+  const readableIds = await getReadablePostIds(context, userId, storedMessages.flatMap(listSourcePostIds));
+  return storedMessages.map((stored) => {
+    const { message } = stored;
+    if (message.role === 'user' || listSourcePostIds(stored).every((id) => readableIds.has(id)))
+      return stored;
+    return {
+      ...stored,
+      message: {
+        ...message,
+        content: '',
+        sources: [],
+        images: [],
+        citations: [],
+        state: 'failed',
+        errorCode: 'post_unavailable',
+      },
+    };
+  });
+}
