@@ -26,9 +26,9 @@ export function ComposerToolbar(): ReactNode {
   const [isImageSheetVisible, setIsImageSheetVisible] = useState(false);
   return (
     <View
-      style={tw`flex-row flex-wrap items-center justify-between gap-x-2 border-t border-border py-1.5 pe-4 ps-3.5`}
+      style={tw`flex-row flex-wrap items-center justify-end gap-x-2 border-t border-border py-1.5 pe-4 ps-3.5`}
     >
-      <View style={tw`shrink flex-row flex-wrap items-center gap-x-1`}>
+      <View style={tw`shrink grow flex-row flex-wrap items-center gap-x-1`}>
         <IconButton
           icon={Images}
           variant="subtle"
