@@ -1,4 +1,4 @@
-// Installs the URL, TextDecoder and fetch globals before any other module reads them.
+// Installs the URL and TextDecoder globals before any other module reads them.
 import 'expo';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';

@@ -1,7 +1,6 @@
 // These packages publish ES modules, Flow or TypeScript.
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
-  '@formatjs',
   '@react-native',
   '@react-navigation',
   '@shopify',

@@ -11,7 +11,7 @@ const require = createRequire(import.meta.url);
 /** These bundles are checked and never shipped, so they build without a deployed backend. */
 const FALLBACK_API_URL = 'https://api.saanjh.invalid';
 
-const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
+const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names', '-fno-inline'];
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',

@@ -1,4 +1,5 @@
-import './pluralRules';
+// Hermes has no Intl.PluralRules. The polyfill has no Sanskrit, which takes the rules of English.
+import 'intl-pluralrules';
 import type { LanguageCode } from '@saanjh/contracts/languages';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

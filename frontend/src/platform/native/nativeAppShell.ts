@@ -11,6 +11,7 @@ import { DEFAULT_ICON_THEME_ID, getAndroidAliasName, getIosIconName } from './ap
 
 const MAX_BLUR_INTENSITY = 1;
 
+// Android does not link expo-alternate-app-icons. Metro's inline requires load it only when this function runs.
 async function setIosIcon(themeId: ThemeId): Promise<void> {
   const alternateIconName = themeId === DEFAULT_ICON_THEME_ID ? null : getIosIconName(themeId);
   // iOS announces an icon change with an alert, so skip a call that changes nothing.
