@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { getErrorCode, type AppErrorCode } from '../services/api/requestError';
 
 export function getErrorCodeMessage(code: AppErrorCode): string {
-  return t(`errors.${code}`, { defaultValue: t('errors.internal_error') });
+  return t(`errors.${code}`);
 }
 
 /** What happened, in the member's words. */

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import type { LanguageCode } from '@saanjh/contracts/languages';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import english from './locales/en';
+import english from './locales/en.json';
 import { formatNumber } from './numbers';
 import { TRANSLATION_LOADERS } from './translations';
 
