@@ -46,6 +46,8 @@ test('acceptance 11: a theme changes the colours and the app icon, and Tamil cha
 
   await openSetting(phone, 'App language');
   await selectOption(phone, 'Tamil');
+  await phone.navigateTo('Tabs');
+  await expect(phone.page.getByRole('tab', { name: 'முகப்பு' })).toBeVisible();
   await expect
     .poll(async () => (await user.get('/me')).body)
     .toMatchObject({ themeId: 'peacock', appLanguage: 'ta' });
