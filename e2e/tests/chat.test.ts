@@ -6,6 +6,7 @@ import {
   setUpGroup,
 } from '../../backend/dev/testing/testChats';
 import type { TestUser } from '../../backend/dev/testing/testUser';
+import { failRequests } from '../support/apiFaults';
 import { getMessageInput, getTextBubbles, openMessageMenu, openRoom, sendText } from '../support/chatActions';
 import { expect, test } from '../support/fixtures';
 
@@ -36,6 +37,22 @@ test('acceptance 12: a message is queued in airplane mode and sent on reconnect'
   await recipientPhone.openTab('Chats, 1 unread');
   await recipientPhone.getText('Same time on Sunday?').click();
   await expect(getMark('Opened')).toBeVisible();
+});
+
+test('a chat whose history never loaded still shows a message queued offline', async ({
+  backend,
+  openPhone,
+}) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  await sendNumberedMessages(sender, chatId, 2);
+  const phone = await openPhone(recipient, { preparePage: (page) => failRequests(page, /\/messages$/) });
+  await phone.openTab('Chats');
+  await phone.getText('Line 2.').click();
+
+  await phone.setDevice({ isOnline: false });
+  await sendText(phone, 'On my way');
+
+  await expect(getTextBubbles(phone)).toHaveText([/Line 2/, /On my way.*Queued/]);
 });
 
 test('a message whose response is lost after its event arrived shows once', async ({

@@ -34,6 +34,8 @@ create table conversation_members (
 ) with (fillfactor = 70);
 create index on conversation_members (user_id);
 
+-- The thresholds delay statistics until an index scan is cheapest. A statement that was prepared while the table was
+-- known to be tiny would keep its sequential scan through a burst of messages.
 create table messages (
   id uuid primary key,
   conversation_id uuid not null references conversations on delete cascade,
@@ -50,7 +52,7 @@ create table messages (
   revision integer,
   created_at timestamptz not null,
   unique (conversation_id, sequence_number)
-);
+) with (autovacuum_analyze_threshold = 1000, autovacuum_vacuum_threshold = 1000);
 create index on messages (sender_id);
 create index on messages (media_key) where media_key is not null;
 create index on messages (conversation_id, revision) where revision is not null;

@@ -10,7 +10,7 @@ import { QueryFallback } from '../../components/states/QueryFallback';
 import { IconText } from '../../components/text/IconText';
 import type { ScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/api/requestError';
-import { evictConversation } from '../../services/chat/conversationCache';
+import { evictConversation } from '../../services/chat/conversationActions';
 import { useConversation } from '../../services/chat/conversationQueries';
 import { useQueuedMessages } from '../../services/chat/messageOutbox';
 import { createPlaceholderTimeline } from '../../services/chat/timeline';

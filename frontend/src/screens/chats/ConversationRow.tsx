@@ -47,7 +47,7 @@ export const ConversationRow = memo(function ConversationRow({
       <ConversationAvatar conversation={conversation} size={52} />
       <View style={tw`flex-1 gap-0.5`}>
         <View style={tw`flex-row items-center justify-between gap-2`}>
-          <Text variant="section" numberOfLines={isLargeText ? 2 : 1} maxScale={1.4} style={tw`shrink`}>
+          <Text variant="section" numberOfLines={isLargeText ? 2 : 1} maxScale={1.4} style={tw`flex-1`}>
             {title}
           </Text>
           {lastMessage && (

@@ -13,7 +13,7 @@ import { getOutboxItems } from '../outbox/outboxStorage';
 import { CHAT_KEYS } from './chatKeys';
 import { cacheReadPosition, updateConversation } from './conversationCache';
 import { getListedConversations } from './conversationQueries';
-import { messageOutboxKind, type RoomMessage } from './messageOutbox';
+import { discardQueuedMessages, messageOutboxKind, type RoomMessage } from './messageOutbox';
 import { refreshQueries } from './refreshQueries';
 
 async function createConversation(data: NewConversation): Promise<Conversation> {
@@ -89,4 +89,12 @@ export async function deleteMessage({ id, conversationId, outboxItem }: RoomMess
   if (isStillQueued) return discardItem(messageOutboxKind, outboxItem);
   await callApi({ method: 'DELETE', url: `/messages/${id}` });
   refreshConversation(conversationId);
+}
+
+/** Deletes the phone's copy of a conversation to which the member no longer belongs. */
+export function evictConversation(id: string): void {
+  discardQueuedMessages(id);
+  for (const queryKey of [CHAT_KEYS.conversation(id), CHAT_KEYS.timeline(id), CHAT_KEYS.members(id)]) {
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+  }
 }

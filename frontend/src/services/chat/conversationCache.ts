@@ -58,10 +58,3 @@ export function cacheReadPosition(conversationId: string, sequenceNumber: number
     unreadCount: sequenceNumber >= (lastMessage?.sequenceNumber ?? 0) ? 0 : unreadCount,
   }));
 }
-
-/** Deletes the phone's copy of a conversation to which the member no longer belongs. */
-export function evictConversation(id: string): void {
-  for (const queryKey of [CHAT_KEYS.conversation(id), CHAT_KEYS.timeline(id), CHAT_KEYS.members(id)]) {
-    queryClient.removeQueries({ queryKey, type: 'inactive' });
-  }
-}

@@ -11,8 +11,9 @@ import { callApi } from '../api/apiClient';
 import { createId } from '../ids';
 import { localFileSchema, localPhotoSchema } from '../media/localFiles';
 import { uploadFile } from '../media/uploads';
-import { enqueueItem, useOutboxItems } from '../outbox/outbox';
-import type { OutboxItem, OutboxKind } from '../outbox/outboxItem';
+import { discardItem, enqueueItem, useOutboxItems } from '../outbox/outbox';
+import { isItemOfKind, type OutboxItem, type OutboxKind } from '../outbox/outboxItem';
+import { getOutboxItems } from '../outbox/outboxStorage';
 import { cacheMessage } from './conversationCache';
 
 export const voiceDraftSchema = z.object({
@@ -85,6 +86,13 @@ export function enqueueMessage(conversationId: string, content: OutgoingContent)
     queueName: getQueueName(conversationId),
     payload: { conversationId, content },
   });
+}
+
+export function discardQueuedMessages(conversationId: string): void {
+  for (const item of getOutboxItems()) {
+    if (isItemOfKind(item, messageOutboxKind) && item.payload.conversationId === conversationId)
+      discardItem(messageOutboxKind, item);
+  }
 }
 
 export function createLocalVoiceNote(recording: Recording): VoiceNote {
