@@ -8,6 +8,7 @@ import { combineSubscriptions } from '../services/subscriptions';
 import { startAnswerRecovery } from '../services/vibe/answerRecovery';
 import { useCurrentThread } from '../services/vibe/currentThread';
 import { useLiveTurns } from '../services/vibe/liveTurns';
+import { startUnsentQuestionRecovery } from '../services/vibe/unsentQuestions';
 import { MODAL_SCREEN_OPTIONS, type AppFeature } from './appFeature';
 
 function clearVibeState(): void {
@@ -23,5 +24,6 @@ export const vibeFeature: AppFeature = {
     VibeHistory: { component: withLockGate(HistoryScreen) },
     VoiceMode: { component: withLockGate(VoiceScreen), options: MODAL_SCREEN_OPTIONS },
   },
-  startSession: () => combineSubscriptions([startAnswerRecovery(), clearVibeState]),
+  startSession: () =>
+    combineSubscriptions([startAnswerRecovery(), startUnsentQuestionRecovery(), clearVibeState]),
 };

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { getErrorCodeMessage } from '../../i18n/errorMessages';
-import { restoreUnsentQuestion } from '../../services/vibe/questionDraft';
 import type { AnsweredTurn } from '../../services/vibe/turns';
+import { editUnsentQuestion } from '../../services/vibe/unsentQuestions';
 
 interface AnswerProblemProps {
   turn: AnsweredTurn;
@@ -38,7 +38,7 @@ export function AnswerProblem({ turn, onRetry }: AnswerProblemProps): ReactNode 
             isCompact
             variant="plain"
             label={t('common.edit')}
-            onPress={() => restoreUnsentQuestion(turn)}
+            onPress={() => editUnsentQuestion(turn)}
           />
         )}
         {retryButton}

@@ -12,7 +12,7 @@ import { ensurePermission } from '../../services/permissions';
 import { useCurrentThread } from '../../services/vibe/currentThread';
 import { useIsAnswering } from '../../services/vibe/liveTurns';
 import { QUESTION_DRAFT_NAME } from '../../services/vibe/questionDraft';
-import { askQuestion, stopAnswer } from '../../services/vibe/questions';
+import { askDraftQuestion, stopAnswer } from '../../services/vibe/questions';
 import { stopReadingAloud } from '../../services/voice/readAloud';
 import { isOnline } from '../../store/deviceStatus';
 import { showToast } from '../../store/toasts';
@@ -27,8 +27,7 @@ export function VibeComposer({ inputRef }: { inputRef: Ref<TextInput> }): ReactN
 
   function sendQuestion(question: string): void {
     stopReadingAloud();
-    askQuestion(question);
-    setText('');
+    askDraftQuestion(question);
     Keyboard.dismiss();
   }
 

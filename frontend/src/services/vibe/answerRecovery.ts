@@ -18,6 +18,7 @@ import {
   type AnswerAddress,
 } from './liveTurns';
 import { mergeCheckpoint, type Turn } from './turns';
+import { markQuestionReceived } from './unsentQuestions';
 import { cacheLatestTurn, refreshMessages, refreshThreads } from './vibeQueries';
 
 // A backend that was killed mid-answer sends no `vibe.done`; only a read shows that the answer failed.
@@ -52,6 +53,7 @@ export function requestStop({ answerId }: AnswerAddress): void {
 export async function fetchStoredAnswer(address: AnswerAddress): Promise<void> {
   try {
     const storedAnswer = await callApi({ url: `/vibe/answers/${address.answerId}` }, vibeAnswerSchema);
+    markQuestionReceived(storedAnswer.questionId);
     if (storedAnswer.state !== 'streaming') return finishTurn(storedAnswer);
     // Stop was tapped while the server was unreachable.
     if (getLiveTurn(address)?.answer.state === 'stopped') return requestStop(address);

@@ -1,7 +1,5 @@
 import { t } from 'i18next';
 import { saveDraft, useDraftStore } from '../storage/drafts';
-import { removeLiveTurn } from './liveTurns';
-import type { Turn } from './turns';
 
 export const QUESTION_DRAFT_NAME = 'vibe/question';
 
@@ -24,8 +22,6 @@ export function insertStarter(starterName: StarterName): void {
   );
 }
 
-/** Moves a question that did not reach the server back into the composer. */
-export function restoreUnsentQuestion({ question }: Turn): void {
-  saveDraft(QUESTION_DRAFT_NAME, `${question.content}\n${getDraftText()}`.trim());
-  removeLiveTurn(question.threadId);
+export function prependToQuestionDraft(text: string): void {
+  saveDraft(QUESTION_DRAFT_NAME, [text, getDraftText()].filter(Boolean).join('\n'));
 }

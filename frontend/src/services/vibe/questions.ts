@@ -10,6 +10,7 @@ import { readEventStream } from '../api/eventStream';
 import { getErrorCode } from '../api/requestError';
 import { reportUnexpectedError } from '../errorReports';
 import { createId } from '../ids';
+import { saveDraft } from '../storage/drafts';
 import { applyLiveEvent, fetchStoredAnswer, finishTurn, requestStop } from './answerRecovery';
 import { getOrCreateThread, useCurrentThread } from './currentThread';
 import {
@@ -20,7 +21,9 @@ import {
   useLiveTurns,
   type AnswerAddress,
 } from './liveTurns';
+import { QUESTION_DRAFT_NAME } from './questionDraft';
 import type { Turn } from './turns';
+import { markQuestionReceived, storeUnsentQuestion } from './unsentQuestions';
 import { cacheLatestTurn } from './vibeQueries';
 
 type SpeechOptions = Pick<VibeStreamRequest, 'language' | 'isSpoken'>;
@@ -31,6 +34,7 @@ async function streamAnswer(request: VibeStreamRequest & AnswerAddress): Promise
   function handleEvent(event: VibeStreamEvent): void {
     if (!isAccepted) {
       isAccepted = true;
+      markQuestionReceived(request.messageId);
       // Stop was tapped before the server had an answer to stop.
       if (getLiveTurn(request)?.answer.state !== 'streaming') requestStop(request);
       updateLiveTurn(request, () => ({ transport: 'response' }));
@@ -75,19 +79,31 @@ function startTurn(question: VibeQuestion, answerId: string, speechOptions?: Spe
   return { threadId, answerId };
 }
 
+function createUnsentQuestion(text: string): VibeQuestion {
+  const { threadId } = getOrCreateThread();
+  const createdAt = getPlatform().clock.getCurrentTime().toISOString();
+  const question: VibeQuestion = { id: createId(), threadId, role: 'user', content: text, createdAt };
+  storeUnsentQuestion(question);
+  return question;
+}
+
+function sendQuestion(question: VibeQuestion, speechOptions?: SpeechOptions): AnswerAddress {
+  // A stopped turn stays live until the server confirms the stop, and must not vanish in the meantime.
+  const previousTurn = useLiveTurns.getState()[question.threadId];
+  if (previousTurn && previousTurn.transport !== 'none') cacheLatestTurn(previousTurn);
+  return startTurn(question, createId(), speechOptions);
+}
+
 /** Sends `text` to the current thread. */
 export function askQuestion(text: string, speechOptions?: SpeechOptions): AnswerAddress {
-  const { threadId } = getOrCreateThread();
-  // A stopped turn stays live until the server confirms the stop, and must not vanish in the meantime.
-  const previousTurn = useLiveTurns.getState()[threadId];
-  if (previousTurn && !previousTurn.sendErrorCode) cacheLatestTurn(previousTurn);
+  return sendQuestion(createUnsentQuestion(text), speechOptions);
+}
 
-  const createdAt = getPlatform().clock.getCurrentTime().toISOString();
-  return startTurn(
-    { id: createId(), threadId, role: 'user', content: text, createdAt },
-    createId(),
-    speechOptions,
-  );
+/** Sends the composer's `text` and clears its draft, in an order that keeps the text on disk at every moment. */
+export function askDraftQuestion(text: string): void {
+  const question = createUnsentQuestion(text);
+  saveDraft(QUESTION_DRAFT_NAME, undefined);
+  sendQuestion(question);
 }
 
 /** An unsent turn keeps its answer id, so the server replays the answer if the first request did arrive. */
