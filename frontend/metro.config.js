@@ -1,8 +1,11 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
+const babelConfigText = fs.readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8');
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.resolve(__dirname, '../node_modules'), path.resolve(__dirname, '../contracts')],
-  // Babel inlines the address, so a new one must invalidate the transform cache.
-  cacheVersion: `api-url:${process.env.SAANJH_API_URL}`,
+  // Metro's cache key covers neither the Babel config nor the address that Babel inlines.
+  cacheVersion: `${process.env.SAANJH_API_URL}\n${babelConfigText}`,
 });

@@ -16,7 +16,7 @@ const ADAPTIVE_LAYER_PATH = 'M-18 -18h108v108h-108z';
 const SPLASH_CANVAS_SIZE_DP = 288;
 const NOTIFICATION_ICON_SIZE_DP = 24;
 /** Larger than the icon, which crops the tile's margin around the mark. */
-const NOTIFICATION_TILE_SIZE_DP = 36;
+const NOTIFICATION_TILE_SIZE_DP = 33;
 
 const MARK_ELEMENT = `<path android:fillColor="#FFFFFF" android:pathData="${MARK_PATH}" />`;
 

@@ -58,10 +58,10 @@ export function FormInput({
       >
         {prefix !== undefined && <Text color="textSecondary">{prefix}</Text>}
         <TextInput
-          {...inputProps}
-          aria-label={label}
           // A multiline input grows instead, so that iOS scrolls the form to the caret.
           scrollEnabled={!inputProps.multiline}
+          {...inputProps}
+          aria-label={label}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[tw.style('flex-1 py-3', inputProps.multiline ? 'min-h-24' : 'min-h-12'), style]}

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatHandle } from '../../i18n/scripts';
 import { isHandleAvailable } from '../../services/session/account';
@@ -44,7 +45,8 @@ export function IdentityFields(): ReactNode {
         prefix="@"
         autoCapitalize="none"
         autoCorrect={false}
-        keyboardType="ascii-capable"
+        // Android has no ascii-capable type; visible-password also gives Latin letters with no transliteration.
+        keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
         value={values.handle}
         error={isAvailable === false ? t('errors.handle_taken') : handleFormatError}
         hint={

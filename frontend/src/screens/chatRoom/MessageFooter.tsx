@@ -25,8 +25,9 @@ export function MessageFooter({
   const { t } = useTranslation();
   const { message, state } = row;
 
+  // Not `grow`: on a phone, a child that grows stretches its bubble to the full width.
   return (
-    <View style={[tw`grow flex-row items-center justify-end gap-1`, style]}>
+    <View style={[tw`flex-row items-center gap-1`, { marginStart: 'auto' }, style]}>
       {message.outboxItem?.errorCode ? (
         <Text variant="caption" color="danger">
           {t('chat.message.notSent')}

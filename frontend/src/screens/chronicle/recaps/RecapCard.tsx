@@ -64,7 +64,8 @@ function UnwrittenRecapCard({ week }: { week: RecapWeek }): ReactNode {
 export function RecapCard({ week }: { week: RecapWeek }): ReactNode {
   const { tw } = useTheme();
   const navigation = useNavigation();
-  if (!week.recap) return <UnwrittenRecapCard week={week} />;
+  // Keyed, so that a recycled row does not keep the previous week's pending retry.
+  if (!week.recap) return <UnwrittenRecapCard key={week.id} week={week} />;
   return (
     <Touchable
       onPress={() => navigation.navigate('Recap', { recapId: week.id })}

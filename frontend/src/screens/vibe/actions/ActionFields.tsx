@@ -87,6 +87,7 @@ export function ActionFields({ type, form, onChange }: ActionFieldsProps): React
       )}
       <FormInput
         multiline
+        scrollEnabled
         label={t('actions.editor.text')}
         maxGraphemeCount={MAX_TEXT_LENGTHS[type]}
         value={form.text}
