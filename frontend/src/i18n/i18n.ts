@@ -25,7 +25,7 @@ async function initializeI18next(): Promise<void> {
 
 export async function activateLanguage(language: LanguageCode): Promise<void> {
   if (!i18next.isInitialized) await initializeI18next();
-  const translation = await TRANSLATION_LOADERS[language]?.();
-  if (translation) i18next.addResourceBundle(language, 'translation', translation.default);
+  const translation = await TRANSLATION_LOADERS[language]();
+  i18next.addResourceBundle(language, 'translation', translation.default);
   await i18next.changeLanguage(language);
 }

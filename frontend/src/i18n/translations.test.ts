@@ -53,11 +53,11 @@ describe.each(LANGUAGE_CODES.filter((language) => language !== 'en'))('the %s tr
   });
 
   it('formats a plural with Indian digit grouping once selected', async () => {
-    const pluralForm = new Map(readStrings(language)).get('posts.poll.voteCount_other');
+    const pluralForm = new Map(readStrings(language)).get('posts.poll.votes_other');
 
     await activateLanguage(language);
 
-    expect(i18next.t('posts.poll.voteCount', { count: 1234567 })).toBe(
+    expect(i18next.t('posts.poll.votes', { count: 1234567 })).toBe(
       pluralForm.replace(PLACEHOLDER, '12,34,567'),
     );
   });
