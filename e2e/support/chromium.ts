@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a page with much less CPU than the full browser.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
