@@ -7,20 +7,20 @@ import { signInAs } from '../support/signIn';
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone(null);
   await expect(phone.getButton('Continue with Test ID')).toBeVisible();
-  await captureScreen(phone, 'sign-in', { isMainScreen: true });
+  await captureScreen(phone, 'auth-sign-in', { isMainScreen: true });
 
   await failRequests(phone.page, /^\/auth\//);
   await signInAs(phone, 'meera');
   await expect(phone.getText('having trouble')).toBeVisible();
-  await captureScreen(phone, 'sign-in-error');
+  await captureScreen(phone, 'auth-sign-in-error');
 });
 
 test('sign-in while loading and offline', async ({ openPhone }) => {
   await captureScreen(
     await openPhone(null, { preparePage: (page) => stallRequests(page, /^\/config/) }),
-    'sign-in-loading',
+    'auth-sign-in-loading',
   );
-  await captureScreen(await openPhone(null, { device: { isOnline: false } }), 'sign-in-offline');
+  await captureScreen(await openPhone(null, { device: { isOnline: false } }), 'auth-sign-in-offline');
 });
 
 test('profile setup', async ({ openPhone }) => {
@@ -29,10 +29,10 @@ test('profile setup', async ({ openPhone }) => {
   await phone.page.getByLabel('Handle').fill('meera');
   await phone.getButton('Continue').click();
   await expect(phone.getText('That handle is taken.')).toBeVisible();
-  await captureScreen(phone, 'profile-setup-errors');
+  await captureScreen(phone, 'auth-profile-setup-errors');
 
   await phone.page.getByLabel('Your name').fill('Nila Thomas');
   await phone.page.getByLabel('Handle').fill('nila');
   await expect(phone.getText('is available')).toBeVisible();
-  await captureScreen(phone, 'profile-setup');
+  await captureScreen(phone, 'auth-profile-setup');
 });

@@ -39,6 +39,8 @@ test('Chronicle with history', async ({ backend, openPhone }) => {
 
   await phone.getButton(/Paati taught/).click();
   await captureScreen(phone, 'journal-past-entry');
+  await phone.getButton('More options').click();
+  await captureScreen(phone, 'journal-entry-menu');
 });
 
 test('recaps', async ({ backend, openPhone }) => {
@@ -71,6 +73,22 @@ test('journal privacy', async ({ backend, openPhone }) => {
   await stallRequests(phone.page, /^\/journal\/changes/);
   await phone.getButton('Export').click();
   await captureScreen(phone, 'journal-export-progress');
+});
+
+test('journal privacy with AI off, a failed read and no connection', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  await failRequests(phone.page, /^\/journal\/access/);
+  await phone.navigateTo('JournalAccessRecords');
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'journal-access-records-error');
+
+  await phone.navigateTo('JournalPrivacy');
+  await phone.setDevice({ isOnline: false });
+  await phone.page.getByRole('switch', { name: 'Replies and recaps' }).click();
+  await captureScreen(phone, 'journal-privacy-offline');
+
+  await phone.navigateTo('Recaps');
+  await captureScreen(phone, 'journal-recaps-off');
 });
 
 test('first check-in', async ({ backend, openPhone }) => {

@@ -57,7 +57,7 @@ export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarIte
         </View>
         <CountBadge count={unreadCount} style={tw`absolute -top-1 end-0`} />
       </View>
-      <Text variant="micro" color={color} numberOfLines={1}>
+      <Text variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>

@@ -4,6 +4,9 @@ import type { ThemeTokens } from './themeTokens';
 /** For content over photos and artwork, which look the same in every theme. */
 const MEDIA_COLORS = { onMedia: '#FFFFFF', mediaBackground: '#0B0910', scrim: 'rgba(18, 12, 26, 0.68)' };
 
+/** The warning colour of a light theme is dark enough for text, and turns grey when mixed with white. */
+const WARNING_TINT = '#FFB020';
+
 export const AVATAR_TINTS = [
   { background: '#F8D3E2', text: '#8C1D4F' },
   { background: '#DDD6F8', text: '#46349A' },
@@ -37,7 +40,7 @@ export function createThemeColors({ colors, gradient, mode }: ThemeTokens): Them
     ...MEDIA_COLORS,
     highlight: mixColors(colors.surface, gradient[0], mode === 'dark' ? 25 : 55),
     dangerSubtle: mixColors(colors.surface, colors.danger, 10),
-    warningSubtle: mixColors(colors.surface, colors.warning, 10),
+    warningSubtle: mixColors(colors.surface, WARNING_TINT, 16),
     successSubtle: mixColors(colors.surface, colors.success, 10),
   };
 }

@@ -27,11 +27,13 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { tw, colors } = useTheme();
+  const { tw, colors, isLargeText } = useTheme();
   const { classNames, contentColor } = BUTTON_VARIANTS[variant];
   const shapeClassNames = isCompact
     ? 'min-h-9 rounded-pill px-3.5 py-1'
     : 'min-h-12 rounded-control px-4.5 py-2';
+  // At a large text size, the label of a full button needs the whole width.
+  const isIconShown = isCompact || !isLargeText;
   return (
     <Touchable
       aria-label={label}
@@ -48,7 +50,7 @@ export function Button({
             isBusy && 'opacity-0',
           )}
         >
-          {icon && <Icon icon={icon} size={isCompact ? 16 : 18} color={contentColor} />}
+          {icon && isIconShown && <Icon icon={icon} size={isCompact ? 16 : 18} color={contentColor} />}
           <Text
             variant={isCompact ? 'secondary' : 'body'}
             weight="semibold"

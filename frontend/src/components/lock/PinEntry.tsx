@@ -2,7 +2,7 @@ import { PIN_LENGTH } from '@saanjh/contracts/account/lock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -13,12 +13,14 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { getPlatform } from '../../platform/platformServices';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconTile } from '../artwork/IconTile';
+import { Illustration } from '../artwork/Illustration';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Text } from '../text/Text';
 import { PinKeypad } from './PinKeypad';
 
 const SHAKE_OFFSETS = [-12, 10, -6, 3, 0];
 const SHAKE_STEP_MS = 55;
+const MIN_TALL_WINDOW_HEIGHT = 780;
 
 export interface PinEntryProps {
   title: string;
@@ -66,6 +68,7 @@ export function PinEntry({
   onSubmit,
 }: PinEntryProps): ReactNode {
   const { tw, colors, isLargeText } = useTheme();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const [digits, setDigits] = useState('');
   const [refusal, setRefusal] = useState<string | null>(null);
   const shakeOffset = useSharedValue(0);
@@ -101,7 +104,11 @@ export function PinEntry({
         ) : (
           !isLargeText && (
             <View style={tw`mb-1 items-center`}>
-              <IconTile icon={LockKeyhole} size={56} />
+              {isTallWindow ? (
+                <Illustration icon={LockKeyhole} isCompact />
+              ) : (
+                <IconTile icon={LockKeyhole} size={56} />
+              )}
             </View>
           )
         )}
@@ -125,6 +132,7 @@ export function PinEntry({
         </Animated.View>
       </View>
       <PinKeypad
+        isCompact={!isTallWindow}
         isDisabled={isSubmitting || blockingMessage !== undefined}
         extraKey={extraKey}
         onDigit={appendDigit}

@@ -1,17 +1,17 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../text/Text';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const MIN_TALL_WINDOW_HEIGHT = 780;
 export const KEYPAD_BUTTON_SIZE = 48;
 
 interface PinKeypadProps {
+  isCompact: boolean;
   isDisabled: boolean;
   /** Fills the empty position beside 0. */
   extraKey?: ReactNode;
@@ -19,10 +19,9 @@ interface PinKeypadProps {
   onDelete(): void;
 }
 
-export function PinKeypad({ isDisabled, extraKey, onDigit, onDelete }: PinKeypadProps): ReactNode {
+export function PinKeypad({ isCompact, isDisabled, extraKey, onDigit, onDelete }: PinKeypadProps): ReactNode {
   const { tw, isRightToLeft } = useTheme();
   const { t } = useTranslation();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   // A keypad runs from left to right in every language.
   const rowStyle = tw.style('items-center gap-2.5', isRightToLeft ? 'flex-row-reverse' : 'flex-row');
 
@@ -32,7 +31,7 @@ export function PinKeypad({ isDisabled, extraKey, onDigit, onDelete }: PinKeypad
         <View
           style={tw.style(
             'outlined justify-center rounded-control bg-surface',
-            isTallWindow ? 'min-h-15' : 'min-h-12',
+            isCompact ? 'min-h-12' : 'min-h-15',
             isDisabled && 'opacity-45',
           )}
         >

@@ -23,7 +23,9 @@ export function ErrorState({ icon = CloudAlert, title, message, onRetry }: Error
   return (
     <View aria-live="polite" style={tw`grow items-center justify-center gap-4 px-4 py-8`}>
       <CenteredMessage artwork={<IconTile icon={icon} size={64} />} title={title} message={message} />
-      {onRetry && <Button icon={RotateCw} label={t('common.retry')} onPress={() => onRetry()} />}
+      {onRetry && (
+        <Button icon={RotateCw} label={t('common.retry')} style={tw`min-w-44`} onPress={() => onRetry()} />
+      )}
       <Announcement message={title} isAnnouncedOnMount />
     </View>
   );

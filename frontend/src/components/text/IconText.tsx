@@ -12,10 +12,10 @@ interface IconTextProps extends Omit<TextProps, 'style'> {
 
 /** A small icon before a line of secondary text, as in "Private" or "Saved". */
 export function IconText({ icon, color = 'textSecondary', style, ...textProps }: IconTextProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   return (
     <View style={[tw`flex-row items-center gap-1.5 shrink`, style]}>
-      <Icon icon={icon} size={14} color={color} />
+      <Icon icon={icon} size={isLargeText ? 18 : 14} color={color} />
       <Text variant="secondary" color={color} style={tw`shrink`} {...textProps} />
     </View>
   );

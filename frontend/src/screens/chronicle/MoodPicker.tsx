@@ -26,7 +26,11 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactNode {
   }
 
   return (
-    <View role="radiogroup" aria-label={t('journal.entry.mood')} style={tw`flex-row flex-wrap gap-1.5`}>
+    <View
+      role="radiogroup"
+      aria-label={t('journal.entry.mood')}
+      style={tw.style('flex-row gap-1.5', isLargeText && 'flex-wrap')}
+    >
       {MOODS.map((mood) => {
         const isSelected = mood === value;
         return (
@@ -37,9 +41,8 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactNode {
             onPress={() => selectMood(mood)}
             style={[
               tw.style(
-                'min-h-16 grow items-center justify-center gap-1 rounded-tile border-2 py-1.5',
-                isLargeText && 'px-2',
-                isSelected ? 'border-text' : 'border-transparent',
+                'shrink grow items-center justify-center rounded-tile py-1.5',
+                isLargeText ? 'min-h-12 min-w-[47%] flex-row gap-2 px-2' : 'min-h-16 min-w-11 gap-1',
               ),
               { backgroundColor: getMoodColor(theme, mood, isSelected ? 'medium' : 'subtle') },
             ]}
@@ -48,11 +51,12 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactNode {
             <Text
               variant="caption"
               weight={isSelected ? 'semibold' : 'regular'}
-              align="center"
-              style={tw`min-w-10 px-0.5`}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {t(`journal.moods.${MOOD_NAMES[mood]}`)}
             </Text>
+            {isSelected && <View style={tw`absolute inset-0 rounded-tile border-2 border-text`} />}
           </Touchable>
         );
       })}

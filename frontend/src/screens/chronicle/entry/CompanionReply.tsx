@@ -13,14 +13,14 @@ export function CompanionQuestion({ text }: { text: string }): ReactNode {
 }
 
 export function CompanionReply({ text, isStreaming }: { text: string; isStreaming?: boolean }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const { reflection, question } = splitReply(text);
   return (
     <View aria-busy={isStreaming} style={tw`gap-4`}>
-      <View style={tw`card flex-row gap-3 p-4`}>
+      <View style={tw.style('card gap-3 p-4', !isLargeText && 'flex-row')}>
         <AssistantIndicator size={26} isWorking={isStreaming} />
-        <View style={tw`flex-1 justify-center gap-1.5`}>
+        <View style={tw.style('justify-center gap-1.5', !isLargeText && 'flex-1')}>
           {reflection === '' ? (
             <Text color="textSecondary">{t('journal.entry.companionThinking')}</Text>
           ) : (

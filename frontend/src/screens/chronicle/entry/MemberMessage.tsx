@@ -80,8 +80,10 @@ export function MemberMessage({ localDate, message }: MemberMessageProps): React
     <View style={tw`gap-1`}>
       <MemberText variant="reading" text={message.text} />
       <View style={tw`-my-2.5 flex-row items-center gap-1.5`}>
-        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-1.5 py-2.5`}>
-          <Text variant="secondary" color="textSecondary">{`${time} ·`}</Text>
+        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2.5 py-2.5`}>
+          <Text variant="secondary" color="textSecondary">
+            {time}
+          </Text>
           <SaveStatus outboxItem={outboxItem} isEdited={message.editedAt !== null} />
         </View>
         <IconButton

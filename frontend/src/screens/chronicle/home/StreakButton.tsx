@@ -10,12 +10,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Button } from '../../../components/controls/Button';
+import { formatNumber } from '../../../i18n/numbers';
 import { FIRM_SPRING, SHEET_DURATION_MS } from '../../../theme/motion';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { useStreak } from '../useStreak';
 
 const POP_SCALE = 1.18;
 
 export function StreakButton(): ReactNode {
+  const { isLargeText } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -42,7 +45,7 @@ export function StreakButton(): ReactNode {
         isCompact
         icon={Flame}
         variant={currentDays > 0 ? 'subtle' : 'secondary'}
-        label={days}
+        label={isLargeText ? formatNumber(currentDays) : days}
         aria-label={t('journal.home.streakLabel', { days })}
         onPress={() => navigation.navigate('JournalCalendar')}
       />

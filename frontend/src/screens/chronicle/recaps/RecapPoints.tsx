@@ -11,7 +11,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 
 /** The recap's sentences along a line of days. Each opens the entry that it came from. */
 export function RecapPoints({ points }: Pick<WeeklyRecap, 'points'>): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,17 +24,21 @@ export function RecapPoints({ points }: Pick<WeeklyRecap, 'points'>): ReactNode 
             role="link"
             accessibilityHint={t('journal.recaps.openDay', { date: formatDateWithWeekday(localDate) })}
             onPress={() => navigation.navigate('JournalEntry', { localDate })}
-            style={tw`min-h-11 flex-row gap-3`}
+            style={tw.style('min-h-11', isLargeText ? 'gap-1' : 'flex-row gap-3')}
           >
-            <View style={tw`items-center`}>
+            <View style={tw.style(isLargeText ? 'items-start' : 'items-center')}>
               <View style={tw`min-h-6.5 min-w-13 justify-center rounded-pill bg-primarySubtle px-1.5`}>
                 <Text variant="secondary" weight="semibold" color="primary" align="center" maxScale={1.2}>
                   {formatWeekday(localDate, 'short')}
                 </Text>
               </View>
-              {!isLast && <View style={tw`my-1 w-px grow bg-border`} />}
+              {!isLast && !isLargeText && <View style={tw`my-1 w-px grow bg-border`} />}
             </View>
-            <MemberText variant="reading" text={text} style={tw.style('flex-1', !isLast && 'pb-3')} />
+            <MemberText
+              variant="reading"
+              text={text}
+              style={tw.style(!isLargeText && 'flex-1', !isLast && 'pb-3')}
+            />
           </Touchable>
         );
       })}
