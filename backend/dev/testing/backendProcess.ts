@@ -4,10 +4,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 import packageJson from '../../package.json';
 
+type Command = [program: string, ...programArguments: string[]];
+
 const BACKEND_DIRECTORY = new URL('../..', import.meta.url);
-const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
-/** Node's arguments in `npm start`, which runs the output of `npm run build`. */
-export const BUILD_ARGUMENTS = packageJson.scripts.start.replace(/^.*node /, '').split(' ');
+const SOURCE_COMMAND: Command = [process.execPath, '--import', 'tsx', 'src/main.ts'];
+/** What `npm start` runs. It needs the output of `npm run build`. */
+export const START_COMMAND: Command = ['sh', '-c', packageJson.scripts.start];
 const HOST = '127.0.0.1';
 const READY_POLL_INTERVAL_MS = 100;
 
@@ -25,13 +27,13 @@ function hasExited(child: ChildProcess): boolean {
 }
 
 async function spawnBackend(
-  nodeArguments: string[],
+  [program, ...programArguments]: Command,
   environment: NodeJS.ProcessEnv,
   apiUrl: string,
 ): Promise<ChildProcess> {
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(program, programArguments, {
     cwd: BACKEND_DIRECTORY,
-    env: environment,
+    env: { PATH: process.env.PATH, ...environment },
     stdio: 'inherit',
   });
   while (!hasExited(child)) {
@@ -45,12 +47,12 @@ async function spawnBackend(
 /** Runs the production entry point in its own process. Pass a test backend's `environment` to share its data. */
 export async function startBackendProcess(
   environment: NodeJS.ProcessEnv,
-  nodeArguments = SOURCE_ARGUMENTS,
+  command = SOURCE_COMMAND,
 ): Promise<BackendProcess> {
   const port = await getPort({ host: HOST });
   const apiUrl = `http://${HOST}:${port}`;
   const variables = { LOG_LEVEL: 'error', ...environment, HOST, API_PORT: String(port), PUBLIC_URL: apiUrl };
-  let child = await spawnBackend(nodeArguments, variables, apiUrl);
+  let child = await spawnBackend(command, variables, apiUrl);
 
   async function kill(): Promise<void> {
     if (hasExited(child)) return;
@@ -60,7 +62,7 @@ export async function startBackendProcess(
 
   async function restart(): Promise<void> {
     await kill();
-    child = await spawnBackend(nodeArguments, variables, apiUrl);
+    child = await spawnBackend(command, variables, apiUrl);
   }
 
   return { apiUrl, getProcessId: () => Number(child.pid), kill, restart };

@@ -9,7 +9,8 @@ import type { Database, Tables } from './schema';
 const MAX_CONNECTION_COUNT = 16;
 const STATEMENT_TIMEOUT_MS = 15_000;
 // JIT compilation, or starting a parallel worker, takes longer than any of these short queries.
-const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
+// The default random_page_cost suits spinning disks, and scans all users to join a few hundred of them.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 // A calendar day stays a string: as a Date it would shift with the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);

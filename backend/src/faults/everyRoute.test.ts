@@ -126,6 +126,23 @@ describe.each([
   );
 });
 
+describe('another member who repeats a write with its client id', () => {
+  const CLIENT_ID_ROUTE =
+    /^(PUT \/(journal|stories)\/|POST .*\/(posts|comments|statuses|reports|conversations|messages|letters|communities|groups|upload-url)$)/;
+
+  it.each(ROUTE_TABLE.filter(([route]) => CLIENT_ID_ROUTE.test(route)))(
+    'is refused at %s',
+    async (route, _access, prepareRequest) => {
+      const request = await prepareRequest(scenario);
+      await sendRequest(route, request);
+
+      const { status } = await sendRequest(route, { ...request, caller: await backend.createUser() });
+
+      expect(status).toBeOneOf([403, 404, 409]);
+    },
+  );
+});
+
 describe('an oversized JSON body', () => {
   const body = Buffer.from(JSON.stringify({ text: 'x'.repeat(MAX_JSON_BODY_BYTES) }));
   // The signature of an upload URL sets its size; see limits.test.ts.

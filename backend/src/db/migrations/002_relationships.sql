@@ -15,4 +15,5 @@ create table blocks (
   primary key (blocker_id, blocked_id),
   check (blocker_id <> blocked_id)
 );
+create index on blocks (blocker_id, created_at, blocked_id);
 create index on blocks (blocked_id, blocker_id);

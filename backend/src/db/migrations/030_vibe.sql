@@ -24,7 +24,7 @@ create table vibe_messages (
   unique (thread_id, position),
   check ((question_id is null) = (state is null))
 );
-create index on vibe_messages (user_id);
+create index on vibe_messages (user_id, thread_id, position);
 
 -- The journal days whose text was in an answer's context, directly or through an earlier answer.
 create table vibe_answer_journal_days (

@@ -3,10 +3,12 @@ create table communities (
   name text not null,
   description text not null,
   owner_id uuid references users on delete set null,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  search_vector tsvector not null
 );
 create index on communities (owner_id);
 create index on communities (created_at, id);
+create index on communities using gin (search_vector) with (fastupdate = off);
 
 create table community_members (
   community_id uuid not null references communities on delete cascade,
@@ -18,4 +20,8 @@ create table community_members (
   check (role = 'member' or status = 'approved')
 );
 create index on community_members (user_id);
-create index on community_members (community_id, status, status_changed_at, user_id);
+create index on community_members (community_id) where role = 'admin';
+-- The order of the member list.
+create index on community_members (
+  community_id, status, array_position(array['admin', 'moderator', 'member'], role), status_changed_at, user_id
+);

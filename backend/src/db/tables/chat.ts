@@ -5,7 +5,14 @@ import type { DeletedBy, MessageKind, ViewOnceState } from '@saanjh/contracts/ch
 import type { Generated } from 'kysely';
 
 export interface ChatTables {
-  communities: { id: string; name: string; description: string; ownerId: string | null; createdAt: Date };
+  communities: {
+    id: string;
+    name: string;
+    description: string;
+    ownerId: string | null;
+    createdAt: Date;
+    searchVector: string;
+  };
   communityMembers: {
     communityId: string;
     userId: string;

@@ -1,4 +1,4 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../db/schema';
 
 export type UserRow = Selectable<Tables['users']>;
@@ -33,5 +33,9 @@ export function updateUser(
 
 /** Cascades to every row of the user, the data key included. */
 export async function deleteUser(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await db.transaction().execute(async (transaction) => {
+    // A cascade that outlasts the statement timeout would fail on every retry.
+    await sql`set local statement_timeout = 0`.execute(transaction);
+    await transaction.deleteFrom('users').where('id', '=', userId).execute();
+  });
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { getUserKeyPrefix } from '../../integrations/storage/objectStore';
 import { deleteAiQuotasOfUser } from '../../middleware/rateLimits';
@@ -8,6 +9,9 @@ import { assertCurrentPin } from '../lock/lock.service';
 import { getUploadExpiryTime } from '../media/upload.service';
 import * as accountRepository from './account.repository';
 import * as deletionRepository from './deletion.repository';
+
+// A large account takes longer than the app's request timeout, so the rest continues after the response.
+const MAX_RESPONSE_DELAY_MS = 8000;
 
 /** Every step is idempotent. After a failure the row of `deletion` stays, and the scheduled job starts over. */
 async function attemptDeletion(
@@ -44,7 +48,9 @@ export async function deleteAccount(
     await accountRepository.updateUser(transaction, userId, { providerSubject: `deleted:${userId}` });
   });
   sendToUsers(context.eventBus, [userId], { type: 'account.deleted' });
-  await attemptDeletion(context, modules, deletion);
+  const attempt = attemptDeletion(context, modules, deletion);
+  context.backgroundTasks.startTask('delete_account', () => attempt);
+  await Promise.race([attempt, sleep(MAX_RESPONSE_DELAY_MS, undefined, { ref: false })]);
 }
 
 export async function resumeAccountDeletions(context: Context, modules: FeatureModule[]): Promise<void> {

@@ -9,8 +9,10 @@ import type { Page } from '@saanjh/contracts/common';
 import { sql, type RawBuilder } from 'kysely';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
-import { containsText } from '../../db/textFilter';
+import { createQueryOperands, createSearchVector, matchesAllOperands } from '../../db/textSearch';
 import type { CommunityMemberKey } from './communityMember.repository';
+
+const MIN_PREFIX_LENGTH = 1;
 
 function countMembers(status: MembershipStatus): RawBuilder<number> {
   return sql`(select count(*) from community_members where community_id = communities.id and status = ${status})`;
@@ -48,17 +50,21 @@ export function listCommunities(
   viewerId: string,
   { scope, query, ...page }: CommunityQuery,
 ): Promise<Page<Community>> {
+  const operands = createQueryOperands(query, MIN_PREFIX_LENGTH);
   const communities = selectCommunities(db, viewerId)
     .where('viewer.status', scope === 'joined' ? '=' : 'is distinct from', 'approved')
-    .where(containsText(['name'], query));
+    .where(operands.length > 0 ? matchesAllOperands(operands) : sql.lit(query === ''));
   return selectNewestFirst(communities, { timeColumn: 'createdAt', idColumn: 'id' }, page);
 }
 
 /** Returns false when the id already exists. */
-export async function insertCommunity(db: Database, community: Tables['communities']): Promise<boolean> {
+export async function insertCommunity(
+  db: Database,
+  community: Omit<Tables['communities'], 'searchVector'>,
+): Promise<boolean> {
   const row = await db
     .insertInto('communities')
-    .values(community)
+    .values({ ...community, searchVector: createSearchVector(community.name) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -80,7 +86,12 @@ export async function updateCommunity(
   id: string,
   update: CommunityDetails | { ownerId: string },
 ): Promise<void> {
-  await db.updateTable('communities').set(update).where('id', '=', id).execute();
+  const searchVector = 'name' in update ? createSearchVector(update.name) : undefined;
+  await db
+    .updateTable('communities')
+    .set({ ...update, searchVector })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function deleteCommunity(db: Database, id: string): Promise<void> {

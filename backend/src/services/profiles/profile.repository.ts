@@ -32,10 +32,11 @@ function selectProfileSummaries(
     .select([
       ...USER_SUMMARY_COLUMNS,
       'users.bio',
-      sql<boolean>`exists (select from follows where follower_id = ${viewerId} and followee_id = users.id)`.as(
+      // With `exists`, the planner may hash all of the viewer's follows instead of looking up one row.
+      sql<boolean>`(select true from follows where follower_id = ${viewerId} and followee_id = users.id) is true`.as(
         'isFollowing',
       ),
-      sql<boolean>`exists (select from follows where follower_id = users.id and followee_id = ${viewerId})`.as(
+      sql<boolean>`(select true from follows where follower_id = users.id and followee_id = ${viewerId}) is true`.as(
         'isFollower',
       ),
     ])

@@ -13,9 +13,9 @@ export interface ViewedStatusRow extends StatusRow {
 
 /** The status has not expired, and its author is the viewer or someone the viewer follows. */
 function isInRingsOf(viewerId: string, now: Date): RawBuilder<SqlBool> {
-  return sql<SqlBool>`(statuses.expires_at > ${now} and statuses.author_id in (
+  return sql<SqlBool>`(statuses.expires_at > ${now} and statuses.author_id = any(array(
     select followee_id from follows where follower_id = ${viewerId} union all select ${viewerId}::uuid
-  ))`;
+  )))`;
 }
 
 function selectStatuses(
