@@ -11,7 +11,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
   style,
 }: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactNode {
-  const { tw, radii } = useTheme();
+  const { tw, radii, mode } = useTheme();
+  // In a dark theme `surface` is darker than the track, so the selected segment would look recessed.
+  const selectedClassName = mode === 'dark' ? 'bg-border' : 'bg-surface';
   return (
     <View role="tablist" style={[tw`flex-row rounded-control bg-surfaceMuted px-1`, style]}>
       {options.map((option) => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string>({
               style={[
                 tw.style(
                   'outlined grow justify-center px-2.5 py-0.5',
-                  isSelected ? 'bg-surface' : 'border-transparent',
+                  isSelected ? selectedClassName : 'border-transparent',
                 ),
                 { borderRadius: radii.control - 3 },
               ]}

@@ -69,7 +69,7 @@ export function ImageSheetFooter({
   onChangePrompt,
   ...actionProps
 }: ImageActionsProps & { onChangePrompt(prompt: string): void }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { mode, request, generation } = actionProps;
@@ -86,7 +86,7 @@ export function ImageSheetFooter({
           readOnly={generation.isGenerating}
           value={request.prompt}
           onChangeText={onChangePrompt}
-          style={tw`max-h-28 shrink grow basis-3/4 py-3`}
+          style={tw.style('shrink grow basis-3/4 py-3', !isLargeText && 'max-h-28')}
         />
         <LengthCounter text={request.prompt} maxGraphemeCount={MAX_IMAGE_PROMPT_LENGTH} />
       </View>

@@ -6,7 +6,7 @@ import { Text, type TextProps } from './Text';
 export function AiNotice(props: Pick<TextProps, 'align' | 'style'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text variant="caption" color="textSecondary" {...props}>
+    <Text variant="caption" color="textSecondary" maxScale={1.4} {...props}>
       {t('common.aiNotice')}
     </Text>
   );

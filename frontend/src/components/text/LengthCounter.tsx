@@ -13,7 +13,11 @@ export function LengthCounter({
 }): ReactNode {
   const graphemeCount = countGraphemes(text.trim());
   return (
-    <Text variant="caption" color={graphemeCount > maxGraphemeCount ? 'danger' : 'textSecondary'}>
+    <Text
+      variant="caption"
+      maxScale={1.4}
+      color={graphemeCount > maxGraphemeCount ? 'danger' : 'textSecondary'}
+    >
       {`${formatNumber(graphemeCount)}/${formatNumber(maxGraphemeCount)}`}
     </Text>
   );

@@ -24,7 +24,7 @@ function getStatusLabel({ state, stage, sources }: VibeAnswer): string {
 export function AnswerStatus({ answer }: { answer: VibeAnswer }): ReactNode {
   const { tw } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const rowStyle = tw`min-h-11 flex-row items-center gap-2 self-start`;
+  const rowStyle = tw`-my-2 min-h-11 flex-row items-center gap-2 self-start py-2`;
   const status = (
     <>
       <AssistantIndicator size={22} isWorking={answer.state === 'streaming'} />

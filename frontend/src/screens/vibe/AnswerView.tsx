@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Memory } from '@saanjh/contracts/vibe/memories';
+import type { VibeAnswer } from '@saanjh/contracts/vibe/messages';
 import Brain from 'lucide-react-native/icons/brain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AssistantIndicator } from '../../components/artwork/AssistantIndicator';
 import { Touchable } from '../../components/controls/Touchable';
 import { HelplineCard } from '../../components/HelplineCard';
 import { PersonRow } from '../../components/people/PersonRow';
@@ -55,21 +57,42 @@ function SavedMemoriesLink({ memories }: { memories: Memory[] }): ReactNode {
   );
 }
 
+/** The sun and the answer's text. Above an action card they share one row. */
+function AnswerBody({ answer }: { answer: VibeAnswer }): ReactNode {
+  const { tw } = useTheme();
+  const isStreaming = answer.state === 'streaming';
+
+  if (!answer.action || isStreaming) {
+    return (
+      <View style={tw`gap-2`}>
+        <AnswerStatus answer={answer} />
+        {answer.content === '' ? isStreaming && <AnswerSkeleton /> : <AnswerText answer={answer} />}
+      </View>
+    );
+  }
+  // The text introduces a draft, which is wrong once the action is executed or cancelled.
+  if (hasActionEnded(answer.action)) return null;
+  return (
+    <View style={tw`flex-row items-center gap-2 py-0.5`}>
+      <AssistantIndicator size={22} />
+      <View style={tw`shrink`}>
+        <AnswerText answer={answer} />
+      </View>
+    </View>
+  );
+}
+
 export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
   const { tw } = useTheme();
   const { answer } = turn;
   const onRetry = canRetry ? () => retryTurn(turn) : undefined;
   const isStreaming = answer.state === 'streaming';
-  // The text above a card introduces a draft, which is wrong once the card is executed or cancelled.
-  const isTextShown = answer.content !== '' && !(answer.action && hasActionEnded(answer.action));
   const hasToolbar = answer.state === 'stopped' || (!isStreaming && answer.content !== '');
 
   return (
     <View>
-      <AnswerStatus answer={answer} />
       <View style={tw`gap-2`}>
-        {answer.content === '' && isStreaming && <AnswerSkeleton />}
-        {isTextShown && <AnswerText answer={answer} />}
+        <AnswerBody answer={answer} />
         {answer.people.length > 0 && (
           <View style={tw`card px-4 py-1`}>
             {answer.people.map((person) => (

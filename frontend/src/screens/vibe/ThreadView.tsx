@@ -20,7 +20,7 @@ function ThreadSkeleton(): ReactNode {
   const { tw } = useTheme();
 
   return (
-    <Skeleton style={tw`flex-1 gap-3 px-4 pt-2`}>
+    <Skeleton style={tw`flex-1 gap-3 px-4 pt-3`}>
       <SkeletonShape style={tw`h-11 w-3/5 self-end rounded-bubble`} />
       <SkeletonShape style={tw`mt-2 w-1/3`} />
       <SkeletonShape style={tw`h-32 rounded-card`} />
@@ -34,7 +34,7 @@ export function ThreadView({ threadId, emptyState }: { threadId: string; emptySt
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { turns, query } = useThreadTurns(threadId);
-  const { isFollowing, setFollowing, scrollProps } = useFollowScroll();
+  const { isFollowing, setFollowing, scrollProps } = useFollowScroll(turns[0]?.question.id);
   const latestTurn = turns.at(-1);
   const latestAnswerId = latestTurn?.answer?.id;
 
@@ -49,12 +49,12 @@ export function ThreadView({ threadId, emptyState }: { threadId: string; emptySt
     return query.data ? emptyState : <QueryFallback query={query} skeleton={<ThreadSkeleton />} />;
 
   return (
-    <View style={tw`flex-1`}>
+    <View style={tw`flex-1 border-t border-border`}>
       <ScrollContent
         {...scrollProps}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
-        contentContainerStyle={tw`gap-0 pb-0`}
+        contentContainerStyle={tw`gap-0 pb-0 pt-3`}
       >
         <View collapsable={false} style={tw`items-center`}>
           {query.hasNextPage && (

@@ -19,7 +19,7 @@ export const TurnView = memo(function TurnView({
   const { question, answer } = turn;
 
   return (
-    <View collapsable={false} style={tw`gap-1 pb-4`}>
+    <View collapsable={false} style={tw`gap-3 pb-4`}>
       <MemberText
         selectable
         text={question.content}
