@@ -5,6 +5,8 @@ export { countGraphemes, splitGraphemes };
 
 // A grapheme can hold any number of combining marks, so stored size needs a bound of its own.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
+// A paste or a keyboard can insert these. The API refuses them, so a queued write that held one could never be saved.
+const NUL_OR_LONE_SURROGATE = /[\0\uD800-\uDFFF]/gu;
 
 export function isWithinLength(text: string, maxGraphemeCount: number): boolean {
   if (text.length <= maxGraphemeCount) return true;
@@ -25,6 +27,7 @@ export function truncateGraphemes(text: string, maxGraphemeCount: number): strin
 export function createTextSchema(maxGraphemeCount: number): z.ZodString {
   return z
     .string()
+    .overwrite((text) => text.replace(NUL_OR_LONE_SURROGATE, ''))
     .trim()
     .refine(
       (text) => isWithinLength(text, maxGraphemeCount),

@@ -222,3 +222,35 @@ test('the daily reminder skips a day that is already written', async ({ backend,
 
   await expect.poll(getNextReminderTime).toBe('2025-01-06T15:30:00.000Z');
 });
+
+test('Retry moves a message that a wrong clock dated in the future to today', async ({ backend, openPhone }) => {
+  const user = await createJournalUser(backend);
+  const now = backend.clock.getCurrentTime();
+  const phone = await openPhone(user);
+  await phone.returnAt(new Date(now.getTime() + 30 * DAY_MS));
+  await openCheckIn(phone);
+  await sendMessage(phone, 'I saw pelicans.');
+  await expect(phone.getText('This is dated in the future')).toBeVisible();
+  await phone.returnAt(now);
+  await phone.launchApp();
+  await phone.openTab('Chronicle');
+  await phone.getButton(/pelicans/).click();
+
+  await phone.getButton('Retry').click();
+
+  await expect(phone.getText(/^Saved$/)).toBeVisible();
+  expect((await getJournalChanges(user)).entries[0]?.messages[0]?.text).toBe('I saw pelicans.');
+});
+
+test('the year menu of the calendar opens the last written month of a year', async ({ backend, openPhone }) => {
+  const user = await createJournalUser(backend);
+  await saveJournalMessage(user, { writtenAt: '2023-03-05T10:00:00Z' });
+  const phone = await openPhone(user);
+  await phone.returnAt(new Date('2025-01-05T10:00:00+05:30'));
+  await phone.navigateTo('JournalCalendar');
+
+  await phone.getButton('January 2025').click();
+  await phone.page.getByRole('menuitem', { name: '2023' }).click();
+
+  await expect(phone.getButton('March 2023')).toBeVisible();
+});

@@ -92,3 +92,15 @@ test('erasing the journal removes its entries, recaps and covers from the phone'
   await expect(phone.getText('Your journal has been erased.')).toBeVisible();
   expect(await readStorage(phone)).not.toMatch(/journal\/copy\/(month|cover)/);
 });
+
+test('letting Vibe use the journal offers to turn memory on too', async ({ backend, openPhone }) => {
+  const user = await createJournalUser(backend);
+  const phone = await openPhone(user);
+  await phone.navigateTo('JournalPrivacy');
+
+  await phone.page.getByRole('switch', { name: 'Let Vibe use my journal' }).click();
+  await phone.getButton('Turn both on').click();
+
+  await expect.poll(async () => (await user.get('/journal/settings')).body.vibeAccessEnabled).toBe(true);
+  expect((await user.get('/me')).body.memoryEnabled).toBe(true);
+});

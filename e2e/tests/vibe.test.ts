@@ -183,3 +183,16 @@ test('an answer leaves the screen when its journal text is deleted', async ({ ba
 
   await expect(phone.getText('lake')).toHaveCount(0);
 });
+
+test('a question sent offline is in the composer after a restart', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  await expect.poll(() => phone.page.evaluate(() => window.preview.readStorage())).toContain('query/');
+  await phone.setDevice({ isOnline: false });
+  await sendToVibe(phone, 'Will it rain?');
+  await expect(phone.getButton('Retry')).toBeVisible();
+
+  await phone.launchApp();
+  await phone.openTab('Vibe');
+
+  await expect(phone.page.getByRole('textbox', { name: 'Ask Vibe anything' })).toHaveValue('Will it rain?');
+});

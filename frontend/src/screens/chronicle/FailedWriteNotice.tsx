@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,8 @@ import { askConfirmation } from '../../store/dialogs';
 /** Why the server refused `item`, with Retry and Discard. Renders nothing while `item` is only pending. */
 export function FailedWriteNotice({ item }: { item: JournalOutboxItem }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openEntry = (localDate: string): void => navigation.navigate('JournalEntry', { localDate });
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -29,7 +32,7 @@ export function FailedWriteNotice({ item }: { item: JournalOutboxItem }): ReactN
   return (
     <InlineNotice message={getErrorCodeMessage(item.errorCode)}>
       <Button isCompact variant="plain" label={t('common.discard')} onPress={confirmDiscard} />
-      <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryWrite(item)} />
+      <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryWrite(item, openEntry)} />
     </InlineNotice>
   );
 }

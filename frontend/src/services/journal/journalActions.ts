@@ -1,14 +1,16 @@
-import type { Mood } from '@saanjh/contracts/journal/entries';
+import type { JournalMessage, Mood } from '@saanjh/contracts/journal/entries';
 import type { JournalSettingsUpdate } from '@saanjh/contracts/journal/privacy';
 import { t } from 'i18next';
 import { getPlatform } from '../../platform/platformServices';
+import { getSession, useSessionStore } from '../../store/session';
 import { showToast } from '../../store/toasts';
 import { callApi } from '../api/apiClient';
 import { queryClient } from '../api/queryClient';
 import { createId } from '../ids';
-import { discardItem, retryItem } from '../outbox/outbox';
+import { retryItem } from '../outbox/outbox';
 import { saveDraft, useDraftStore } from '../storage/drafts';
-import { discardWrites, enqueueWrite, JOURNAL_OUTBOX_KIND } from './journalOutbox';
+import { discardWrites, enqueueWrite } from './journalOutbox';
+import { useJournalStore } from './journalStore';
 import { syncJournal } from './journalSync';
 import { getWriteDate, type JournalOutboxItem, type LocalEntry } from './journalWrite';
 import { getLocalDate } from './localDates';
@@ -23,6 +25,17 @@ export function getEditDraftName(messageId: string): string {
 
 function getCurrentTimestamp(): string {
   return getPlatform().clock.getCurrentTime().toISOString();
+}
+
+/** The message as the member sees it, with its queued edits applied. */
+function findMessage(localDate: string, messageId: string): JournalMessage | undefined {
+  const entry = useJournalStore.getState().entriesByDate.get(localDate);
+  return entry?.messages.find(({ id }) => id === messageId);
+}
+
+function discardMessageWrites(messageId: string): void {
+  discardWrites((write) => 'messageId' in write && write.messageId === messageId);
+  saveDraft(getEditDraftName(messageId), undefined);
 }
 
 /** Returns the day that the message was stamped with. */
@@ -41,12 +54,15 @@ export function saveMessage(text: string): string {
   return localDate;
 }
 
-/** A message that a wrong clock dated in the future would be refused again, so it takes the corrected time. */
-export function retryWrite(item: JournalOutboxItem): void {
+/**
+ * A message that a wrong clock dated in the future would be refused again, so it takes the corrected time.
+ * `onMoved` then receives its new day.
+ */
+export function retryWrite(item: JournalOutboxItem, onMoved: (localDate: string) => void): void {
   const write = item.payload;
   if (write.type !== 'saveMessage' || write.writtenAt <= getCurrentTimestamp()) return retryItem(item);
-  saveMessage(write.text);
-  discardItem(JOURNAL_OUTBOX_KIND, item);
+  onMoved(saveMessage(findMessage(write.localDate, write.messageId)?.text ?? write.text));
+  discardMessageWrites(write.messageId);
   showToast(t('journal.entry.movedToToday'));
 }
 
@@ -55,13 +71,15 @@ export function saveMood(localDate: string, mood: Mood | null): void {
 }
 
 export function editMessage(localDate: string, messageId: string, text: string): void {
-  enqueueWrite({ type: 'editMessage', localDate, messageId, text, editedAt: getCurrentTimestamp() });
+  // The server keeps the later edit, and the previous one may come from a clock that was ahead.
+  const previousEditMs = new Date(findMessage(localDate, messageId)?.editedAt ?? 0).getTime();
+  const editMs = Math.max(getPlatform().clock.getCurrentTime().getTime(), previousEditMs + 1);
+  enqueueWrite({ type: 'editMessage', localDate, messageId, text, editedAt: new Date(editMs).toISOString() });
 }
 
 /** Text that is still in the outbox never leaves the phone. */
 export function deleteMessage(localDate: string, messageId: string): void {
-  discardWrites((write) => 'messageId' in write && write.messageId === messageId);
-  saveDraft(getEditDraftName(messageId), undefined);
+  discardMessageWrites(messageId);
   enqueueWrite({ type: 'deleteMessage', localDate, messageId });
 }
 
@@ -87,8 +105,15 @@ export async function retryRecap(recapId: string): Promise<void> {
 
 /** Not queued: a delayed erasure would also remove what another phone wrote in the meantime. */
 export async function eraseJournal(): Promise<void> {
-  discardWrites((write) => write.type !== 'updateSettings');
-  await callApi({ method: 'put', url: `/journal/erasures/${createId()}` });
+  const { store } = getSession();
+  // Discarded first, so that none is saved after the erasure.
+  const discardedItems = discardWrites((write) => write.type !== 'updateSettings');
+  try {
+    await callApi({ method: 'put', url: `/journal/erasures/${createId()}` });
+  } catch (error) {
+    if (useSessionStore.getState().session?.store === store) discardedItems.forEach(retryItem);
+    throw error;
+  }
   for (const name of Object.keys(useDraftStore.getState())) {
     if (name.startsWith(DRAFT_PREFIX)) saveDraft(name, undefined);
   }

@@ -46,8 +46,9 @@ export function enqueueWrite(write: JournalWrite): void {
   enqueueItem(JOURNAL_OUTBOX_KIND, { id: createId(), queueName: JOURNAL_OUTBOX_NAME, payload: write });
 }
 
-export function discardWrites(isObsolete: (write: JournalWrite) => boolean): void {
-  for (const item of useJournalStore.getState().outboxItems) {
-    if (isObsolete(item.payload)) discardItem(JOURNAL_OUTBOX_KIND, item);
-  }
+/** Returns the items that it discarded. */
+export function discardWrites(isObsolete: (write: JournalWrite) => boolean): JournalOutboxItem[] {
+  const items = useJournalStore.getState().outboxItems.filter((item) => isObsolete(item.payload));
+  for (const item of items) discardItem(JOURNAL_OUTBOX_KIND, item);
+  return items;
 }

@@ -32,10 +32,10 @@ interface MonthCardProps {
   onChange(month: string): void;
 }
 
-/** The month of each year's last entry, by year, newest first. */
-function getLastMonthsByYear(entries: LocalEntry[]): Map<number, string> {
+/** The month of `today`, then the month of each other year's last entry, by year. */
+function getLastMonthsByYear(entries: LocalEntry[], today: string): Map<number, string> {
   const lastMonthsByYear = new Map<number, string>();
-  for (const month of new Set(entries.map((entry) => getMonth(entry.localDate)))) {
+  for (const month of new Set([today, ...entries.map((entry) => entry.localDate)].map(getMonth))) {
     const year = dayjs(month).year();
     if (!lastMonthsByYear.has(year)) lastMonthsByYear.set(year, month);
   }
@@ -51,7 +51,7 @@ function MonthNavigation({ month, onChange }: MonthCardProps): ReactNode {
   const hasEarlierYears = dayjs(firstDate).isBefore(today, 'year');
 
   function showYears(): void {
-    const items = [...getLastMonthsByYear(entries)].map(([year, lastMonth]) => ({
+    const items = [...getLastMonthsByYear(entries, today)].map(([year, lastMonth]) => ({
       icon: CalendarDays,
       label: String(year),
       onSelect: () => onChange(lastMonth),
