@@ -8,8 +8,8 @@ export interface DetectedLanguage {
 
 /** Letters and words that tell a language from the first language of the same script. */
 const SHARED_SCRIPT_MARKERS: Partial<Record<LanguageCode, RegExp>> = {
-  mr: /ळ|आहे|आहात|नाही|काय |कधी|कसा|कशी|मला|माझ|तुम्ही/,
-  sa: /अस्ति|अस्मि|भवा[नम]्|भवती|किम्|कथम्|कथं|अहम्|अहं |कदा|नमः|वादः|म्(?:[\s?।]|$)/,
+  mr: /ळ|आहे|आहात|नाही|काय |कधी|कसा|कशी|मला|माझ|तुम्ही|यांना|बद्दल|कर की /,
+  sa: /अस्ति|अस्मि|भवा[नम]्|भवती|किम्|किं |[यख]तु:|कथम्|कथं|अहम्|अहं |कदा|नमः|वादः|म्(?:[\s?।]|$)/,
   as: /[ৰৱ]|কেনে|আপুনি|মই /,
 };
 

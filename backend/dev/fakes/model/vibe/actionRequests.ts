@@ -1,4 +1,5 @@
 import { removeDeliveryPhrase } from './dates';
+import { NATIVE_LETTER_COMMAND, NATIVE_POST_COMMAND } from './nativeCommands';
 
 type ActionIntent = 'post' | 'poll' | 'message' | 'letter' | 'image';
 
@@ -10,7 +11,7 @@ export interface ActionRequest {
 }
 
 const POLITE_OPENING =
-  /^(?:(?:hey|hi|ok|okay|vibe|now|also|please|pls|kindly|just|(?:can|could|would|will) you|i(?: would|['’]d) like(?: you)? to|i (?:want|need)(?: you)? to|help me|let['’]s)\b[\s,!]*)+/i;
+  /^(?:(?:hey|hi|ok|okay|vibe|now|also|please|pls|kindly|just|quickly|immediately|go ahead(?: and)?|(?:can|could|would|will) you|i(?: would|['’]d) like(?: you)? to|i (?:want|need)(?: you)? to|help me|let['’]s)\b[\s,!]*)+/i;
 
 const MAKE = String.raw`(?:draft|write|make|create|compose|prepare|start|run|set up|put up|post|publish|share|send|schedule|generate)`;
 const ARTICLE = String.raw`(?: me)?(?: (?:an?|the|this))?(?: (?:quick|short|new|little|nice|birthday|\d[- ]day))?`;
@@ -23,7 +24,7 @@ const COMMANDS: [ActionIntent, string][] = [
   ['poll', String.raw`(?:पोल|poll)${HINDI_VERB}(?<rest>.*)`],
   [
     'image',
-    String.raw`^(?:${MAKE}|draw|paint)${ARTICLE}(?: ai)? (?:image|picture|photo|illustration|painting)\b(?: of)?(?<rest>.*)`,
+    String.raw`^(?:${MAKE}|draw|paint|i (?:want|need))${ARTICLE}(?: ai)? (?:image|picture|photo|illustration|painting)\b(?: of)?(?<rest>.*)`,
   ],
   ['image', String.raw`^(?:draw|paint|sketch)(?: me)? (?<rest>.*)`],
   ['image', String.raw`^(?<rest>.*?)(?: की| का| ki)? (?:तस्वीर बना|चित्र बना|tasveer bana|படம் வரை)`],
@@ -31,7 +32,7 @@ const COMMANDS: [ActionIntent, string][] = [
   ['letter', String.raw`^schedule${ARTICLE} (?:message|note)(?: (?:to|for)\b)?(?<rest>.*)`],
   ['letter', String.raw`^${MAKE} (?<names>(?:\S+ ){0,2}\S+) an? (?:\w+ )?letter\b(?<rest>.*)`],
   ['letter', String.raw`^(?<names>.+?) (?:को|ko) .*?(?:चिट्ठी|पत्र|ख़त|chitthi|letter)${HINDI_VERB}(?<rest>.*)`],
-  ['post', String.raw`^${MAKE}${ARTICLE} (?:post|update|tweet)\b(?: for me)?(?<rest>.*)`],
+  ['post', String.raw`^(?:${MAKE}${ARTICLE}|new) (?:post|update|tweet)\b(?: for me)?(?<rest>.*)`],
   [
     'post',
     String.raw`^(?:tell|let) (?:everyone|everybody|(?:all )?my (?:followers|friends|feed)|the world|people)(?: know)?(?<rest>.*)`,
@@ -46,11 +47,11 @@ const COMMANDS: [ActionIntent, string][] = [
   ],
   [
     'post',
-    String.raw`^(?:(?:post|tweet|publish|announce)(?! office|-)|share(?= that| this| it|:))\b(?: this(?=:))?(?<rest>.*)`,
+    String.raw`^(?:(?:post|tweet|publish|announce)(?! office| partum|-)|share(?= that| this| it|:))\b(?: this(?=:))?(?<rest>.*)`,
   ],
   [
     'post',
-    String.raw`^(?<rest>.+?)[,\s]+(?:please |can you )?(?:${MAKE} a )?(?:post|share) (?:about )?(?:that|this|it)\W*$`,
+    String.raw`^(?<rest>.+?)[,\s]+(?:please |(?:can|could) you )?(?:${MAKE} a )?(?:post|share) (?:about )?(?:that|this|it)(?: for me| (?:on|to|with) my (?:feed|followers))?\W*$`,
   ],
   ['post', String.raw`(?:पोस्ट|post)${HINDI_VERB}(?<rest>.+)`],
   ['post', String.raw`^(?<rest>.*?)(?:,? (?:यह|ये|yeh|ye|என்று))? ?(?:(?:पोस्ट|post)${HINDI_VERB}|பதிவிடு\S*)$`],
@@ -59,12 +60,15 @@ const COMMANDS: [ActionIntent, string][] = [
   ['message', String.raw`^(?:send|say) (?<rest>.+) to (?<names>[^.!?]+)\W*$`],
   [
     'message',
-    String.raw`^(?:message|text|dm|ping|tell|ask|remind|wish|send(?: to)?|write to|let) (?!me\b|us\b|an? |the )(?<rest>.*)`,
+    String.raw`^(?:message|text|dm|ping|tell|inform|ask|remind|wish|send(?: to)?|(?:write|reply) to|let) (?!(?:me|us|it|i|an?|the|messages)\b)(?<rest>.*)`,
   ],
+  ['message', String.raw`^(?=(?:thank|congratulate) (?!you\b|god\b)(?<names>.+?) (?:for|on) )(?<rest>.*)`],
   [
     'message',
     String.raw`^(?<names>.+?) (?:को|ko) (?:(?:संदेश|मैसेज|message|msg)${HINDI_VERB}|(?:बोल|कह|बता|bol|keh|bata)\S*(?: दो| do)?(?= कि| ki))(?<rest>.*)`,
   ],
+  ['post', NATIVE_POST_COMMAND],
+  ['letter', NATIVE_LETTER_COMMAND],
 ];
 
 const NON_NAME_WORDS =

@@ -8,6 +8,7 @@ import { detectLanguage } from '../../language/detectLanguage';
 import { isRefusedRequest } from '../refusals';
 import { parseActionRequest } from './actionRequests';
 import { findFacts } from './memories';
+import { NATIVE_SEARCH_COMMAND } from './nativeCommands';
 import { isSmallTalk } from './smallTalk';
 
 const APPROVAL =
@@ -35,11 +36,11 @@ const SEARCH_INTENTS: [Classification['intent'], RegExp][] = [
     'people',
     /\b(find|search for|look for|look up|is there)\b.*\b(people|person|someone|anyone|accounts?|profile|user|friend)\b|\b(find|who is) @|\bon saanjh\b/i,
   ],
-  ['people', /^[Ff]ind \p{Lu}\p{L}+( \p{Lu}\p{L}+)?\W*$/u],
+  ['people', /^[Ff]ind [\p{L}\d_]+( \p{Lu}\p{L}+)?\W*$/u],
 ];
 
 const WEB_REQUEST =
-  /[?؟]|https?:|\bcan(['’]|no)t sleep|^(please )?(what|when|where|which|who|why|how|is|are|does|do|can|should|tell me|explain|describe|compare|summari[sz]e|search|look up|find|show me|give me|list|suggest|recommend|plan|help me)\b/i;
+  /[?؟]|https?:|\bcan(['’]|no)t sleep|\b(want|like|need) to know\b|\bi wonder\b|^(please )?(what|when|where|which|who|why|how|is|are|does|do|can|should|tell me|explain|describe|compare|summari[sz]e|search|look up|find|show me|give me|list|suggest|recommend|plan|help me)\b/i;
 const PERSONAL_DECISION = /^should i\b.*\bmy\b|\bwhat (should i do|do you think)\W*$/i;
 const PERSONAL_WORD = /\b(i|my|me|we|our|you|it|today|feeling|so|very|yes|no|not|that|was)\b/i;
 const MAX_KEYWORD_SEARCH_WORD_COUNT = 5;
@@ -47,7 +48,7 @@ const MAX_KEYWORD_SEARCH_WORD_COUNT = 5;
 /** A question, or a few bare keywords such as "Hampi in winter". */
 function needsWebSearch(message: string): boolean {
   if (isSmallTalk(message) || PERSONAL_DECISION.test(message) || !/\p{L}/u.test(message)) return false;
-  if (WEB_REQUEST.test(message) || QUESTION_WORDS.test(message)) return true;
+  if ([WEB_REQUEST, QUESTION_WORDS, NATIVE_SEARCH_COMMAND].some((pattern) => pattern.test(message))) return true;
   const isShort = message.split(/\s+/).length <= MAX_KEYWORD_SEARCH_WORD_COUNT;
   return isShort && detectLanguage(message).language === 'en' && !PERSONAL_WORD.test(message);
 }

@@ -4,7 +4,7 @@ import { splitSentences } from '../../../../src/services/vibe/sources/sentences'
 import { detectLanguage } from '../../language/detectLanguage';
 import { capitalizeFirstLetter, formatAsSentence } from '../../language/sentenceCase';
 
-const CONNECTOR = /^(?:[\s:,–-]+|(?:that says|that|saying|to say|and say|know|telling \w+|कि|ki)(?=[\s:]))+/i;
+const CONNECTOR = /^(?:[\s:,–-]+|(?:that says|that|saying|to say|and say|know|telling \w+|कि|की|যে|કે|ਕਿ|ଯେ|کہ|ki)(?=[\s:]))+/i;
 const EARLIER_ANSWER_REFERENCE = /^(?:about )?(?:that|this|it|(?:that|this|the|your(?: last)?) answer)\W*$/i;
 const JOURNAL_REFERENCE = /\bmy (?:journal|diary)\b|\bwhat i wrote\b/i;
 const QUOTED_TEXT = /^["“'‘](.*)["”'’]\W*$/s;
@@ -17,6 +17,8 @@ const REWORDING_RULES: [pattern: RegExp, replacement: string][] = [
     'Happy $1! I hope the year ahead is kind to you',
   ],
   [/^wishing (?:him|her|them) (?:an? )?(.+)/i, '$1'],
+  [/^thank .+? (for .+)/i, 'Thank you $1'],
+  [/^congratulate .+? (?:on|for) (.+)/i, 'Congratulations on $1'],
   [/^thanking (?:him|her|them) (.+)/i, 'Thank you $1'],
   [/^(?:asking )?(?:if|whether) (?:he|she|they) (?:is|are) (.+?)\W*$/i, 'Are you $1?'],
   [/^(?:asking )?(?:if|whether) (?:he|she|they) (can|will|could) (.+?)\W*$/i, '$1 you $2?'],

@@ -7,7 +7,7 @@ import { detectLanguage } from '../../language/detectLanguage';
 import { capitalizeFirstLetter, formatAsSentence } from '../../language/sentenceCase';
 import type { AnswerRequest } from './answerRequest';
 import { getPhrases, parseLanguage } from './phrases/phrasebook';
-import { parseQuestions, type Question } from './questions';
+import { isComparison, parseQuestions, type Question } from './questions';
 import { listSourceSentences, MONTH, rankSentences, type SourceSentence } from './sentencePicker';
 
 const SENTENCE_COUNTS = { friend: 2, mentor: 4, method: 3, quote: 2 };
@@ -15,7 +15,7 @@ const KEY_PHRASE = new RegExp(
   `${MONTH} (?:to|and|or) ${MONTH}|mid-${MONTH}|\\b\\d+(?: to \\d+)? (?:minutes|hours|weeks|months)`,
 );
 const PICTURE_REQUEST = /\b(see|sights?|look like|photos?|pictures?|images?|places)\b/i;
-const TABLE_REQUEST = /\b(compare|table)\b/i;
+const TABLE_REQUEST = /\b(compare|table|vs|versus|differences? between)\b/i;
 const METHOD_REQUEST = /\bhow (do|can|to|should)\b/i;
 const LINE_BREAK_OR_HASHTAG = /\s#\S+|\n/g;
 
@@ -63,6 +63,13 @@ function planSections(request: AnswerRequest, sources: PromptSource[]): Section[
   });
 }
 
+/** The subjects of a comparison share one table. */
+function mergeComparedSections({ message }: AnswerRequest, sections: Section[]): Section[] {
+  if (!isComparison(message)) return sections;
+  const question = { text: message, keywords: [], englishKeywords: [] };
+  return [{ question, sentences: sections.flatMap(({ sentences }) => sentences) }];
+}
+
 function writeImageList({ question, sentences }: Section): string {
   if (!PICTURE_REQUEST.test(question.text)) return '';
   const images = new Set(sentences.flatMap(({ source }) => source.images));
@@ -93,7 +100,7 @@ function writeNextSteps(request: AnswerRequest, sections: Section[]): string {
 /** Answers each question with the closest sentences of the pages, each followed by its marker. */
 export function writePageAnswer(request: AnswerRequest, sources: PromptSource[]): string {
   const { replyLanguage } = request.context;
-  const sections = planSections(request, sources);
+  const sections = mergeComparedSections(request, planSections(request, sources));
   const needsLeadIn =
     detectLanguage(sections[0]?.sentences[0]?.text ?? '').language !== parseLanguage(replyLanguage);
   const blocks = sections.flatMap((section) => {
