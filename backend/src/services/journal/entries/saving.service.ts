@@ -1,34 +1,20 @@
 import { DAY_MS } from '@saanjh/contracts/durations';
-import { getDayNumber } from '@saanjh/contracts/journal/calendarDays';
 import type { MessageSave, MessageSaveResult, MoodSave } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../../context';
 import { ValidationError } from '../../../errors';
 import { assertOwner, claimWriteId, writeJournal } from '../journalScope';
-import { getLocalTime } from '../localTime';
 import { scheduleRecap } from '../recaps/recap.service';
 import * as entryRepository from './entry.repository';
 import * as messageRepository from './message.repository';
 
-// Both limits are loose, so that a phone with an inexact clock or old time zone rules still saves.
+// Loose, so that a phone with an inexact clock still saves.
 const MAX_CLOCK_SKEW_MS = 2 * DAY_MS;
-const MAX_DATE_DIFFERENCE_DAYS = 1;
 
 function assertNotInFuture(parameterName: string, value: string, now: Date): void {
   if (Date.parse(value) - now.getTime() > MAX_CLOCK_SKEW_MS) {
     throw new ValidationError(
       'journal_date_invalid',
       `${parameterName} must not be in the future; received ${value}`,
-    );
-  }
-}
-
-function assertDateMatchesTime({ localDate, timeZone, writtenAt }: MessageSave): void {
-  const expectedDate = getLocalTime(new Date(writtenAt), timeZone).localDate;
-  const isMatch = Math.abs(getDayNumber(localDate) - getDayNumber(expectedDate)) <= MAX_DATE_DIFFERENCE_DAYS;
-  if (!isMatch) {
-    throw new ValidationError(
-      'journal_date_invalid',
-      `localDate must be ${expectedDate}, the date of writtenAt in timeZone; received ${localDate}`,
     );
   }
 }
@@ -42,7 +28,7 @@ export async function saveMessage(
 ): Promise<MessageSaveResult> {
   const now = context.clock.getCurrentTime();
   assertNotInFuture('writtenAt', message.writtenAt, now);
-  assertDateMatchesTime(message);
+  assertNotInFuture('localDate', message.localDate, now);
 
   return writeJournal(context, userId, async (scope) => {
     const entryId = await messageRepository.insertMemberMessage(scope, messageId, message);
@@ -69,7 +55,9 @@ export async function saveMood(
   await writeJournal(context, userId, async (scope) => {
     if (!(await claimWriteId(scope, writeId))) return;
     const entryId = await entryRepository.upsertEntry(scope, localDate);
-    await entryRepository.upsertMood(scope, entryId, mood, new Date(chosenAt));
+    // A `chosenAt` from a clock that is ahead would otherwise override every choice until that time.
+    const storedChosenAt = new Date(Math.min(Date.parse(chosenAt), now.getTime()));
+    await entryRepository.upsertMood(scope, entryId, mood, storedChosenAt);
     await entryRepository.refreshEntry(scope, entryId);
   });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@saanjh/contracts/durations';
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import {
@@ -69,11 +70,20 @@ describe('PUT /journal/messages/{id}', () => {
     expect(await socket.waitForEvent('journal.changed')).toEqual({ type: 'journal.changed' });
   });
 
+  it('files the message under localDate, whichever past time writtenAt is', async () => {
+    const user = await backend.createUser();
+
+    await user.put(`/journal/messages/${randomUUID()}`, { ...createMessageSave(), localDate: '2020-01-01' });
+
+    expect((await user.get('/journal/entries')).body.items).toMatchObject([{ localDate: '2020-01-01' }]);
+  });
+
   it.each([
+    ['the year 0, which PostgreSQL lacks', { localDate: '0000-01-01' }],
     ['blank text', { text: '  ' }],
     ['an unknown timeZone', { timeZone: 'Asia/Nowhere' }],
-    ['a localDate far from writtenAt', { localDate: '2020-01-01' }],
-    ['a future writtenAt', { writtenAt: '2999-01-01T00:00:00Z', localDate: '2999-01-01' }],
+    ['a future localDate', { localDate: '2999-01-01' }],
+    ['a future writtenAt', { writtenAt: '2999-01-01T00:00:00Z' }],
   ])('rejects %s', async (_description, fields) => {
     const user = await backend.createUser();
 
@@ -128,6 +138,14 @@ describe('GET /journal/months/{month}', () => {
     await saveMood(user, 2, '2025-01-05T10:00:00Z');
 
     expect((await user.get('/journal/months/2025-01')).body.items).toMatchObject([{ mood: 5 }]);
+  });
+
+  it('replaces a mood that came from a clock that was ahead', async () => {
+    const user = await backend.createUser();
+    await saveMood(user, 5, new Date(backend.clock.getCurrentTime().getTime() + HOUR_MS).toISOString());
+    await saveMood(user, 2, backend.clock.getCurrentTime().toISOString());
+
+    expect((await user.get('/journal/months/2025-01')).body.items).toMatchObject([{ mood: 2 }]);
   });
 });
 
