@@ -1,3 +1,4 @@
+import { idSchema } from '@saanjh/contracts/common';
 import { sql } from 'kysely';
 import type { Client } from 'pg';
 import { StartupError } from '../config/startupError';
@@ -46,8 +47,16 @@ export function runAsUser<Result>(
   userId: string,
   action: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    await sql`select set_config('app.user_id', ${userId}, true)`.execute(transaction);
-    return action(transaction);
+  return db.connection().execute(async (connection) => {
+    try {
+      // Round trips are most of a request's CPU time. Two statements share one only when they have no parameters.
+      await sql`begin; set local app.user_id = ${sql.lit(idSchema.parse(userId))}`.execute(connection);
+      const result = await action(connection);
+      await sql`commit`.execute(connection);
+      return result;
+    } catch (error) {
+      await sql`rollback`.execute(connection);
+      throw error;
+    }
   });
 }

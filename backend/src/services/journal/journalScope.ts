@@ -1,31 +1,17 @@
 import type { Context } from '../../context';
-import { runAsUser } from '../../db/rowSecurity';
-import type { Database } from '../../db/schema';
-import type { UserCipher } from '../../encryption/userCipher';
+import { runInUserScope, type UserScope } from '../../db/userScope';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
 import * as journalRepository from './journal.repository';
 
-/** A transaction that sees one member's journal, with that member's cipher. */
-export interface JournalScope {
-  db: Database;
-  userId: string;
-  cipher: UserCipher;
-}
+export type JournalScope = UserScope;
 
 export interface JournalWriteScope extends JournalScope {
   /** Its `changeNumber` is the number of this write. */
   journal: journalRepository.JournalRow;
 }
 
-export async function readJournal<Result>(
-  context: Context,
-  userId: string,
-  read: (scope: JournalScope) => Promise<Result>,
-): Promise<Result> {
-  const cipher = await context.keyStore.getCipher(userId);
-  return runAsUser(context.db, userId, (db) => read({ db, userId, cipher }));
-}
+export const readJournal = runInUserScope;
 
 /** Runs `write` while no other write to this journal runs, then tells the member's phones to fetch changes. */
 export async function writeJournal<Result>(

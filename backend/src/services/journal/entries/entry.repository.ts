@@ -37,9 +37,11 @@ async function selectHeaders({ userId, cipher }: JournalScope, query: EntryQuery
       ),
     )
     .execute();
-  return rows.map(({ id, mood, ...row }) => ({
-    ...row,
+  return rows.map(({ id, localDate, hasMessages, changeNumber, mood }) => ({
     entryId: id,
+    localDate,
+    hasMessages,
+    changeNumber,
     mood: mood && cipher.decryptJson<Mood>(getMoodLabel(id), mood),
   }));
 }
