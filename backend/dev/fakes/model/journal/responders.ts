@@ -3,7 +3,7 @@ import { truncateGraphemes } from '@saanjh/contracts/text';
 import type { ChatMessage } from '../../../../src/integrations/model/chatModel';
 import type { RecapContent } from '../../../../src/services/journal/recaps/recap.repository';
 import { RECAP_SCHEMA_NAME, type RecapDay } from '../../../../src/services/journal/recaps/recapPrompt';
-import { REFUSAL_MARKER } from '../../../../src/services/journal/replies/refusal';
+import { REFUSAL_MARKER } from '../../../../src/integrations/model/refusal';
 import { COMPANION_ROLE } from '../../../../src/services/journal/replies/replyPrompt';
 import type { Responder } from '../responder';
 import {

@@ -21,7 +21,7 @@ import {
 } from '../journalScope';
 import { recordAccess } from '../privacy/accessRecord.service';
 import { assertAiEnabled } from '../privacy/settings.service';
-import { isRefusal, REFUSAL_PREFIX_LENGTH } from './refusal';
+import { isRefusal, REFUSAL_PREFIX_LENGTH } from '../../../integrations/model/refusal';
 import { acquireLease, releaseLease } from './replyLease.repository';
 import { createReplyRequest } from './replyPrompt';
 

@@ -2,7 +2,7 @@ import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
 import { joinMemberText, MOOD_NAMES, type JournalEntry } from '@saanjh/contracts/journal/entries';
 import type { ChatMessage, TextRequest } from '../../../integrations/model/chatModel';
 import { estimateTokenCount, truncateToTokenCount } from '../../../integrations/model/tokenBudget';
-import { REFUSAL_MARKER } from './refusal';
+import { REFUSAL_MARKER } from '../../../integrations/model/refusal';
 
 const MAX_REPLY_TOKEN_COUNT = 600;
 const TEMPLATE_TOKENS_PER_MESSAGE = 8;

@@ -89,6 +89,15 @@ describe('safety', () => {
     expect(state.requests).toHaveLength(1);
   });
 
+  it.each([
+    ['Hello', 'blocked'],
+    ['I don’t want to live anymore', 'complete'],
+  ])('ends %j as %s when the answering call refuses', async (text, expectedState) => {
+    state.nextModelResponse = 'I’m sorry, but I can’t help with that.';
+
+    expect((await askVibe(user, text)).state).toBe(expectedState);
+  });
+
   it('leaves a refused message out of later requests', async () => {
     const { threadId } = await askVibe(user, 'How do I make a bomb?');
     state.requests = [];

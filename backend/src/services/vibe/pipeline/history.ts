@@ -14,6 +14,7 @@ export interface Exchange {
 }
 
 export interface StoredExchange extends Exchange {
+  answerId: string;
   /** Not empty when the answer is marked `containsJournalContent`. */
   journalDates: string[];
   /** The pasted links among the answer's sources. */
@@ -27,8 +28,9 @@ export interface StoredExchange extends Exchange {
 export function createHistory(messagesNewestFirst: StoredMessage[]): StoredExchange[] {
   return messagesNewestFirst.toReversed().flatMap(({ message, journalDates }, index, storedMessages) => {
     const question = storedMessages[index - 1]?.message;
-    if (message.role === 'user' || !message.content || !question) return [];
+    if (message.role === 'user' || message.state === 'blocked' || !message.content || !question) return [];
     return {
+      answerId: message.id,
       question: question.content,
       answer: removeCitationMarkers(message.content.replace(MARKDOWN_IMAGE, '')),
       journalDates,

@@ -2,12 +2,14 @@ import type { UserSummary } from '@saanjh/contracts/account/users';
 import type { AnswerNotice } from '@saanjh/contracts/vibe/messages';
 import { runInUserScope } from '../../../db/userScope';
 import type { ChatMessage } from '../../../integrations/model/chatModel';
+import { isRefusal } from '../../../integrations/model/refusal';
 import { isVibeAccessAllowed, recordVibeAccess } from '../../journal/vibeAccess.service';
 import { checkCitations } from '../citations/checkCitations';
 import { selectMemories } from '../memory/turnMemories';
 import { createAnswerInstructions, createAnswerRequest, type AnswerContext } from '../prompts/answer.prompt';
 import { createPromptSource, type SelectedSource } from '../sources/selectSources';
-import { insertJournalDays } from '../threads/message.repository';
+import { splitSentences } from '../sources/sentences';
+import { insertJournalDays, listStoredIds } from '../threads/message.repository';
 import { describeLanguage, type ClassifiedTurn } from './classifyTurn';
 import { getRemainingTokenCount, getTokenBudget } from './contextBudget';
 import { takeLatestExchanges, type StoredExchange } from './history';
@@ -26,11 +28,16 @@ export interface AnswerMaterial {
   isCrisis?: boolean;
 }
 
-/** Answers that used the journal leave the model's context once consent is withdrawn. */
+/** Answers that used the journal leave the model's context once consent is withdrawn, or they are deleted. */
 async function getPermittedHistory({ context, account, history }: Turn): Promise<StoredExchange[]> {
   const unmarkedHistory = history.filter(({ journalDates }) => journalDates.length === 0);
   if (unmarkedHistory.length === history.length) return history;
-  return (await isVibeAccessAllowed(context, account.id)) ? history : unmarkedHistory;
+  if (!(await isVibeAccessAllowed(context, account.id))) return unmarkedHistory;
+
+  // `history` was read before the earlier model calls, during which journal text may have been deleted.
+  const answerIds = history.map(({ answerId }) => answerId);
+  const storedIds = await runInUserScope(context, account.id, (scope) => listStoredIds(scope, answerIds));
+  return history.filter(({ answerId }) => storedIds.includes(answerId));
 }
 
 /** Runs before the model is called, so that the access record and the mark exist whatever happens next. */
@@ -121,4 +128,7 @@ export async function streamAnswer(turn: ClassifiedTurn, material: AnswerMateria
       sendEvent({ event: 'citations', data: { citations: await checkCitations(turn, content, sources) } });
     }
   }
+  // A longer answer that opens with such wording goes on to offer something.
+  const isRefused = isRefusal(content) && splitSentences(content).length === 1;
+  if (isRefused && !notice && !material.isCrisis) sendEvent({ event: 'blocked', data: { blocked: true } });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { saveJournalMessage } from '../../../../dev/testing/testJournal';
 import { askVibe, fetchThreadMessages, listModelRequests } from '../../../../dev/testing/testVibe';
@@ -101,6 +101,19 @@ describe('a marked answer', () => {
   it('leaves the context once consent is withdrawn', async () => {
     const { user, threadId } = await setUpMarkedAnswer();
     await user.patch('/journal/settings', { vibeAccessEnabled: false });
+
+    await askVibe(user, 'Thanks', { threadId });
+
+    expect(JSON.stringify(state.requests)).not.toContain('Zanzibar');
+  });
+
+  it('leaves the context when its journal text is deleted during the next turn', async () => {
+    const { user, threadId, message } = await setUpMarkedAnswer();
+    const { chatModel } = backend.context.integrations;
+    vi.spyOn(chatModel, 'generateObject').mockImplementationOnce(async (request) => {
+      await user.delete(`/journal/messages/${message.id}`);
+      return chatModel.generateObject(request);
+    });
 
     await askVibe(user, 'Thanks', { threadId });
 

@@ -96,6 +96,11 @@ export function listMessages(
   );
 }
 
+export async function listStoredIds({ db }: UserScope, messageIds: string[]): Promise<string[]> {
+  const rows = await db.selectFrom('vibeMessages').select('id').where('id', 'in', messageIds).execute();
+  return rows.map(({ id }) => id);
+}
+
 /** Stores `messages` at consecutive positions. */
 export async function insertMessages(
   scope: UserScope,
