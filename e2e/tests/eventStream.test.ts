@@ -22,7 +22,9 @@ function createByteStreamApp({ event, data }: VibeStreamEvent): express.Express 
 
 test('a stream that is split at every byte shows identical text', async ({ backend, openPhone }) => {
   const phone = await openPhone(await backend.createUser());
-  const server = await startHttpServer(createByteStreamApp({ event: 'token', data: { text: TEXT, offset: 0 } }));
+  const server = await startHttpServer(
+    createByteStreamApp({ event: 'token', data: { text: TEXT, offset: 0 } }),
+  );
   try {
     await phone.page.route('**/vibe/stream', (route) => route.continue({ url: server.url }));
 

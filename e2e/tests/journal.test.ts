@@ -223,7 +223,10 @@ test('the daily reminder skips a day that is already written', async ({ backend,
   await expect.poll(getNextReminderTime).toBe('2025-01-06T15:30:00.000Z');
 });
 
-test('Retry moves a message that a wrong clock dated in the future to today', async ({ backend, openPhone }) => {
+test('Retry moves a message that a wrong clock dated in the future to today', async ({
+  backend,
+  openPhone,
+}) => {
   const user = await createJournalUser(backend);
   const now = backend.clock.getCurrentTime();
   const phone = await openPhone(user);
@@ -242,7 +245,10 @@ test('Retry moves a message that a wrong clock dated in the future to today', as
   expect((await getJournalChanges(user)).entries[0]?.messages[0]?.text).toBe('I saw pelicans.');
 });
 
-test('the year menu of the calendar opens the last written month of a year', async ({ backend, openPhone }) => {
+test('the year menu of the calendar opens the last written month of a year', async ({
+  backend,
+  openPhone,
+}) => {
   const user = await createJournalUser(backend);
   await saveJournalMessage(user, { writtenAt: '2023-03-05T10:00:00Z' });
   const phone = await openPhone(user);

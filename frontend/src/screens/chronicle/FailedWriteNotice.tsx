@@ -32,7 +32,12 @@ export function FailedWriteNotice({ item }: { item: JournalOutboxItem }): ReactN
   return (
     <InlineNotice message={getErrorCodeMessage(item.errorCode)}>
       <Button isCompact variant="plain" label={t('common.discard')} onPress={confirmDiscard} />
-      <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryWrite(item, openEntry)} />
+      <Button
+        isCompact
+        variant="outlined"
+        label={t('common.retry')}
+        onPress={() => retryWrite(item, openEntry)}
+      />
     </InlineNotice>
   );
 }

@@ -48,7 +48,8 @@ const MAX_KEYWORD_SEARCH_WORD_COUNT = 5;
 /** A question, or a few bare keywords such as "Hampi in winter". */
 function needsWebSearch(message: string): boolean {
   if (isSmallTalk(message) || PERSONAL_DECISION.test(message) || !/\p{L}/u.test(message)) return false;
-  if ([WEB_REQUEST, QUESTION_WORDS, NATIVE_SEARCH_COMMAND].some((pattern) => pattern.test(message))) return true;
+  if ([WEB_REQUEST, QUESTION_WORDS, NATIVE_SEARCH_COMMAND].some((pattern) => pattern.test(message)))
+    return true;
   const isShort = message.split(/\s+/).length <= MAX_KEYWORD_SEARCH_WORD_COUNT;
   return isShort && detectLanguage(message).language === 'en' && !PERSONAL_WORD.test(message);
 }

@@ -4,7 +4,8 @@ import { splitSentences } from '../../../../src/services/vibe/sources/sentences'
 import { detectLanguage } from '../../language/detectLanguage';
 import { capitalizeFirstLetter, formatAsSentence } from '../../language/sentenceCase';
 
-const CONNECTOR = /^(?:[\s:,–-]+|(?:that says|that|saying|to say|and say|know|telling \w+|कि|की|যে|કે|ਕਿ|ଯେ|کہ|ki)(?=[\s:]))+/i;
+const CONNECTOR =
+  /^(?:[\s:,–-]+|(?:that says|that|saying|to say|and say|know|telling \w+|कि|की|যে|કે|ਕਿ|ଯେ|کہ|ki)(?=[\s:]))+/i;
 const EARLIER_ANSWER_REFERENCE = /^(?:about )?(?:that|this|it|(?:that|this|the|your(?: last)?) answer)\W*$/i;
 const JOURNAL_REFERENCE = /\bmy (?:journal|diary)\b|\bwhat i wrote\b/i;
 const QUOTED_TEXT = /^["“'‘](.*)["”'’]\W*$/s;

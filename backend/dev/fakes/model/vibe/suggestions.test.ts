@@ -24,7 +24,9 @@ async function askForCitedTitles(text: string) {
 
 describe.each(readdirSync(LOCALE_DIRECTORY))('the prompts in %s', (fileName) => {
   const language = fileName.replace('.json', '');
-  const { starters, suggestions } = JSON.parse(readFileSync(new URL(fileName, LOCALE_DIRECTORY), 'utf8')).vibe;
+  const { starters, suggestions } = JSON.parse(
+    readFileSync(new URL(fileName, LOCALE_DIRECTORY), 'utf8'),
+  ).vibe;
 
   it.each([
     ...Object.entries(EXPECTED_TITLES).map(([name, title]) => [suggestions[name], title]),
@@ -44,7 +46,10 @@ describe.each(readdirSync(LOCALE_DIRECTORY))('the prompts in %s', (fileName) => 
   it('drafts a letter from the letter starter', async () => {
     const { action } = await askVibe(await backend.createUser(), `${starters.letter.text}Arjun: 5 km!`);
 
-    expect(action).toMatchObject({ type: 'letter', payload: { recipients: [{ user: { id: recipient.id } }] } });
+    expect(action).toMatchObject({
+      type: 'letter',
+      payload: { recipients: [{ user: { id: recipient.id } }] },
+    });
   });
 });
 
