@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { uploadTestPhoto } from '../../backend/dev/testing/testMedia';
 import { createTestPost, hideAsModerator } from '../../backend/dev/testing/testPosts';
 import { failRequests, stallRequests } from '../support/apiFaults';
 import { captureScreen } from '../support/captureScreen';
@@ -40,8 +41,9 @@ test('Home without posts', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'home-loading');
 
   await phone.page.unrouteAll();
-  await failRequests(phone.page, /^\/feed/);
+  await failRequests(phone.page, /^\/(feed|statuses)/);
   await phone.launchApp();
+  await expect(phone.getButton('Load statuses again')).toBeVisible();
   await expect(phone.getButton('Retry')).toBeVisible();
   await captureScreen(phone, 'home-error');
 
@@ -76,6 +78,28 @@ test('unavailable and hidden posts', async ({ backend, openPhone }) => {
   await phone.navigateTo('PostDetail', { postId: deletedPost.id });
   await expect(phone.getText('It was deleted or hidden.')).toBeVisible();
   await captureScreen(phone, 'post-unavailable');
+});
+
+test('photos that do not load, and a refused comment', async ({ backend, openPhone }) => {
+  const user = await backend.createUser({ displayName: 'Nila Thomas' });
+  const photos = [{ key: await uploadTestPhoto(user) }, { key: await uploadTestPhoto(user) }];
+  const post = await createTestPost(user, { text: 'The lake, before and after the rain.', photos });
+  const phone = await openPhone(user, {
+    preparePage: (page) => failRequests(page, new RegExp(photos.map(({ key }) => key).join('|'))),
+  });
+  await expect(phone.page.getByLabel('Couldn’t load this')).toHaveCount(photos.length);
+  await captureScreen(phone, 'home-photos-failed');
+
+  await phone.getButton('Comment').click();
+  await expect(phone.getText('No comments yet')).toBeVisible();
+  await user.delete(`/posts/${post.id}`);
+  await phone.page.getByLabel('Add a comment').fill('The second one was taken from the old jetty.');
+  await phone.getButton('Send').click();
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'post-comment-failed');
+
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'home-comment-failed');
 });
 
 test('a post that does not load', async ({ backend, openPhone }) => {

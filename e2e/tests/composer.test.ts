@@ -49,6 +49,20 @@ test('a refused post keeps its text for Retry', async () => {
   await expect(getPostCard(phone, 'Evening walk')).toBeVisible();
 });
 
+test('Edit reopens a refused post with its text and photos', async () => {
+  await refuseNewPosts(phone);
+  await phone.getButton('Add photos').click();
+  await phone.getButton('Remove photo 2').hover();
+  await phone.getButton('Post').click();
+
+  await phone.getButton('Edit').click();
+  await phone.page.unrouteAll();
+  await phone.getButton('Post').click();
+
+  await expect(getPostCard(phone, 'Evening walk').getByTestId('photo-grid')).toBeVisible();
+  await expect(phone.getButton('Retry')).toBeHidden();
+});
+
 test('the length limit counts graphemes', async () => {
   await getComposerInput(phone).fill('க்'.repeat(MAX_POST_LENGTH + 1));
   await expect(phone.getButton('Post')).toBeDisabled();

@@ -129,6 +129,33 @@ test('a comment appears under the post and in its count', async ({ openPhone }) 
   await expect(phone.getText('Lovely light')).toHaveCount(1);
 });
 
+test('Home keeps a queued comment whose post was deleted', async ({ openPhone }) => {
+  const post = await createTestPost(author);
+  const phone = await openPhone(viewer);
+  await phone.getButton('Comment').click();
+  await phone.setDevice({ isOnline: false });
+  await phone.page.getByLabel('Add a comment').fill('Lovely light');
+  await phone.getButton('Send').click();
+  await phone.getButton('Back').click();
+
+  await author.delete(`/posts/${post.id}`);
+  await phone.setDevice({ isOnline: true });
+
+  await expect(phone.getText('Lovely light')).toBeVisible();
+  await expect(phone.getButton('Copy')).toBeVisible();
+});
+
+test('a poll shows its results when the member has already voted on another phone', async ({ openPhone }) => {
+  const post = await createTestPost(author, { poll: { options: ['Lake', 'Park'], durationDays: 1 } });
+  const phone = await openPhone(viewer);
+  await expect(phone.getButton('Park')).toBeVisible();
+  await viewer.put(`/posts/${post.id}/vote`, { optionIndex: 0 });
+
+  await phone.getButton('Park').click();
+
+  await expect(getPostCard(phone, post.text)).toContainText(/Lake100%Park0%/);
+});
+
 test('Discover finds a Tamil post by the start of a word', async ({ openPhone }) => {
   await createTestPost(author, { text: 'சென்னையில் மழை' });
   const phone = await openPhone(viewer);

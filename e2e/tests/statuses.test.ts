@@ -133,6 +133,19 @@ test('a status that failed to send is still there after a restart', async ({ bac
   await expect(phone.page.getByLabel('What’s on your mind?')).toHaveValue('First rain');
 });
 
+test('the caption of a photo status is its alt text', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.getButton('New status').click();
+  await phone.page.getByRole('tab', { name: 'Photo' }).click();
+  await phone.getButton('Choose a photo').click();
+  await phone.page.getByLabel('Add a caption').fill('The long way home');
+  await phone.getButton('Share').click();
+
+  await phone.getButton('Your status').click();
+
+  await expect(phone.page.getByAltText('The long way home').last()).toBeVisible();
+});
+
 test('a photo status is shared on a second attempt, after its photo was uploaded', async ({
   backend,
   openPhone,

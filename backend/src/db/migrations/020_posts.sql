@@ -59,6 +59,14 @@ create table comments (
 create index on comments (post_id, created_at, id);
 create index on comments (author_id, post_id);
 
+-- The comments that a member has reported, and no longer receives.
+create table comment_dismissals (
+  comment_id uuid not null references comments on delete cascade,
+  user_id uuid not null references users on delete cascade,
+  primary key (comment_id, user_id)
+);
+create index on comment_dismissals (user_id);
+
 -- Triggers keep the counters, because an account deletion removes rows by cascade, past every service.
 -- `old` is null in an insert and `new` is null in a delete.
 create function get_count_change(was_counted boolean, is_counted boolean) returns integer

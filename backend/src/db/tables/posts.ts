@@ -34,6 +34,7 @@ export interface PostTables {
     text: string;
     createdAt: Date;
   };
+  commentDismissals: { commentId: string; userId: string };
   userSearchVectors: { userId: string; searchVector: string };
   postHashtags: { postId: string; hashtag: string; createdAt: Date };
   hashtags: { name: string; postCount: number };

@@ -25,10 +25,12 @@ export function listVisibleComments(
   postId: string,
   pageQuery: PageQuery,
 ): Promise<Page<CommentRow>> {
+  const dismissedIds = db.selectFrom('commentDismissals').select('commentId').where('userId', '=', viewerId);
   const query = selectComments(db)
     .where('postId', '=', postId)
     .where('state', '<>', 'deleted')
     .where((expression) => expression.or({ state: 'published', authorId: viewerId }))
+    .where('comments.id', 'not in', dismissedIds)
     .where(isVisibleTo(viewerId, 'authorId'));
   return selectNewestFirst(query, { timeColumn: 'comments.createdAt', idColumn: 'comments.id' }, pageQuery);
 }
@@ -53,6 +55,14 @@ export async function insertComment(db: Database, comment: Insertable<Tables['co
     .returning('id')
     .executeTakeFirst();
   return insertedRow !== undefined;
+}
+
+export async function insertDismissal(db: Database, dismissal: Tables['commentDismissals']): Promise<void> {
+  await db
+    .insertInto('commentDismissals')
+    .values(dismissal)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** A deleted comment does not change. */

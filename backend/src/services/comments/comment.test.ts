@@ -86,6 +86,20 @@ describe('comments', () => {
     expect((await commenter.get(commentsPath)).body.items).toEqual([]);
   });
 
+  it('are listed for everyone but their reporter', async () => {
+    const comment = await createTestComment(commenter, post);
+
+    await otherUser.post('/reports', {
+      id: randomUUID(),
+      targetType: 'comment',
+      targetId: comment.id,
+      reason: 'abuse',
+    });
+
+    expect((await otherUser.get(commentsPath)).body.items).toEqual([]);
+    expect((await postAuthor.get(commentsPath)).body.items).toEqual([comment]);
+  });
+
   it('are listed only for their author once a moderator hides them', async () => {
     const comment = await createTestComment(commenter, post);
 

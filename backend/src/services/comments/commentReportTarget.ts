@@ -2,7 +2,7 @@ import { NotFoundError } from '../../errors';
 import { withdrawActivity } from '../activity/activity.service';
 import { getTargetPost } from '../posts/postReading.service';
 import type { ReportTarget } from '../reports/reportTarget';
-import { findComment, updateComment } from './comment.repository';
+import { findComment, insertDismissal, updateComment } from './comment.repository';
 
 export const commentReportTarget: ReportTarget = {
   type: 'comment',
@@ -13,6 +13,8 @@ export const commentReportTarget: ReportTarget = {
     await getTargetPost(context, reporterId, comment.postId);
     return { authorId: comment.authorId, text: comment.text, mediaKeys: [] };
   },
+
+  hideFromReporter: ({ db }, userId, commentId) => insertDismissal(db, { commentId, userId }),
 
   async hideContent(context, commentId) {
     const comment = await findComment(context.db, commentId);

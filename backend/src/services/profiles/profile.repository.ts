@@ -84,10 +84,11 @@ export async function setAvatarKey(db: Database, userId: string, avatarKey: stri
   await db.updateTable('users').set({ avatarKey }).where('id', '=', userId).execute();
 }
 
-export async function clearProfileText(db: Database, userId: string): Promise<void> {
-  await db
+export function clearProfileText(db: Database, userId: string): Promise<UserSummaryRow | undefined> {
+  return db
     .updateTable('users')
     .set({ displayName: sql`handle`, bio: '' })
     .where('id', '=', userId)
-    .execute();
+    .returning(USER_SUMMARY_COLUMNS)
+    .executeTakeFirst();
 }

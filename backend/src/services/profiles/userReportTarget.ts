@@ -1,5 +1,6 @@
 import { NotFoundError } from '../../errors';
 import type { ReportTarget } from '../reports/reportTarget';
+import { indexPerson } from '../search/search.service';
 import { setAvatar } from './avatar.service';
 import * as profileRepository from './profile.repository';
 
@@ -17,7 +18,9 @@ export const userReportTarget: ReportTarget = {
     };
   },
   async hideContent(context, userId) {
-    await profileRepository.clearProfileText(context.db, userId);
+    const user = await profileRepository.clearProfileText(context.db, userId);
+    if (!user) return;
+    await indexPerson(context, user);
     await setAvatar(context, userId, null);
   },
 };

@@ -129,6 +129,16 @@ describe('an actioned report', () => {
     expect((await user.get('/me')).body).toMatchObject({ displayName: user.handle, bio: '' });
   });
 
+  it('removes the cleared name of a member from search', async () => {
+    const user = await backend.createUser();
+    await user.patch('/me', { displayName: 'Lottery winner' });
+    const { body: report } = await sendReport(moderator, 'user', user.id);
+
+    await moderator.post(`/staff/reports/${report.id}/action`);
+
+    expect((await moderator.get('/search/people?query=lottery')).body.items).toEqual([]);
+  });
+
   it('deletes an AI image', async () => {
     const user = await backend.createUser();
     const photo = await createServerPhoto(backend.context, user.id, {

@@ -16,12 +16,15 @@ import { confirmDiscard } from './confirmDiscard';
 interface OutboxStatusProps<Payload> {
   kind: OutboxKind<Payload>;
   item: OutboxItem<Payload>;
+  /** Offers Edit instead of Copy. */
+  onEdit?(): void;
 }
 
 /** "Pending" on a queued post or comment; once the server has refused it, the reason with Retry, Copy and Discard. */
 export function OutboxStatus<Payload extends { text: string }>({
   kind,
   item,
+  onEdit,
 }: OutboxStatusProps<Payload>): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
@@ -49,7 +52,9 @@ export function OutboxStatus<Payload extends { text: string }>({
   return (
     <InlineNotice message={getErrorCodeMessage(item.errorCode)}>
       {discardButton}
-      {item.payload.text !== '' && (
+      {onEdit ? (
+        <Button isCompact variant="plain" label={t('common.edit')} onPress={onEdit} />
+      ) : (
         <Button
           isCompact
           variant="plain"

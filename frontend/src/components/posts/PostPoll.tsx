@@ -8,6 +8,7 @@ import { formatDateTime } from '../../i18n/dates';
 import { getPlatform } from '../../platform/platformServices';
 import { castVote, refreshPostTotals } from '../../services/posts/postApi';
 import { useTimeValue } from '../../store/currentTime';
+import { showErrorToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from '../artwork/Icon';
 import { Touchable } from '../controls/Touchable';
@@ -23,6 +24,11 @@ export function PostPoll({ postId, poll }: { postId: string; poll: Poll }): Reac
   const voteMutation = useMutation({
     mutationFn: (optionIndex: number) => castVote(postId, optionIndex),
     onSuccess: () => getPlatform().haptics.playHaptic('selection'),
+    onError(error) {
+      showErrorToast(error);
+      // The member may have voted on another phone, or the response to this vote may have been lost.
+      refreshPostTotals(postId);
+    },
   });
 
   useEffect(() => {
@@ -36,7 +42,7 @@ export function PostPoll({ postId, poll }: { postId: string; poll: Poll }): Reac
           key={index}
           label={options[index] ?? ''}
           percentage={Math.round((100 * voteCount) / Math.max(totalVoteCount, 1))}
-          isLeading={voteCount === Math.max(...voteCounts)}
+          isLeading={voteCount > 0 && voteCount === Math.max(...voteCounts)}
           isOwnVote={index === votedOptionIndex}
         />
       ))}

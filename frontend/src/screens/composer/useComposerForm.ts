@@ -1,35 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik, type FormikProps } from 'formik';
 import { t } from 'i18next';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { useEffect, useEffectEvent } from 'react';
+import { confirmDraftReplacement } from '../../components/posts/confirmDraftReplacement';
 import { useDraft } from '../../hooks/useDraft';
 import type { ComposerParams } from '../../navigation/routes/posts';
 import { getPlatform } from '../../platform/platformServices';
 import {
   deleteDraftFiles,
   EMPTY_POST_DRAFT,
+  getDraftName,
   hasDraftContent,
   postDraftSchema,
   type PostDraft,
 } from '../../services/posts/postDraft';
 import { enqueuePost } from '../../services/posts/postOutbox';
-import { askConfirmation } from '../../store/dialogs';
 import { showToast } from '../../store/toasts';
 import { validateDraft } from './draftValidation';
 
-function confirmDraftReplacement(): Promise<boolean> {
-  return askConfirmation({
-    icon: PenLine,
-    title: t('posts.composer.replaceTitle'),
-    message: t('posts.composer.replaceMessage'),
-    confirmLabel: t('posts.composer.replace'),
-    cancelLabel: t('posts.composer.keepDraft'),
-    isDestructive: true,
-  });
-}
-
-/** The composer's form. Its values are saved on every change: one draft for new posts, and one for each quote. */
+/** The composer's form. Its values are saved on every change. */
 export function useComposerForm({
   initialText = '',
   initialPhotos = [],
@@ -37,8 +26,7 @@ export function useComposerForm({
   quotedPostId,
 }: ComposerParams): FormikProps<PostDraft> {
   const navigation = useNavigation();
-  const draftName = quotedPostId ? `quote/${quotedPostId}` : 'post';
-  const [savedDraft, setSavedDraft] = useDraft(draftName, postDraftSchema, EMPTY_POST_DRAFT);
+  const [savedDraft, setSavedDraft] = useDraft(getDraftName(quotedPostId), postDraftSchema, EMPTY_POST_DRAFT);
   const requestedDraft: PostDraft = {
     text: initialText,
     photos: initialPhotos.map((source) => ({ source, altText: source.altText })),

@@ -15,20 +15,26 @@ import { StatusRings } from '../../components/statuses/StatusRings';
 import { useAccount } from '../../hooks/useAccount';
 import { useFeedRefresh } from '../../hooks/useFeedRefresh';
 import { useOutboxItems } from '../../services/outbox/outbox';
+import { useFailedComments } from '../../services/posts/comments';
 import { POST_KIND } from '../../services/posts/postOutbox';
 import { useHomeFeed } from '../../services/posts/postQueries';
 import { refreshStatuses } from '../../services/statuses/statusQueries';
 import { useTheme } from '../../theme/ThemeProvider';
+import { FailedCommentCard } from './FailedCommentCard';
 import { NotificationBanner } from './NotificationBanner';
 import { PendingPostCard } from './PendingPostCard';
 
 function FeedHeader(): ReactNode {
   const pendingPosts = useOutboxItems(POST_KIND);
+  const failedComments = useFailedComments();
   return (
     <>
       <StatusRings />
       <NotificationBanner />
       {pendingPosts.map((item) => <PendingPostCard key={item.id} item={item} />).reverse()}
+      {failedComments.map((item) => (
+        <FailedCommentCard key={item.id} item={item} />
+      ))}
     </>
   );
 }

@@ -13,10 +13,12 @@ import { findCachedPost } from '../../services/posts/postCache';
 import { getDraftPhotoId, type PostDraft } from '../../services/posts/postDraft';
 import { POST_KIND } from '../../services/posts/postOutbox';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useFailedPostEditing } from './useFailedPostEditing';
 
 export function PendingPostCard({ item }: { item: OutboxItem<PostDraft> }): ReactNode {
   const { tw } = useTheme();
   const account = useAccount();
+  const editFailedPost = useFailedPostEditing(item);
   const { text, photos, poll, quotedPostId } = item.payload;
   const quotedPost = quotedPostId ? findCachedPost(quotedPostId) : undefined;
   return (
@@ -41,7 +43,7 @@ export function PendingPostCard({ item }: { item: OutboxItem<PostDraft> }): Reac
         />
       ))}
       {quotedPost && <QuotedPost post={quotedPost} />}
-      <OutboxStatus kind={POST_KIND} item={item} />
+      <OutboxStatus kind={POST_KIND} item={item} onEdit={editFailedPost} />
     </View>
   );
 }

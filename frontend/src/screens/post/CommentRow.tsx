@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { useAccount } from '../../hooks/useAccount';
 import { copyText } from '../../services/clipboard';
-import { deleteComment } from '../../services/posts/comments';
+import { deleteComment, refreshComments, removeCachedComment } from '../../services/posts/comments';
 import { askConfirmation, showMenu } from '../../store/dialogs';
 import { showReportSheet } from '../../store/reportSheet';
 import { showErrorToast } from '../../store/toasts';
@@ -36,6 +36,15 @@ export const CommentRow = memo(function CommentRow({
     if (isConfirmed) await deleteComment(comment).catch(showErrorToast);
   }
 
+  function reportComment(): void {
+    showReportSheet({
+      targetType: 'comment',
+      targetId: comment.id,
+      onSubmit: () => removeCachedComment(comment),
+      onFailure: () => refreshComments(comment.postId),
+    });
+  }
+
   function openMenu(): void {
     showMenu({
       items: [
@@ -44,7 +53,7 @@ export const CommentRow = memo(function CommentRow({
           icon: Flag,
           label: t('common.report'),
           isDestructive: true,
-          onSelect: () => showReportSheet({ targetType: 'comment', targetId: comment.id }),
+          onSelect: reportComment,
         },
         (isOwnComment || postAuthorId === viewerId) && {
           icon: Trash2,

@@ -12,7 +12,11 @@ export function updateCachedQueries<Data>(keyPrefix: QueryKey, update: (data: Da
     const applyUpdate = (): void => {
       const data = queryClient.getQueryData<Data>(query.queryKey);
       const updatedData = data && update(data);
-      if (updatedData !== data) queryClient.setQueryData(query.queryKey, updatedData);
+      if (updatedData === data) return;
+      const { isInvalidated } = query.state;
+      queryClient.setQueryData(query.queryKey, updatedData);
+      // setQueryData marks the query as fresh, but the rest of its data is as stale as before.
+      if (isInvalidated) query.invalidate();
     };
     applyUpdate();
     if (query.state.fetchStatus !== 'idle') query.promise?.then(applyUpdate, applyUpdate);

@@ -8,6 +8,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
+import { isOnline } from '../../store/deviceStatus';
 import { callApi } from './apiClient';
 import { queryClient } from './queryClient';
 
@@ -51,6 +52,8 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
 
   // A pull to refresh would otherwise request every loaded page again, one after another.
   function refetchFirstPage(refetchOptions?: RefetchOptions): ReturnType<PagedQuery<Item>['refetch']> {
+    // While offline, the later pages cannot be fetched again, so they stay readable.
+    if (!isOnline()) return query.refetch(refetchOptions);
     queryClient.setQueryData<PagedData<Item>>(
       options.queryKey,
       (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },

@@ -4,6 +4,7 @@ import { getPlatform } from '../../platform/platformServices';
 import { getSession } from '../../store/session';
 import { showToast } from '../../store/toasts';
 import { reportUnexpectedError } from '../errorReports';
+import { saveDraft } from '../storage/drafts';
 import { isItemOfKind, OUTBOX_VERSION, useOutboxStore, type OutboxItem, type OutboxKind } from './outboxItem';
 import { getOutboxItems, removeItem, saveItem } from './outboxStorage';
 
@@ -33,6 +34,12 @@ export function discardItem<Payload>(kind: OutboxKind<Payload>, item: OutboxItem
   removeItem(getSession().store, item.id)
     .then(() => kind.releasePayload?.(item.payload))
     .catch(reportUnexpectedError);
+}
+
+/** Saves `draft` under `draftName` and removes the failed `item`. The files of its payload now belong to the draft. */
+export function moveItemToDraft(item: OutboxItem, draftName: string, draft: unknown): void {
+  saveDraft(draftName, draft);
+  removeItem(getSession().store, item.id).catch(reportUnexpectedError);
 }
 
 /** The pending and failed items of `kind`, oldest first; with `queueName`, only those in that queue. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { callApi } from '../api/apiClient';
 import { prependCachedItem, updateCachedItems } from '../api/cacheUpdates';
 import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
+import { queryClient } from '../api/queryClient';
 import { createId } from '../ids';
 import { enqueueItem, useOutboxItems } from '../outbox/outbox';
 import type { OutboxItem, OutboxKind } from '../outbox/outboxItem';
@@ -34,12 +35,20 @@ export function enqueueComment(postId: string, text: string): void {
   enqueueItem(COMMENT_KIND, { id: createId(), queueName: getQueueName(postId), payload: { postId, text } });
 }
 
-export async function deleteComment({ id, postId }: Comment): Promise<void> {
-  await callApi({ method: 'DELETE', url: `/comments/${id}` });
+export function removeCachedComment({ id, postId }: Comment): void {
   updateCachedItems<Comment>(POST_KEYS.comments(postId), (comments) =>
     comments.filter((comment) => comment.id !== id),
   );
-  refreshPostTotals(postId);
+}
+
+export function refreshComments(postId: string): void {
+  void queryClient.invalidateQueries({ queryKey: POST_KEYS.comments(postId) });
+}
+
+export async function deleteComment(comment: Comment): Promise<void> {
+  await callApi({ method: 'DELETE', url: `/comments/${comment.id}` });
+  removeCachedComment(comment);
+  refreshPostTotals(comment.postId);
 }
 
 export function useComments(postId: string): PagedQuery<Comment> {
@@ -49,6 +58,11 @@ export function useComments(postId: string): PagedQuery<Comment> {
     itemSchema: commentSchema,
     staleTime: 0,
   });
+}
+
+/** The refused comments on every post. */
+export function useFailedComments(): PendingComment[] {
+  return useOutboxItems(COMMENT_KIND).filter((item) => item.errorCode !== null);
 }
 
 export function usePendingComments(postId: string): PendingComment[] {

@@ -75,6 +75,14 @@ describe('a like', () => {
     expect(getHomePosts()[1]).toBe(otherPost);
   });
 
+  it('leaves an invalidated list invalidated', async () => {
+    await queryClient.invalidateQueries({ queryKey: POST_KEYS.home });
+
+    likePost();
+
+    expect(queryClient.getQueryState(POST_KEYS.home)?.isInvalidated).toBe(true);
+  });
+
   it('survives the arrival of a page that was requested before it', async () => {
     const observer = new InfiniteQueryObserver(queryClient, {
       queryKey: POST_KEYS.home,

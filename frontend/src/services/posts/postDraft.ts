@@ -27,6 +27,11 @@ export const EMPTY_POST_DRAFT: PostDraft = {
   aiGenerated: false,
 };
 
+/** There is one draft for new posts, and one for each quoted post. */
+export function getDraftName(quotedPostId: string | null | undefined): string {
+  return quotedPostId ? `quote/${quotedPostId}` : 'post';
+}
+
 export function hasDraftContent({ text, photos, poll }: PostDraft): boolean {
   return photos.length > 0 || [text, ...(poll?.options ?? [])].some((value) => value.trim() !== '');
 }

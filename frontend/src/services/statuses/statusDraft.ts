@@ -35,12 +35,12 @@ export const EMPTY_STATUS_DRAFT: StatusDraft = {
   highlightTitle: '',
 };
 
-/** Omits the fields that the creator does not show for the draft's current choices. */
+/** Omits the fields that the creator does not show for the draft's current choices. A caption is also the alt text. */
 export function createNewStatus(draft: StatusDraft, mediaKey: string | undefined): NewStatusInput {
   return {
     ...draft,
     attribution: draft.kind === 'quote' ? draft.attribution : '',
-    photo: draft.kind === 'photo' && mediaKey ? { key: mediaKey } : undefined,
+    photo: draft.kind === 'photo' && mediaKey ? { key: mediaKey, altText: draft.text } : undefined,
     highlightTitle: draft.highlighted ? draft.highlightTitle : '',
   };
 }
