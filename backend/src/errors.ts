@@ -43,6 +43,13 @@ export class ConflictError extends HttpError {
   }
 }
 
+/** A client-generated id already belongs to another member's record, or to a different record. */
+export class IdConflictError extends ConflictError {
+  constructor(id: string) {
+    super('conflict', `id ${id} is already in use`);
+  }
+}
+
 /** An outside server failed or timed out; the same request may succeed later. */
 export class UpstreamError extends HttpError {
   constructor(code: ErrorCode, message: string, options?: ErrorOptions) {

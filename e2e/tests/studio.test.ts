@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_POST_LENGTH } from '@saanjh/contracts/posts/posts';
 import type { Story } from '@saanjh/contracts/studio/stories';
 import type { TestUser } from '../../backend/dev/testing/testUser';
-import { consumeAiQuota } from '../../backend/src/middleware/rateLimits';
+import { consumeAiQuota } from '../../backend/src/services/aiQuota/aiQuota.service';
 import { stallRequests } from '../support/apiFaults';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';

@@ -3,7 +3,7 @@ import type { JournalChanges } from '@saanjh/contracts/journal/changes';
 import type { JournalEntry, MessageSave } from '@saanjh/contracts/journal/entries';
 import type { WeeklyRecap } from '@saanjh/contracts/journal/recaps';
 import type { ReplyEvent } from '@saanjh/contracts/journal/replies';
-import { getLocalTime } from '../../src/services/journal/localTime';
+import { getLocalTime } from '../../src/localTime';
 import { parseEventStream } from './eventStreams';
 import type { TestUser } from './testUser';
 

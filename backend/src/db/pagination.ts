@@ -23,7 +23,7 @@ export function createPage<Row>(rows: Row[], limit: number, getPosition: (row: R
   return { items, nextCursor: hasNextPage ? encodeCursor(getPosition(lastItem)) : null };
 }
 
-const timePositionSchema = z.tuple([timestampSchema, idSchema]);
+export const timePositionSchema = z.tuple([timestampSchema, idSchema]);
 
 /** Pages `query` newest first. `timeColumn` must hold whole milliseconds, as every value from `Clock` does. */
 export async function selectNewestFirst<Schema, TableName extends keyof Schema, Row>(

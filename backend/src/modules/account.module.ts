@@ -1,7 +1,7 @@
 import { EVERY_HOUR, EVERY_MINUTE } from '../jobs/jobWorker';
-import { deleteExpiredAiQuotas } from '../middleware/rateLimits';
 import { createDeletionRouter } from '../services/account/deletion.routes';
 import { resumeAccountDeletions } from '../services/account/deletion.service';
+import { deleteExpiredAiQuotas } from '../services/aiQuota/aiQuota.service';
 import { deleteExpiredSessions } from '../services/auth/session.service';
 import { createLockRouter } from '../services/lock/lock.routes';
 import { completeDuePinResets } from '../services/lock/lock.service';

@@ -1,4 +1,4 @@
-import { storyReportTarget } from '../services/studio/story.service';
+import { storyReportTarget } from '../services/studio/storyReportTarget';
 import { createStudioRouter } from '../services/studio/studio.routes';
 import type { FeatureModule } from './featureModule';
 

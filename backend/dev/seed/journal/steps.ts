@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '@saanjh/contracts/journal/calendarDays';
+import { getLocalTime } from '../../../src/localTime';
 import { saveMessage, saveMood } from '../../../src/services/journal/entries/saving.service';
-import { getLocalTime } from '../../../src/services/journal/localTime';
 import { updateJournalSettings } from '../../../src/services/journal/privacy/settings.service';
 import { writeDueRecaps } from '../../../src/services/journal/recaps/recapJob.service';
 import { streamReply } from '../../../src/services/journal/replies/reply.service';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { getUserKeyPrefix } from '../../integrations/storage/objectStore';
-import { deleteAiQuotasOfUser } from '../../middleware/rateLimits';
 import type { FeatureModule } from '../../modules/featureModule';
 import { sendToUsers } from '../../realtime/userEvents';
+import { deleteAiQuotasOfUser } from '../aiQuota/aiQuota.service';
 import { endAllSessions } from '../auth/session.service';
 import { assertCurrentPin } from '../lock/lock.service';
 import { getUploadExpiryTime } from '../media/upload.service';

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Comment, NewComment } from '@saanjh/contracts/posts/comments';
 import type { Context } from '../../context';
-import { ConflictError, ForbiddenError, NotFoundError } from '../../errors';
+import { ForbiddenError, IdConflictError, NotFoundError } from '../../errors';
 import { recordActivity, withdrawActivity } from '../activity/activity.service';
 import { getTargetPost } from '../posts/postReading.service';
 import { recordSignal, removeSignal } from '../signals/signal.service';
@@ -47,8 +47,7 @@ export async function createComment(
   });
 
   const comment = await commentRepository.findComment(context.db, id);
-  if (comment?.authorId !== userId || comment.postId !== post.id)
-    throw new ConflictError('conflict', `comment id ${id} is in use`);
+  if (comment?.authorId !== userId || comment.postId !== post.id) throw new IdConflictError(id);
   const response = createCommentResponse(context, comment);
   await recordActivity(context, {
     kind: 'comment',

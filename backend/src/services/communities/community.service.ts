@@ -10,7 +10,7 @@ import {
 } from '@saanjh/contracts/chat/communities';
 import type { Page } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
-import { ConflictError, NotFoundError } from '../../errors';
+import { ConflictError, IdConflictError, NotFoundError } from '../../errors';
 import { admitToCommunityGroup, insertCommunityGroup } from '../conversations/communityGroup.service';
 import { publishConversationChange } from '../conversations/membership.service';
 import * as communityRepository from './community.repository';
@@ -61,7 +61,7 @@ export async function createCommunity(
   });
 
   const community = await getCommunity(context, key);
-  if (community.role !== 'admin') throw new ConflictError('conflict', `id ${input.id} is already in use`);
+  if (community.role !== 'admin') throw new IdConflictError(input.id);
   return community;
 }
 

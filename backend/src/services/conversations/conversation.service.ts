@@ -7,7 +7,7 @@ import type {
 } from '@saanjh/contracts/chat/conversations';
 import type { Page } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
-import { ConflictError, NotFoundError, ValidationError } from '../../errors';
+import { IdConflictError, NotFoundError, ValidationError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
 import { getMessagesById } from '../messages/messageHistory.service';
 import { getUserSummariesById } from '../users/userSummaries';
@@ -100,7 +100,7 @@ export async function openDirectChat(
       createdAt: now,
     });
     const conversationId = await conversationRepository.findDirectConversationId(transaction, pair);
-    if (!conversationId) throw new ConflictError('conflict', `id ${newConversationId} is already in use`);
+    if (!conversationId) throw new IdConflictError(newConversationId);
     await memberRepository.insertMembers(
       transaction,
       [userId, peerId].map((memberId) => ({

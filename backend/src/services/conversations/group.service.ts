@@ -6,7 +6,7 @@ import {
 } from '@saanjh/contracts/chat/conversations';
 import type { Context } from '../../context';
 import type { Database } from '../../db/schema';
-import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../../errors';
+import { ConflictError, ForbiddenError, IdConflictError, NotFoundError, ValidationError } from '../../errors';
 import { deleteConversationMessages } from '../messages/messageDeletion.service';
 import { createUserSummary } from '../users/userSummaries';
 import { assertUsersVisible } from '../users/visibility';
@@ -83,7 +83,7 @@ export async function createGroup(
       await admitMembers(transaction, { ...group, conversationId: id }, [ownerId, ...memberIds], now);
       await memberRepository.updateMember(transaction, owner, { role: 'owner' });
     } else if ((await memberRepository.findMembership(transaction, owner))?.role !== 'owner') {
-      throw new ConflictError('conflict', `id ${id} is already in use`);
+      throw new IdConflictError(id);
     }
   });
   await publishConversationChange(context, id);

@@ -1,9 +1,9 @@
 import type { JournalChanges } from '@saanjh/contracts/journal/changes';
 import { journalSettingsSchema } from '@saanjh/contracts/journal/privacy';
 import type { Context } from '../../context';
+import { runInUserScope } from '../../db/userScope';
 import { listChangedHeaders, loadEntries } from './entries/entry.repository';
 import { getJournal } from './journal.repository';
-import { readJournal } from './journalScope';
 import { listChangedWeeks } from './recaps/recap.repository';
 
 export const CHANGES_PAGE_SIZE = 200;
@@ -14,7 +14,7 @@ export function listChanges(
   userId: string,
   appliedChangeNumber: number,
 ): Promise<JournalChanges> {
-  return readJournal(context, userId, async (scope) => {
+  return runInUserScope(context, userId, async (scope) => {
     // Read first: every change up to this number has committed, and a later one is left for the next request.
     const journal = await getJournal(scope.db, userId);
     // A phone is ahead of the server after the database has been restored from a backup.

@@ -4,14 +4,10 @@ import { ForbiddenError, NotFoundError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
 import * as journalRepository from './journal.repository';
 
-export type JournalScope = UserScope;
-
-export interface JournalWriteScope extends JournalScope {
+export interface JournalWriteScope extends UserScope {
   /** Its `changeNumber` is the number of this write. */
   journal: journalRepository.JournalRow;
 }
-
-export const readJournal = runInUserScope;
 
 /** Runs `write` while no other write to this journal runs, then tells the member's phones to fetch changes. */
 export async function writeJournal<Result>(
@@ -19,7 +15,7 @@ export async function writeJournal<Result>(
   userId: string,
   write: (scope: JournalWriteScope) => Promise<Result>,
 ): Promise<Result> {
-  const result = await readJournal(context, userId, async (scope) =>
+  const result = await runInUserScope(context, userId, async (scope) =>
     write({ ...scope, journal: await journalRepository.lockJournal(scope.db, userId) }),
   );
   sendToUsers(context.eventBus, [userId], { type: 'journal.changed' });
@@ -28,7 +24,7 @@ export async function writeJournal<Result>(
 
 /** Throws 404 when `id` is not in `table`, and 403 when it belongs to another member. */
 export async function assertOwner(
-  { db, userId }: JournalScope,
+  { db, userId }: UserScope,
   table: journalRepository.OwnerTable,
   id: string,
 ): Promise<void> {
@@ -38,7 +34,7 @@ export async function assertOwner(
 }
 
 /** Returns false when the write with `id` has been applied before. Throws 403 when another member used `id`. */
-export async function claimWriteId(scope: JournalScope, id: string): Promise<boolean> {
+export async function claimWriteId(scope: UserScope, id: string): Promise<boolean> {
   if (await journalRepository.insertWriteId(scope.db, scope.userId, id)) return true;
   await assertOwner(scope, 'journalWriteIds', id);
   return false;

@@ -1,9 +1,9 @@
 import type { DateRange } from '@saanjh/contracts/journal/calendarDays';
 import { hasMessages, joinMemberText, type Mood } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../context';
+import { runInUserScope } from '../../db/userScope';
 import { getAccount } from '../account/account.service';
 import { listEntries } from './entries/entry.repository';
-import { readJournal } from './journalScope';
 import { recordAccess } from './privacy/accessRecord.service';
 import { getJournalSettings } from './privacy/settings.service';
 
@@ -31,7 +31,7 @@ export async function listDaysForVibe(
   filter: Partial<DateRange> & { limit: number },
 ): Promise<JournalDay[]> {
   if (!(await isVibeAccessAllowed(context, userId))) return [];
-  const entries = await readJournal(context, userId, (scope) => listEntries(scope, filter));
+  const entries = await runInUserScope(context, userId, (scope) => listEntries(scope, filter));
   return entries.filter(hasMessages).map((entry) => ({
     entryId: entry.id,
     localDate: entry.localDate,

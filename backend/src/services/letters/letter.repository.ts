@@ -1,7 +1,6 @@
-import { idSchema, timestampSchema, type Page, type PageQuery } from '@saanjh/contracts/common';
+import type { Page, PageQuery } from '@saanjh/contracts/common';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
-import { createPage, decodeCursor } from '../../db/pagination';
+import { createPage, decodeCursor, timePositionSchema } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 
 export type LetterRow = Tables['letters'];
@@ -12,7 +11,6 @@ export interface LetterKey {
 }
 
 const UNDELIVERED_STATES = ['queued', 'undeliverable'] as const;
-const positionSchema = z.tuple([timestampSchema, idSchema]);
 
 export async function insertLetter(db: Database, letter: LetterRow): Promise<void> {
   await db
@@ -36,7 +34,7 @@ export async function listUndeliveredLetters(
   senderId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<LetterRow>> {
-  const position = cursor === undefined ? undefined : decodeCursor(cursor, positionSchema);
+  const position = cursor === undefined ? undefined : decodeCursor(cursor, timePositionSchema);
   const rows = await db
     .selectFrom('letters')
     .selectAll()

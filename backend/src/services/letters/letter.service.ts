@@ -7,7 +7,7 @@ import {
 import type { NewLetterMessage, QueuedLetterMessage } from '@saanjh/contracts/chat/messages';
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
-import { ConflictError, NotFoundError, ValidationError } from '../../errors';
+import { ConflictError, IdConflictError, NotFoundError, ValidationError } from '../../errors';
 import { getConversation, openDirectChat } from '../conversations/conversation.service';
 import type { MemberKey } from '../conversations/membership.service';
 import { getUserSummariesById } from '../users/userSummaries';
@@ -92,7 +92,7 @@ export async function scheduleLetter(context: Context, senderId: string, input: 
   });
 
   const letter = await findLetter(context, key);
-  if (!letter) throw new ConflictError('conflict', `id ${input.id} is already in use`);
+  if (!letter) throw new IdConflictError(input.id);
   return letter;
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@saanjh/contracts/media/media';
 import { DAY_MS, SECOND_MS } from '@saanjh/contracts/durations';
 import type { Context } from '../../context';
-import { ConflictError, HttpError } from '../../errors';
+import { HttpError, IdConflictError } from '../../errors';
 import { UPLOAD_URL_LIFETIME_SECONDS } from '../../integrations/storage/objectStore';
 import * as mediaRepository from './media.repository';
 import type { MediaRow } from './media.repository';
@@ -38,8 +38,7 @@ export async function createUploadUrl(
 
   const kind = contentType === VOICE_NOTE_CONTENT_TYPE ? 'voice' : 'photo';
   const media = await createUnattachedMedia(context, { key, ownerId: userId, kind, aiGenerated: false });
-  if (media.ownerId !== userId || media.kind !== kind)
-    throw new ConflictError('conflict', `id ${key} is already in use`);
+  if (media.ownerId !== userId || media.kind !== kind) throw new IdConflictError(key);
   if (media.isProcessed) return { key, url: null, headers: {} };
 
   const { storage } = context.integrations;

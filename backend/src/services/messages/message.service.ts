@@ -2,7 +2,7 @@ import type { Message, NewInstantMessage } from '@saanjh/contracts/chat/messages
 import type { Context } from '../../context';
 import { isUniqueViolation } from '../../db/databaseErrors';
 import type { Database } from '../../db/schema';
-import { ConflictError, ForbiddenError } from '../../errors';
+import { ForbiddenError, IdConflictError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
 import {
   publishConversationChange,
@@ -82,7 +82,7 @@ async function resolveUnstoredMessage(context: Context, key: MemberKey, messageI
   if (!existing)
     throw new ForbiddenError(`a block exists in conversation ${key.conversationId}`, 'user_blocked');
   if (existing.senderId !== key.userId || existing.conversationId !== key.conversationId) {
-    throw new ConflictError('conflict', `id ${messageId} is already in use`);
+    throw new IdConflictError(messageId);
   }
   // The process that stored the message may have stopped before it published the event.
   await publishConversationChange(context, key.conversationId);

@@ -3,7 +3,7 @@ import type { NewPost, Post } from '@saanjh/contracts/posts/posts';
 import { extractHashtags } from '@saanjh/contracts/posts/textEntities';
 import type { Context } from '../../context';
 import type { Database } from '../../db/schema';
-import { ConflictError } from '../../errors';
+import { ConflictError, IdConflictError } from '../../errors';
 import { recordActivity } from '../activity/activity.service';
 import { attachMedia, prepareMedia } from '../media/media.service';
 import { recordSignal } from '../signals/signal.service';
@@ -81,6 +81,6 @@ export async function createPost(context: Context, userId: string, newPost: NewP
 
   const storedPost = await postRepository.findPost(context.db, id);
   if (!storedPost) throw new ConflictError('conflict', `caller has already reposted post ${quotedPostId}`);
-  if (storedPost.authorId !== userId) throw new ConflictError('conflict', `post id ${id} is in use`);
+  if (storedPost.authorId !== userId) throw new IdConflictError(id);
   return getPost(context, userId, id);
 }

@@ -1,6 +1,6 @@
 import type { Report, ReportRequest } from '@saanjh/contracts/social/reports';
 import type { Context } from '../../context';
-import { ConflictError, ValidationError } from '../../errors';
+import { IdConflictError, ValidationError } from '../../errors';
 import * as reportRepository from './report.repository';
 import type { ReportRow } from './report.repository';
 import { getReportTarget, type ReportTarget } from './reportTarget';
@@ -52,7 +52,7 @@ export async function createReport(
     (await reportRepository.findReport(context.db, request.id)) ??
     (await storeReport(context, target, reporterId, request));
   if (report.reporterId !== reporterId || report.targetType !== target.type)
-    throw new ConflictError('conflict', `id ${request.id} is already in use`);
+    throw new IdConflictError(request.id);
 
   await target.hideFromReporter?.(context, reporterId, report.targetId);
   return createReportResponse(report);

@@ -3,7 +3,7 @@ import { MAX_ACTIVE_STATUS_COUNT, type NewStatus, type Status } from '@saanjh/co
 import { isStatusExpired } from '@saanjh/contracts/social/statusRings';
 import type { Context } from '../../context';
 import type { Database } from '../../db/schema';
-import { ConflictError, NotFoundError } from '../../errors';
+import { ConflictError, IdConflictError, NotFoundError } from '../../errors';
 import { attachMedia, prepareMedia } from '../media/media.service';
 import { releaseMedia } from '../media/mediaPurge.service';
 import * as statusRepository from './status.repository';
@@ -32,7 +32,7 @@ async function storeStatus(
   return context.db.transaction().execute(async (transaction) => {
     await statusRepository.insertStatus(transaction, status);
     const row = await statusRepository.findOwnStatus(transaction, authorId, status.id);
-    if (!row) throw new ConflictError('conflict', `id ${status.id} is already in use`);
+    if (!row) throw new IdConflictError(status.id);
     if (photo)
       await attachMedia(transaction, { userId: authorId, recordId: status.id, attachments: [photo] });
     return row;

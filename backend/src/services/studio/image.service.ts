@@ -2,7 +2,7 @@ import type { ImageEditRequest, ImageGenerationRequest, ImageResult } from '@saa
 import sharp from 'sharp';
 import type { Context } from '../../context';
 import { NotFoundError, UpstreamError, ValidationError } from '../../errors';
-import { consumeAiQuota } from '../../middleware/rateLimits';
+import { consumeAiQuota } from '../aiQuota/aiQuota.service';
 import { createServerPhoto, getPhotosByKey, prepareMedia, readMediaFile } from '../media/media.service';
 import { isPromptAllowed } from '../safety/promptSafety.service';
 

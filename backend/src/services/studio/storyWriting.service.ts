@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@saanjh/contracts/languages';
 import type { StoryPrompt, StoryStreamEvent } from '@saanjh/contracts/studio/stories';
 import type { Context } from '../../context';
+import { convertToHttpError } from '../../errorConversion';
 import { createTaskMessages } from '../../integrations/model/taskMessages';
 import { estimateTokenCount } from '../../integrations/model/tokenBudget';
-import { convertToHttpError } from '../../middleware/errorHandler';
-import { consumeAiQuota } from '../../middleware/rateLimits';
+import { consumeAiQuota } from '../aiQuota/aiQuota.service';
 import { isPromptAllowed } from '../safety/promptSafety.service';
 import {
   STORY_INSTRUCTIONS,

@@ -1,10 +1,10 @@
 import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
 import { truncateGraphemes } from '@saanjh/contracts/text';
 import type { ChatMessage } from '../../../../src/integrations/model/chatModel';
+import { RECAP_SCHEMA_NAME, type RecapDay } from '../../../../src/services/journal/recaps/recap.prompt';
 import type { RecapContent } from '../../../../src/services/journal/recaps/recap.repository';
-import { RECAP_SCHEMA_NAME, type RecapDay } from '../../../../src/services/journal/recaps/recapPrompt';
 import { REFUSAL_MARKER } from '../../../../src/integrations/model/refusal';
-import { COMPANION_ROLE } from '../../../../src/services/journal/replies/replyPrompt';
+import { COMPANION_ROLE } from '../../../../src/services/journal/replies/reply.prompt';
 import type { Responder } from '../responder';
 import {
   ENGLISH_CRISIS_REPLY,

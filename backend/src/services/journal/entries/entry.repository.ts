@@ -2,7 +2,8 @@ import type { DateRange } from '@saanjh/contracts/journal/calendarDays';
 import type { CalendarDay, JournalEntry, Mood } from '@saanjh/contracts/journal/entries';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../../../db/schema';
-import type { JournalScope, JournalWriteScope } from '../journalScope';
+import type { UserScope } from '../../../db/userScope';
+import type { JournalWriteScope } from '../journalScope';
 import { listMessages } from './message.repository';
 
 type EntryQuery = SelectQueryBuilder<Tables, 'journalEntries', object>;
@@ -27,7 +28,7 @@ function getMoodLabel(entryId: string): string {
   return `journal_mood:${entryId}`;
 }
 
-async function selectHeaders({ userId, cipher }: JournalScope, query: EntryQuery): Promise<EntryHeader[]> {
+async function selectHeaders({ userId, cipher }: UserScope, query: EntryQuery): Promise<EntryHeader[]> {
   const rows = await query
     .where('userId', '=', userId)
     .select(['id', 'localDate', 'hasMessages', 'changeNumber'])
@@ -47,7 +48,7 @@ async function selectHeaders({ userId, cipher }: JournalScope, query: EntryQuery
 }
 
 /** Newest first, without tombstones. */
-export function listEntryHeaders(scope: JournalScope, filter: EntryFilter): Promise<EntryHeader[]> {
+export function listEntryHeaders(scope: UserScope, filter: EntryFilter): Promise<EntryHeader[]> {
   let query = scope.db
     .selectFrom('journalEntries')
     .where(sql<SqlBool>`(has_messages or has_mood)`)
@@ -61,7 +62,7 @@ export function listEntryHeaders(scope: JournalScope, filter: EntryFilter): Prom
 
 /** In change order, with tombstones. */
 export function listChangedHeaders(
-  scope: JournalScope,
+  scope: UserScope,
   range: ChangeRange,
   limit: number,
 ): Promise<EntryHeader[]> {
@@ -74,7 +75,7 @@ export function listChangedHeaders(
   return selectHeaders(scope, query);
 }
 
-export async function loadEntries(scope: JournalScope, headers: EntryHeader[]): Promise<JournalEntry[]> {
+export async function loadEntries(scope: UserScope, headers: EntryHeader[]): Promise<JournalEntry[]> {
   const entriesById = new Map<string, JournalEntry>(
     headers.map(({ entryId, localDate, mood }) => [entryId, { id: entryId, localDate, mood, messages: [] }]),
   );
@@ -85,7 +86,7 @@ export async function loadEntries(scope: JournalScope, headers: EntryHeader[]): 
 }
 
 /** Newest first, without tombstones. */
-export async function listEntries(scope: JournalScope, filter: EntryFilter): Promise<JournalEntry[]> {
+export async function listEntries(scope: UserScope, filter: EntryFilter): Promise<JournalEntry[]> {
   return loadEntries(scope, await listEntryHeaders(scope, filter));
 }
 
@@ -127,7 +128,7 @@ export async function refreshEntry({ db, journal }: JournalWriteScope, entryId: 
     .execute();
 }
 
-export async function getEntryDate({ db }: JournalScope, entryId: string): Promise<string> {
+export async function getEntryDate({ db }: UserScope, entryId: string): Promise<string> {
   const row = await db
     .selectFrom('journalEntries')
     .select('localDate')
@@ -138,7 +139,7 @@ export async function getEntryDate({ db }: JournalScope, entryId: string): Promi
 
 /** Keeps the stored mood when it was chosen after `chosenAt`. */
 export async function upsertMood(
-  { db, userId, cipher }: JournalScope,
+  { db, userId, cipher }: UserScope,
   entryId: string,
   mood: Mood | null,
   chosenAt: Date,
@@ -157,7 +158,7 @@ export async function upsertMood(
 }
 
 /** Keeps a mood that was chosen after `chosenUntil`. */
-export async function clearMood({ db }: JournalScope, entryId: string, chosenUntil: Date): Promise<void> {
+export async function clearMood({ db }: UserScope, entryId: string, chosenUntil: Date): Promise<void> {
   await db
     .updateTable('journalMoods')
     .set({ ciphertext: null })

@@ -1,7 +1,8 @@
 import type { JournalMessage, MessageSave } from '@saanjh/contracts/journal/entries';
 import { sql } from 'kysely';
 import type { Tables } from '../../../db/schema';
-import type { JournalScope, JournalWriteScope } from '../journalScope';
+import type { UserScope } from '../../../db/userScope';
+import type { JournalWriteScope } from '../journalScope';
 
 type MessageContent = Pick<JournalMessage, 'text' | 'timeZone'>;
 
@@ -14,14 +15,14 @@ function getRecordLabel(messageId: string): string {
 }
 
 function encryptContent(
-  { cipher }: JournalScope,
+  { cipher }: UserScope,
   messageId: string,
   { text, timeZone }: MessageContent,
 ): Buffer {
   return cipher.encryptJson(getRecordLabel(messageId), { text, timeZone });
 }
 
-function decryptMessage({ cipher }: JournalScope, row: Tables['journalMessages']): StoredMessage {
+function decryptMessage({ cipher }: UserScope, row: Tables['journalMessages']): StoredMessage {
   return {
     id: row.id,
     entryId: row.entryId,
@@ -32,10 +33,7 @@ function decryptMessage({ cipher }: JournalScope, row: Tables['journalMessages']
   };
 }
 
-export async function findMessage(
-  scope: JournalScope,
-  messageId: string,
-): Promise<StoredMessage | undefined> {
+export async function findMessage(scope: UserScope, messageId: string): Promise<StoredMessage | undefined> {
   const row = await scope.db
     .selectFrom('journalMessages')
     .selectAll()
@@ -45,7 +43,7 @@ export async function findMessage(
 }
 
 /** In written order, with each reply directly after the message that it answers. */
-export async function listMessages(scope: JournalScope, entryIds: string[]): Promise<StoredMessage[]> {
+export async function listMessages(scope: UserScope, entryIds: string[]): Promise<StoredMessage[]> {
   if (entryIds.length === 0) return [];
   const rows = await scope.db
     .selectFrom('journalMessages')
@@ -82,7 +80,7 @@ export async function insertMemberMessage(
 }
 
 export async function insertReply(
-  scope: JournalScope,
+  scope: UserScope,
   id: string,
   text: string,
   answeredMessage: StoredMessage,
@@ -96,7 +94,7 @@ export async function insertReply(
 }
 
 export async function updateMessageText(
-  scope: JournalScope,
+  scope: UserScope,
   message: StoredMessage,
   editedAt: Date,
 ): Promise<void> {
@@ -107,7 +105,7 @@ export async function updateMessageText(
     .execute();
 }
 
-export async function deleteMessages({ db }: JournalScope, messageIds: string[]): Promise<void> {
+export async function deleteMessages({ db }: UserScope, messageIds: string[]): Promise<void> {
   await db
     .deleteFrom('journalMessages')
     .where('id', '=', sql<string>`any(${messageIds})`)
@@ -115,7 +113,7 @@ export async function deleteMessages({ db }: JournalScope, messageIds: string[])
 }
 
 /** Deletes the replies that had `message` in their context: its own, and the later ones of that day. */
-export async function deleteRepliesSince({ db }: JournalScope, message: StoredMessage): Promise<void> {
+export async function deleteRepliesSince({ db }: UserScope, message: StoredMessage): Promise<void> {
   await db
     .deleteFrom('journalMessages')
     .where('entryId', '=', message.entryId)

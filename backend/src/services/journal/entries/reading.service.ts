@@ -4,12 +4,13 @@ import type { CalendarDay, JournalEntry } from '@saanjh/contracts/journal/entrie
 import { calculateStreak, type Streak } from '@saanjh/contracts/journal/streak';
 import type { Context } from '../../../context';
 import { createPage, decodeCursor } from '../../../db/pagination';
+import { runInUserScope } from '../../../db/userScope';
 import { NotFoundError } from '../../../errors';
-import { assertOwner, readJournal } from '../journalScope';
+import { assertOwner } from '../journalScope';
 import * as entryRepository from './entry.repository';
 
 export function getEntry(context: Context, userId: string, entryId: string): Promise<JournalEntry> {
-  return readJournal(context, userId, async (scope) => {
+  return runInUserScope(context, userId, async (scope) => {
     await assertOwner(scope, 'journalEntries', entryId);
     const [entry] = await entryRepository.listEntries(scope, { entryId });
     if (!entry) throw new NotFoundError('journal entry', entryId);
@@ -23,7 +24,7 @@ export async function listEntries(
   { cursor, limit }: PageQuery,
 ): Promise<Page<JournalEntry>> {
   const lastDate = cursor === undefined ? undefined : addDays(decodeCursor(cursor, localDateSchema), -1);
-  const entries = await readJournal(context, userId, (scope) =>
+  const entries = await runInUserScope(context, userId, (scope) =>
     entryRepository.listEntries(scope, { lastDate, limit: limit + 1 }),
   );
   return createPage(entries, limit, (entry) => entry.localDate);
@@ -34,7 +35,7 @@ export async function listMonthDays(
   userId: string,
   month: string,
 ): Promise<Page<CalendarDay>> {
-  const headers = await readJournal(context, userId, (scope) =>
+  const headers = await runInUserScope(context, userId, (scope) =>
     entryRepository.listEntryHeaders(scope, getMonthRange(month)),
   );
   const items = headers.map(({ entryId, localDate, mood, hasMessages }) => ({

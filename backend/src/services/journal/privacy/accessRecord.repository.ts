@@ -1,10 +1,10 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { AccessPurpose, AccessRecord } from '@saanjh/contracts/journal/privacy';
 import { selectNewestFirst } from '../../../db/pagination';
-import type { JournalScope } from '../journalScope';
+import type { UserScope } from '../../../db/userScope';
 
 export async function insertAccessRecord(
-  { db, userId }: JournalScope,
+  { db, userId }: UserScope,
   record: { purpose: AccessPurpose; localDates: string[]; createdAt: Date },
 ): Promise<void> {
   await db
@@ -14,7 +14,7 @@ export async function insertAccessRecord(
 }
 
 export async function listAccessRecords(
-  { db, userId }: JournalScope,
+  { db, userId }: UserScope,
   pageQuery: PageQuery,
 ): Promise<Page<AccessRecord>> {
   const query = db.selectFrom('journalAccessRecords').selectAll().where('userId', '=', userId);

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { AccessPurpose, AccessRecord } from '@saanjh/contracts/journal/privacy';
 import type { Context } from '../../../context';
-import { readJournal } from '../journalScope';
+import { runInUserScope } from '../../../db/userScope';
 import * as accessRecordRepository from './accessRecord.repository';
 
 /** Call this before the text of `localDates` goes to the model, so that a failed request is listed too. */
@@ -16,7 +16,7 @@ export function recordAccess(
     localDates: [...new Set(localDates)].sort(),
     createdAt: context.clock.getCurrentTime(),
   };
-  return readJournal(context, userId, (scope) => accessRecordRepository.insertAccessRecord(scope, record));
+  return runInUserScope(context, userId, (scope) => accessRecordRepository.insertAccessRecord(scope, record));
 }
 
 export function listAccessRecords(
@@ -24,5 +24,7 @@ export function listAccessRecords(
   userId: string,
   pageQuery: PageQuery,
 ): Promise<Page<AccessRecord>> {
-  return readJournal(context, userId, (scope) => accessRecordRepository.listAccessRecords(scope, pageQuery));
+  return runInUserScope(context, userId, (scope) =>
+    accessRecordRepository.listAccessRecords(scope, pageQuery),
+  );
 }

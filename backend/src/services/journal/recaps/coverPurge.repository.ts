@@ -1,8 +1,8 @@
 import type { Database, Tables } from '../../../db/schema';
-import type { JournalScope } from '../journalScope';
+import type { UserScope } from '../../../db/userScope';
 
 export async function scheduleCoverPurges(
-  { db, userId }: Pick<JournalScope, 'db' | 'userId'>,
+  { db, userId }: Pick<UserScope, 'db' | 'userId'>,
   coverKeys: string[],
   purgeAt: Date,
 ): Promise<void> {
@@ -13,7 +13,7 @@ export async function scheduleCoverPurges(
     .execute();
 }
 
-export async function cancelCoverPurge({ db }: JournalScope, coverKey: string): Promise<void> {
+export async function cancelCoverPurge({ db }: UserScope, coverKey: string): Promise<void> {
   await db.deleteFrom('journalCoverPurges').where('coverKey', '=', coverKey).execute();
 }
 

@@ -1,8 +1,8 @@
 import type { RecapWeek, WeeklyRecap } from '@saanjh/contracts/journal/recaps';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../../db/schema';
+import type { UserScope } from '../../../db/userScope';
 import type { ChangeRange } from '../entries/entry.repository';
-import type { JournalScope } from '../journalScope';
 import type { CoverScene } from './coverScene';
 
 export interface RecapContent extends Pick<WeeklyRecap, 'title' | 'points' | 'closingQuestion'> {
@@ -21,7 +21,7 @@ function getRecordLabel(recapId: string): string {
   return `journal_recap:${recapId}`;
 }
 
-async function listStoredRecaps({ db, cipher }: JournalScope, recapIds: string[]): Promise<StoredRecap[]> {
+async function listStoredRecaps({ db, cipher }: UserScope, recapIds: string[]): Promise<StoredRecap[]> {
   if (recapIds.length === 0) return [];
   const rows = await db.selectFrom('journalRecaps').selectAll().where('id', 'in', recapIds).execute();
   return rows.map(({ ciphertext, ...row }) => ({
@@ -49,7 +49,7 @@ function createWeeklyRecap(
 }
 
 async function selectRecapWeeks(
-  scope: JournalScope,
+  scope: UserScope,
   query: SelectQueryBuilder<Tables, 'journalRecapWeeks', object>,
 ): Promise<RecapWeek[]> {
   const weeks = await query
@@ -67,14 +67,11 @@ async function selectRecapWeeks(
   });
 }
 
-export async function findStoredRecap(
-  scope: JournalScope,
-  recapId: string,
-): Promise<StoredRecap | undefined> {
+export async function findStoredRecap(scope: UserScope, recapId: string): Promise<StoredRecap | undefined> {
   return (await listStoredRecaps(scope, [recapId]))[0];
 }
 
-export async function findRecap(scope: JournalScope, recapId: string): Promise<WeeklyRecap | null> {
+export async function findRecap(scope: UserScope, recapId: string): Promise<WeeklyRecap | null> {
   const [week] = await selectRecapWeeks(
     scope,
     scope.db.selectFrom('journalRecapWeeks').where('id', '=', recapId),
@@ -84,7 +81,7 @@ export async function findRecap(scope: JournalScope, recapId: string): Promise<W
 
 /** Newest first, from the week before `beforeDate` when it is given. */
 export async function listRecaps(
-  scope: JournalScope,
+  scope: UserScope,
   beforeDate: string | undefined,
   limit: number,
 ): Promise<WeeklyRecap[]> {
@@ -97,7 +94,7 @@ export async function listRecaps(
   return weeks.flatMap((week) => week.recap ?? []);
 }
 
-export function listChangedWeeks(scope: JournalScope, { after, until }: ChangeRange): Promise<RecapWeek[]> {
+export function listChangedWeeks(scope: UserScope, { after, until }: ChangeRange): Promise<RecapWeek[]> {
   const query = scope.db
     .selectFrom('journalRecapWeeks')
     .where('changeNumber', '>', after)
@@ -107,7 +104,7 @@ export function listChangedWeeks(scope: JournalScope, { after, until }: ChangeRa
 
 /** A rewritten recap keeps its cover. */
 export async function upsertRecap(
-  { db, userId, cipher }: JournalScope,
+  { db, userId, cipher }: UserScope,
   { id, revision, content, createdAt }: Omit<StoredRecap, 'coverKey'>,
 ): Promise<void> {
   const changes = { revision, createdAt, ciphertext: cipher.encryptJson(getRecordLabel(id), content) };
@@ -118,12 +115,12 @@ export async function upsertRecap(
     .execute();
 }
 
-export async function setCoverKey({ db }: JournalScope, recapId: string, coverKey: string): Promise<void> {
+export async function setCoverKey({ db }: UserScope, recapId: string, coverKey: string): Promise<void> {
   await db.updateTable('journalRecaps').set({ coverKey }).where('id', '=', recapId).execute();
 }
 
 /** Deletes one recap or, without `recapId`, all of the member's. Returns their cover keys. */
-export async function deleteRecaps({ db, userId }: JournalScope, recapId?: string): Promise<string[]> {
+export async function deleteRecaps({ db, userId }: UserScope, recapId?: string): Promise<string[]> {
   const query = db.deleteFrom('journalRecaps').where('userId', '=', userId).returning('coverKey');
   const rows = await (recapId ? query.where('id', '=', recapId) : query).execute();
   return rows.flatMap((row) => row.coverKey ?? []);

@@ -4,9 +4,10 @@ import type { MessageSave } from '@saanjh/contracts/journal/entries';
 import type { WeeklyRecap } from '@saanjh/contracts/journal/recaps';
 import type { Context } from '../../../context';
 import { createPage, decodeCursor } from '../../../db/pagination';
+import { runInUserScope } from '../../../db/userScope';
 import { NotFoundError } from '../../../errors';
 import { listEntryHeaders } from '../entries/entry.repository';
-import { assertOwner, readJournal, writeJournal, type JournalWriteScope } from '../journalScope';
+import { assertOwner, writeJournal, type JournalWriteScope } from '../journalScope';
 import { assertAiEnabled } from '../privacy/settings.service';
 import { loadCover } from './coverStorage';
 import * as recapRepository from './recap.repository';
@@ -20,14 +21,14 @@ export async function listRecaps(
   { cursor, limit }: PageQuery,
 ): Promise<Page<WeeklyRecap>> {
   const beforeDate = cursor === undefined ? undefined : decodeCursor(cursor, localDateSchema);
-  const recaps = await readJournal(context, userId, (scope) =>
+  const recaps = await runInUserScope(context, userId, (scope) =>
     recapRepository.listRecaps(scope, beforeDate, limit + 1),
   );
   return createPage(recaps, limit, (recap) => recap.weekStart);
 }
 
 export function getRecap(context: Context, userId: string, recapId: string): Promise<WeeklyRecap> {
-  return readJournal(context, userId, async (scope) => {
+  return runInUserScope(context, userId, async (scope) => {
     await assertOwner(scope, 'journalRecapWeeks', recapId);
     const recap = await recapRepository.findRecap(scope, recapId);
     if (!recap) throw new NotFoundError('recap', recapId);

@@ -1,16 +1,17 @@
 import { getWeekRange } from '@saanjh/contracts/journal/calendarDays';
 import { hasMessages } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../../context';
+import { runInUserScope } from '../../../db/userScope';
 import { sendPush } from '../../push/notification.service';
 import { listEntries } from '../entries/entry.repository';
-import { readJournal, writeJournal, type JournalWriteScope } from '../journalScope';
+import { writeJournal, type JournalWriteScope } from '../journalScope';
 import { recordAccess } from '../privacy/accessRecord.service';
 import { getJournalSettings } from '../privacy/settings.service';
 import { cancelCoverPurge } from './coverPurge.repository';
 import { createCoverPrompt, type CoverScene } from './coverScene';
 import { storeCover } from './coverStorage';
+import { createRecapRequest } from './recap.prompt';
 import * as recapRepository from './recap.repository';
-import { createRecapRequest } from './recapPrompt';
 import { findWeek, updateWeek, type RecapWeekRow } from './recapWeek.repository';
 
 export const MAX_RECAP_RETRY_COUNT = 6;
@@ -33,7 +34,7 @@ async function findCurrentRecap(
   context: Context,
   week: RecapWeekRow,
 ): Promise<recapRepository.StoredRecap | null> {
-  const recap = await readJournal(context, week.userId, (scope) =>
+  const recap = await runInUserScope(context, week.userId, (scope) =>
     recapRepository.findStoredRecap(scope, week.id),
   );
   return recap?.revision === week.revision ? recap : null;
@@ -42,7 +43,7 @@ async function findCurrentRecap(
 async function writeRecapText(context: Context, week: RecapWeekRow): Promise<void> {
   const { id, userId, revision } = week;
   const { chatModel } = context.integrations;
-  const allEntries = await readJournal(context, userId, (scope) =>
+  const allEntries = await runInUserScope(context, userId, (scope) =>
     listEntries(scope, getWeekRange(week.weekStart)),
   );
   const entries = allEntries.filter(hasMessages);

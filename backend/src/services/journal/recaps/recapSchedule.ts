@@ -1,12 +1,12 @@
 import { addDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart } from '@saanjh/contracts/journal/calendarDays';
-import { getLocalTime } from '../localTime';
+import { getLocalTime } from '../../../localTime';
 
-const RECAP_HOUR = 6;
+const RECAP_TIME = '06:00';
 
 /** The last day whose 06:00 has passed in `timeZone`. A recap is due once its due date is on or before it. */
 export function getLatestDueDate(now: Date, timeZone: string): string {
-  const { localDate, hour } = getLocalTime(now, timeZone);
-  return hour >= RECAP_HOUR ? localDate : addDays(localDate, -1);
+  const { localDate, time } = getLocalTime(now, timeZone);
+  return time >= RECAP_TIME ? localDate : addDays(localDate, -1);
 }
 
 /** The due date for text that arrives at `now`: the week's Sunday or, after its 06:00, the day of the next 06:00. */

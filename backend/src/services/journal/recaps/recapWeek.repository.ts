@@ -1,7 +1,8 @@
 import type { RecapStatus } from '@saanjh/contracts/journal/recaps';
 import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../../db/schema';
-import type { JournalScope, JournalWriteScope } from '../journalScope';
+import type { UserScope } from '../../../db/userScope';
+import type { JournalWriteScope } from '../journalScope';
 
 export type RecapWeekRow = Selectable<Tables['journalRecapWeeks']>;
 
@@ -14,7 +15,7 @@ const NEXT_REVISION = {
 
 /** Makes the week due on `dueDate` at the latest. A week without a row gets one only when `canCreate` is true. */
 export async function scheduleWeek(
-  { db, userId }: JournalScope,
+  { db, userId }: UserScope,
   { weekStart, dueDate, canCreate }: { weekStart: string; dueDate: string; canCreate: boolean },
 ): Promise<void> {
   const changes = { ...NEXT_REVISION, dueDate: sql<string>`least(journal_recap_weeks.due_date, ${dueDate})` };
@@ -35,7 +36,7 @@ export async function scheduleWeek(
 }
 
 export function findWeek(
-  { db, userId }: JournalScope,
+  { db, userId }: UserScope,
   filter: { id: string } | { weekStart: string },
 ): Promise<RecapWeekRow | undefined> {
   return db

@@ -5,25 +5,20 @@ import { SECOND_MS } from '@saanjh/contracts/durations';
 import { joinMemberText, type JournalEntry } from '@saanjh/contracts/journal/entries';
 import type { ReplyEvent } from '@saanjh/contracts/journal/replies';
 import type { Context } from '../../../context';
-import { NotFoundError, UpstreamError } from '../../../errors';
-import { convertToHttpError } from '../../../middleware/errorHandler';
-import { consumeAiQuota } from '../../../middleware/rateLimits';
+import { runInUserScope } from '../../../db/userScope';
+import { convertToHttpError } from '../../../errorConversion';
+import { NotFoundError } from '../../../errors';
 import type { EventStream } from '../../../realtime/eventStream';
+import { consumeAiQuota } from '../../aiQuota/aiQuota.service';
 import { listEntries, refreshEntry } from '../entries/entry.repository';
 import { findMessage, insertReply, listMessages } from '../entries/message.repository';
 import { getJournal } from '../journal.repository';
-import {
-  assertOwner,
-  claimWriteId,
-  readJournal,
-  writeJournal,
-  type JournalWriteScope,
-} from '../journalScope';
+import { assertOwner, claimWriteId, writeJournal, type JournalWriteScope } from '../journalScope';
 import { recordAccess } from '../privacy/accessRecord.service';
 import { assertAiEnabled } from '../privacy/settings.service';
 import { isRefusal, REFUSAL_PREFIX_LENGTH } from '../../../integrations/model/refusal';
+import { createReplyRequest } from './reply.prompt';
 import { acquireLease, releaseLease } from './replyLease.repository';
-import { createReplyRequest } from './replyPrompt';
 
 // The lease only avoids a second model call. `storeReply` is what guarantees one reply, so it may expire early.
 export const REPLY_LEASE_MS = 30 * SECOND_MS;
@@ -37,7 +32,7 @@ export function findUnansweredEntry(
   userId: string,
   messageId: string,
 ): Promise<JournalEntry | null> {
-  return readJournal(context, userId, async (scope) => {
+  return runInUserScope(context, userId, async (scope) => {
     await assertOwner(scope, 'journalWriteIds', messageId);
     assertAiEnabled(await getJournal(scope.db, userId));
     const message = await findMessage(scope, messageId);
@@ -82,7 +77,6 @@ async function streamModelText(
     if (isRefusal(text)) return null;
     if (text.length >= REFUSAL_PREFIX_LENGTH) sendUnsentText();
   }
-  if (text === '') throw new UpstreamError('model_unavailable', 'model returned an empty reply');
   if (sentLength < text.length) sendUnsentText();
   return text.trim();
 }

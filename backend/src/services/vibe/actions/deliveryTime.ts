@@ -1,7 +1,7 @@
 import { MIN_LETTER_DELAY_MS } from '@saanjh/contracts/chat/letters';
 import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { addDays } from '@saanjh/contracts/journal/calendarDays';
-import { convertLocalTimeToInstant, getWallClock } from '../pipeline/localTime';
+import { convertLocalTimeToInstant, getLocalTime } from '../../../localTime';
 import type { ModelDraft } from '../prompts/draftAction.prompt';
 
 const DEFAULT_DELIVERY_TIME = '09:00';
@@ -31,8 +31,8 @@ export function resolveDeliveryTime(
   if (currentDeliverAt && !deliveryDate && !deliveryTime) return currentDeliverAt;
 
   const defaults = currentDeliverAt
-    ? getWallClock(currentDeliverAt, timeZone)
-    : { localDate: addDays(getWallClock(now, timeZone).localDate, 1), time: DEFAULT_DELIVERY_TIME };
+    ? getLocalTime(currentDeliverAt, timeZone)
+    : { localDate: addDays(getLocalTime(now, timeZone).localDate, 1), time: DEFAULT_DELIVERY_TIME };
   return convertLocalTimeToInstant(
     deliveryDate ?? defaults.localDate,
     deliveryTime ?? defaults.time,

@@ -15,8 +15,7 @@ import { truncateToTokenCount } from '../../../integrations/model/tokenBudget';
 import { describeLanguage, type ClassifiedTurn } from '../pipeline/classifyTurn';
 import { getRemainingTokenCount, getTokenBudget } from '../pipeline/contextBudget';
 import { takeLatestExchanges, withholdJournalAnswers } from '../pipeline/history';
-import { formatLocalTime } from '../pipeline/localTime';
-import type { Turn } from '../pipeline/turn';
+import { formatLocalTime, type Turn } from '../pipeline/turn';
 import {
   DRAFT_INSTRUCTIONS,
   DRAFT_SCHEMA_NAME,

@@ -13,8 +13,7 @@ import { insertJournalDays, listStoredIds } from '../threads/message.repository'
 import { describeLanguage, type ClassifiedTurn } from './classifyTurn';
 import { getRemainingTokenCount, getTokenBudget } from './contextBudget';
 import { takeLatestExchanges, type StoredExchange } from './history';
-import { formatLocalTime } from './localTime';
-import type { Turn } from './turn';
+import { formatLocalTime, type Turn } from './turn';
 
 const SOURCED_TEMPERATURE = 0.3;
 const CONVERSATION_TEMPERATURE = 0.7;

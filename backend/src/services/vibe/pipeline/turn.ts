@@ -2,7 +2,9 @@ import type { Account } from '@saanjh/contracts/account/users';
 import type { LanguageCode } from '@saanjh/contracts/languages';
 import type { VibeStreamEvent } from '@saanjh/contracts/vibe/stream';
 import type { VibeMode } from '@saanjh/contracts/vibe/threads';
+import dayjs from 'dayjs';
 import type { Context } from '../../../context';
+import { getLocalTime } from '../../../localTime';
 import type { StoredAction } from '../actions/storedAction';
 import type { StoredExchange } from './history';
 
@@ -29,4 +31,10 @@ export interface Turn {
   /** Aborts when the member stops the answer or it is deleted. */
   signal: AbortSignal;
   sendEvent: SendEvent;
+}
+
+/** The member's local time as the prompts show it: `2027-01-08 20:46 Friday`. */
+export function formatLocalTime({ context, account }: Turn): string {
+  const { localDate, time } = getLocalTime(context.clock.getCurrentTime(), account.timeZone);
+  return `${localDate} ${time} ${dayjs(localDate).format('dddd')}`;
 }

@@ -11,8 +11,7 @@ import {
 } from '../prompts/writeQueries.prompt';
 import { getRemainingTokenCount, getTokenBudget } from './contextBudget';
 import { takeLatestExchanges, withholdJournalAnswers } from './history';
-import { formatLocalTime } from './localTime';
-import type { Turn } from './turn';
+import { formatLocalTime, type Turn } from './turn';
 
 const MAX_EARLIER_EXCHANGE_COUNT = 3;
 const MAX_QUERY_LENGTH = 150;

@@ -1,24 +1,21 @@
-import { DAY_MS, SECOND_MS } from '@saanjh/contracts/durations';
 import type { SourceImage } from '@saanjh/contracts/vibe/sources';
-import { Router } from 'express';
 import sharp from 'sharp';
 import type { Context } from '../../../context';
 import { HttpError } from '../../../errors';
 import {
   createUrlSigner,
-  FILE_ROUTE,
   getDownloadUrlExpiry,
+  type FileRequest,
   type UrlSigner,
 } from '../../../integrations/storage/urlSigner';
-import { limitAnonymousRate } from '../../../middleware/rateLimits';
 
-const PROXY_PATH = '/vibe/images';
+export const IMAGE_PROXY_PATH = '/vibe/images';
 const SIGNATURE_SCOPE = 'GET source image';
 const MAX_IMAGE_DIMENSION = 800;
 const MAX_INPUT_PIXEL_COUNT = 40_000_000;
 
 function createProxySigner({ settings }: Context): UrlSigner {
-  return createUrlSigner(settings.publicUrl.replace(/\/$/, '') + PROXY_PATH, settings.tokenSecret);
+  return createUrlSigner(settings.publicUrl.replace(/\/$/, '') + IMAGE_PROXY_PATH, settings.tokenSecret);
 }
 
 /** Points each image at the proxy, so that the phone contacts no other site. Only signed URLs are fetched. */
@@ -31,8 +28,14 @@ export function signImageUrls(context: Context, images: SourceImage[]): SourceIm
   });
 }
 
+/** Returns the original URL of an image from `signImageUrls`. Throws 403 unless the signature is valid. */
+export function verifyImageRequest(context: Context, request: FileRequest): string {
+  const encodedUrl = createProxySigner(context).verifyRequest(request, SIGNATURE_SCOPE);
+  return Buffer.from(encodedUrl, 'base64url').toString();
+}
+
 /** Encodes the image again, so that the phone never decodes bytes that another site chose. */
-async function fetchThumbnail(context: Context, url: string): Promise<Buffer> {
+export async function fetchThumbnail(context: Context, url: string): Promise<Buffer> {
   try {
     const bytes = await context.integrations.pageFetcher.fetchImage(url);
     return await sharp(bytes, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true })
@@ -43,18 +46,4 @@ async function fetchThumbnail(context: Context, url: string): Promise<Buffer> {
   } catch (cause) {
     throw new HttpError(404, 'not_found', 'source image could not be fetched or decoded', { cause });
   }
-}
-
-export function createImageProxyRouter(context: Context): Router {
-  const signer = createProxySigner(context);
-  return Router()
-    .use(PROXY_PATH, limitAnonymousRate(context))
-    .get(`${PROXY_PATH}${FILE_ROUTE}`, async (request, response) => {
-      const url = Buffer.from(signer.verifyRequest(request, SIGNATURE_SCOPE), 'base64url').toString();
-      const thumbnail = await fetchThumbnail(context, url);
-      response
-        .set('Cache-Control', `private, max-age=${DAY_MS / SECOND_MS}`)
-        .type('jpeg')
-        .send(thumbnail);
-    });
 }

@@ -1,7 +1,7 @@
 import type { Transcription, UtteranceContentType } from '@saanjh/contracts/vibe/transcription';
 import type { Context } from '../../../context';
 import { UpstreamError } from '../../../errors';
-import { consumeAiQuota } from '../../../middleware/rateLimits';
+import { consumeAiQuota } from '../../aiQuota/aiQuota.service';
 
 /** The audio is passed on and never stored. */
 export async function transcribeUtterance(

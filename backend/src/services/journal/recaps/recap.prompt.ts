@@ -2,6 +2,7 @@ import { joinMemberText, MOOD_NAMES, type JournalEntry } from '@saanjh/contracts
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { ObjectRequest } from '../../../integrations/model/chatModel';
+import { createTaskMessages } from '../../../integrations/model/taskMessages';
 import { estimateTokenCount, truncateToTokenCount } from '../../../integrations/model/tokenBudget';
 import { coverSceneSchema } from './coverScene';
 import type { RecapContent } from './recap.repository';
@@ -69,10 +70,7 @@ export function createRecapRequest(
       closingQuestion: sentenceSchema,
       scene: coverSceneSchema,
     }),
-    messages: [
-      { role: 'system', content: INSTRUCTIONS },
-      { role: 'user', content: JSON.stringify(days) },
-    ],
+    messages: createTaskMessages(INSTRUCTIONS, days),
     maxOutputTokens: MAX_RECAP_TOKEN_COUNT,
     temperature: RECAP_TEMPERATURE,
   };
