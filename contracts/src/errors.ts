@@ -8,7 +8,7 @@ import { SOCIAL_ERROR_CODES } from './social/errorCodes';
 import { STUDIO_ERROR_CODES } from './studio/errorCodes';
 import { VIBE_ERROR_CODES } from './vibe/errorCodes';
 
-export const ERROR_CODES = [
+const ERROR_CODES = [
   'invalid_request',
   'unauthorized',
   'forbidden',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './common';
 
 export const PUSH_KINDS = ['message', 'letter', 'activity', 'community', 'recap'] as const;
-export const pushKindSchema = z.enum(PUSH_KINDS);
+const pushKindSchema = z.enum(PUSH_KINDS);
 export type PushKind = z.infer<typeof pushKindSchema>;
 
 /** A push carries no message, post or journal text; the app writes the notification in its own language. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { JournalChanges } from '@saanjh/contracts/journal/changes';
 import type { JournalEntry, MessageSave } from '@saanjh/contracts/journal/entries';
 import type { WeeklyRecap } from '@saanjh/contracts/journal/recaps';
-import type { ReplyEvent } from '@saanjh/contracts/journal/replies';
+import type { TextStreamEvent } from '@saanjh/contracts/textStream';
 import { getLocalTime } from '../../src/localTime';
 import { parseEventStream } from './eventStreams';
 import type { TestUser } from './testUser';
@@ -37,7 +37,7 @@ export async function saveJournalMessage(
   return { ...message, id, entryId: response.body.entryId };
 }
 
-export async function requestJournalReply(user: TestUser, messageId: string): Promise<ReplyEvent[]> {
+export async function requestJournalReply(user: TestUser, messageId: string): Promise<TextStreamEvent[]> {
   return parseEventStream((await user.post(`/journal/messages/${messageId}/reply`).expect(200)).text);
 }
 

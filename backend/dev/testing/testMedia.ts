@@ -4,7 +4,7 @@ import { drawLandscape } from '../illustrations';
 import type { TestUser } from './testUser';
 
 /** Six seconds of synthesised tones, as AAC in an MP4 container. */
-export function readSampleVoiceNote(): Promise<Buffer> {
+function readSampleVoiceNote(): Promise<Buffer> {
   return readFile(new URL('../fixtures/voiceNote.m4a', import.meta.url));
 }
 

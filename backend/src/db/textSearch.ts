@@ -1,4 +1,4 @@
-import { extractSearchTerms } from '@saanjh/contracts/posts/searchText';
+import { extractSearchTerms } from '@saanjh/contracts/searchText';
 import { sql, type RawBuilder } from 'kysely';
 
 // PostgreSQL's own parser splits words of Indian scripts, differently in each locale. So terms are made here,

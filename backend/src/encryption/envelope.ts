@@ -3,7 +3,7 @@ import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:cr
 export const KEY_LENGTH_BYTES = 32;
 
 // Envelope layout: version (1 byte) | nonce (12) | authentication tag (16) | ciphertext.
-const ENVELOPE_VERSION = 1;
+const FORMAT_VERSION = 1;
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_LENGTH_BYTES = 12;
 const TAG_LENGTH_BYTES = 16;
@@ -14,13 +14,13 @@ export function encryptEnvelope(key: Buffer, associatedData: string, plaintext: 
   const nonce = randomBytes(NONCE_LENGTH_BYTES);
   const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(associatedData));
   const ciphertext = Buffer.concat([cipher.update(plaintext), cipher.final()]);
-  return Buffer.concat([Buffer.of(ENVELOPE_VERSION), nonce, cipher.getAuthTag(), ciphertext]);
+  return Buffer.concat([Buffer.of(FORMAT_VERSION), nonce, cipher.getAuthTag(), ciphertext]);
 }
 
 /** Throws when `key` or `associatedData` differs from the one used to encrypt, or `envelope` was modified. */
 export function decryptEnvelope(key: Buffer, associatedData: string, envelope: Buffer): Buffer {
-  if (envelope[0] !== ENVELOPE_VERSION) {
-    throw new Error(`envelope version must be ${ENVELOPE_VERSION}; received ${envelope[0]}`);
+  if (envelope[0] !== FORMAT_VERSION) {
+    throw new Error(`envelope version must be ${FORMAT_VERSION}; received ${envelope[0]}`);
   }
   const decipher = createDecipheriv(ALGORITHM, key, envelope.subarray(1, TAG_OFFSET), {
     authTagLength: TAG_LENGTH_BYTES,

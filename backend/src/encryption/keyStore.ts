@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { LRUCache } from 'lru-cache';
 import { StartupError } from '../config/startupError';
 import type { Database, Tables } from '../db/schema';
@@ -7,7 +8,7 @@ import { decryptEnvelope, deriveKey, encryptEnvelope, KEY_LENGTH_BYTES } from '.
 import { createUserCipher, type UserCipher } from './userCipher';
 
 const MAX_CACHED_KEY_COUNT = 10_000;
-const KEY_CACHE_TTL_MS = 5 * 60_000;
+const KEY_CACHE_TTL_MS = 5 * MINUTE_MS;
 const ROTATION_BATCH_SIZE = 500;
 
 type MasterKeys = [Buffer, ...Buffer[]];

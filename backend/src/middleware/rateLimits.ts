@@ -6,7 +6,7 @@ import { HttpError } from '../errors';
 
 const SECONDS_PER_MINUTE = 60;
 
-/** Protects one process from a flood, so it counts in that process's memory and adds no database query. */
+/** Limits the load on one process, so it counts in that process's memory and adds no database query. */
 export function limitRequestRate(
   requestsPerMinute: number,
   getKey: (request: Request) => string,

@@ -1,6 +1,6 @@
 import { EVERY_MINUTE } from '../jobs/jobWorker';
 import { createCommunityRouter } from '../services/communities/community.routes';
-import { handOverCommunities } from '../services/communities/communityDeletion.service';
+import { transferCommunities } from '../services/communities/communityDeletion.service';
 import { removeAccountFromConversations } from '../services/conversations/accountRemoval.service';
 import { createConversationRouter } from '../services/conversations/conversation.routes';
 import { publishTyping } from '../services/conversations/membership.service';
@@ -32,7 +32,7 @@ export const chatModule: FeatureModule = {
     }
   },
   async prepareAccountDeletion(context, userId) {
-    await handOverCommunities(context, userId);
+    await transferCommunities(context, userId);
     await removeAccountFromConversations(context, userId);
   },
 };

@@ -11,7 +11,7 @@ export const MAX_COMMUNITY_GROUP_COUNT = 50;
 export const communityRoleSchema = z.enum(['admin', 'moderator', 'member']);
 export type CommunityRole = z.infer<typeof communityRoleSchema>;
 
-export const membershipStatusSchema = z.enum(['pending', 'approved', 'rejected']);
+const membershipStatusSchema = z.enum(['pending', 'approved', 'rejected']);
 export type MembershipStatus = z.infer<typeof membershipStatusSchema>;
 
 /** What anyone may see, so that they can decide to join. Groups and members need an approved membership. */

@@ -13,10 +13,10 @@ export const MAX_NAME_QUERY_LENGTH = 100;
 
 export const groupNameSchema = createTextSchema(MAX_GROUP_NAME_LENGTH).min(1);
 
-export const conversationTypeSchema = z.enum(['direct', 'group']);
+const conversationTypeSchema = z.enum(['direct', 'group']);
 export type ConversationType = z.infer<typeof conversationTypeSchema>;
 
-export const memberRoleSchema = z.enum(['owner', 'admin', 'member']);
+const memberRoleSchema = z.enum(['owner', 'admin', 'member']);
 export type MemberRole = z.infer<typeof memberRoleSchema>;
 
 export const conversationSchema = z.object({

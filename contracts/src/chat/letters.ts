@@ -17,7 +17,7 @@ export const newLetterSchema = letterContentSchema.extend({ id: idSchema, recipi
 export type NewLetter = z.infer<typeof newLetterSchema>;
 
 /** `undeliverable` means that a block existed between sender and recipient when the letter was due. */
-export const letterStateSchema = z.enum(['queued', 'delivered', 'undeliverable', 'cancelled']);
+const letterStateSchema = z.enum(['queued', 'delivered', 'undeliverable', 'cancelled']);
 export type LetterState = z.infer<typeof letterStateSchema>;
 
 /** A letter as its sender sees it. After delivery or cancellation `body` is empty. */

@@ -22,16 +22,16 @@ const sequenceNumberParameterSchema = z.coerce.number().pipe(sequenceNumberSchem
 
 const waveformSchema = z.array(z.int().min(0).max(MAX_WAVEFORM_LEVEL)).max(WAVEFORM_SAMPLE_COUNT);
 
-export const messageKindSchema = z.enum(['text', 'voice', 'image', 'letter']);
+const messageKindSchema = z.enum(['text', 'voice', 'image', 'letter']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
-export const messageStateSchema = z.enum(['queued', 'sent', 'delivered', 'opened']);
+const messageStateSchema = z.enum(['queued', 'sent', 'delivered', 'opened']);
 export type MessageState = z.infer<typeof messageStateSchema>;
 
-export const viewOnceStateSchema = z.enum(['unopened', 'opened', 'expired']);
+const viewOnceStateSchema = z.enum(['unopened', 'opened', 'expired']);
 export type ViewOnceState = z.infer<typeof viewOnceStateSchema>;
 
-export const deletedBySchema = z.enum(['sender', 'moderator']);
+const deletedBySchema = z.enum(['sender', 'moderator']);
 export type DeletedBy = z.infer<typeof deletedBySchema>;
 
 export const messageSchema = z.object({

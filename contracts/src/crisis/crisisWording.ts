@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../posts/searchText';
+import { normalizeSearchText } from '../searchText';
 import { LATIN_CRISIS_PATTERNS, NATIVE_SCRIPT_CRISIS_PATTERNS } from './crisisPatterns';
 
 // Apostrophes, and the nuktas of Devanagari, Bengali, Gurmukhi and Odia.

@@ -5,14 +5,14 @@ import { createTextSchema } from '../text';
 export const MAX_JOURNAL_MESSAGE_LENGTH = 10_000;
 
 export const MOODS = [1, 2, 3, 4, 5] as const;
-export const moodSchema = z.literal(MOODS);
+const moodSchema = z.literal(MOODS);
 export type Mood = z.infer<typeof moodSchema>;
 
 export const MOOD_NAMES = { 1: 'rough', 2: 'low', 3: 'okay', 4: 'good', 5: 'bright' } as const;
 
 export const journalTextSchema = createTextSchema(MAX_JOURNAL_MESSAGE_LENGTH).min(1);
 
-export const journalMessageSchema = z.object({
+const journalMessageSchema = z.object({
   id: idSchema,
   role: z.enum(['member', 'companion']),
   text: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, localDateSchema, timestampSchema } from '../common';
 
-export const weeklyRecapSchema = z.object({
+const weeklyRecapSchema = z.object({
   id: idSchema,
   weekStart: localDateSchema,
   title: z.string(),

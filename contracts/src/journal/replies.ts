@@ -1,15 +1,3 @@
-import { z } from 'zod';
-import { errorCodeSchema } from '../errors';
-
-/** The server-sent events of `POST /journal/messages/{id}/reply`. After `done`, the entry holds the reply. */
-export const replyEventSchema = z.discriminatedUnion('event', [
-  z.object({ event: z.literal('token'), data: z.object({ text: z.string() }) }),
-  z.object({ event: z.literal('blocked'), data: z.object({ blocked: z.literal(true) }) }),
-  z.object({ event: z.literal('error'), data: z.object({ code: errorCodeSchema }) }),
-  z.object({ event: z.literal('done'), data: z.object({}) }),
-]);
-export type ReplyEvent = z.infer<typeof replyEventSchema>;
-
 export interface ReplyParts {
   reflection: string;
   /** Empty when the reply has one paragraph. */

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../account/users';
-import { createPageSchema, idSchema, timestampSchema } from '../common';
+import { idSchema, timestampSchema } from '../common';
 import { createTextSchema } from '../text';
 
 export const MAX_COMMENT_LENGTH = 1000;
 
-export const commentTextSchema = createTextSchema(MAX_COMMENT_LENGTH).min(1);
+const commentTextSchema = createTextSchema(MAX_COMMENT_LENGTH).min(1);
 
 export const newCommentSchema = z.object({ id: idSchema, text: commentTextSchema });
 export type NewComment = z.infer<typeof newCommentSchema>;
@@ -20,5 +20,3 @@ export const commentSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Comment = z.infer<typeof commentSchema>;
-
-export const commentPageSchema = createPageSchema(commentSchema);

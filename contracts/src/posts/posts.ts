@@ -12,7 +12,7 @@ export const MAX_POLL_OPTION_LENGTH = 50;
 export const MIN_POLL_DURATION_DAYS = 1;
 export const MAX_POLL_DURATION_DAYS = 7;
 
-export const postKindSchema = z.enum(['text', 'photo', 'poll', 'repost', 'quote']);
+const postKindSchema = z.enum(['text', 'photo', 'poll', 'repost', 'quote']);
 export type PostKind = z.infer<typeof postKindSchema>;
 
 export const postTextSchema = createTextSchema(MAX_POST_LENGTH);
@@ -67,7 +67,7 @@ export const newPostSchema = postContentSchema
   });
 export type NewPost = z.infer<typeof newPostSchema>;
 
-export const pollSchema = z.object({
+const pollSchema = z.object({
   options: z.array(z.string()),
   endsAt: timestampSchema,
   totalVoteCount: z.int(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../account/users';
-import { createPageSchema, pageQuerySchema } from '../common';
+import { pageQuerySchema } from '../common';
 import { createTextSchema } from '../text';
 
 export const MAX_SEARCH_QUERY_LENGTH = 100;
@@ -10,8 +10,6 @@ export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const personResultSchema = userSummarySchema.extend({ bio: z.string(), isFollowing: z.boolean() });
 export type PersonResult = z.infer<typeof personResultSchema>;
-export const personResultPageSchema = createPageSchema(personResultSchema);
 
 export const hashtagSchema = z.object({ name: z.string(), postCount: z.int() });
 export type Hashtag = z.infer<typeof hashtagSchema>;
-export const hashtagPageSchema = createPageSchema(hashtagSchema);

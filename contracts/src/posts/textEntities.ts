@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './searchText';
+import { normalizeSearchText } from '../searchText';
 
 /** A hashtag or a link in a post. `start` and `end` are UTF-16 offsets; a hashtag's `value` has no `#`. */
 export interface TextEntity {

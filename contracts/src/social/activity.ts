@@ -4,17 +4,17 @@ import { idSchema, timestampSchema } from '../common';
 import { photoSchema } from '../media/media';
 import { reportTargetTypeSchema } from './reports';
 
-export const MEMBER_ACTIVITY_KINDS = ['like', 'comment', 'repost', 'quote', 'follow'] as const;
+const MEMBER_ACTIVITY_KINDS = ['like', 'comment', 'repost', 'quote', 'follow'] as const;
 export type MemberActivityKind = (typeof MEMBER_ACTIVITY_KINDS)[number];
 
-export const MODERATION_ACTIVITY_KINDS = ['report_actioned', 'report_dismissed', 'content_hidden'] as const;
+const MODERATION_ACTIVITY_KINDS = ['report_actioned', 'report_dismissed', 'content_hidden'] as const;
 export type ModerationActivityKind = (typeof MODERATION_ACTIVITY_KINDS)[number];
 
 export function isModerationKind(kind: ActivityKind): kind is ModerationActivityKind {
   return MODERATION_ACTIVITY_KINDS.some((moderationKind) => moderationKind === kind);
 }
 
-export const activityKindSchema = z.enum([...MEMBER_ACTIVITY_KINDS, ...MODERATION_ACTIVITY_KINDS]);
+const activityKindSchema = z.enum([...MEMBER_ACTIVITY_KINDS, ...MODERATION_ACTIVITY_KINDS]);
 export type ActivityKind = z.infer<typeof activityKindSchema>;
 
 export const activityItemSchema = z.object({

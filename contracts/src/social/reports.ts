@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { userSummarySchema } from '../account/users';
-import { idSchema, pageQuerySchema, timestampSchema } from '../common';
-import { mediaKeySchema } from '../media/media';
+import type { UserSummary } from '../account/users';
+import { idSchema, pageQuerySchema } from '../common';
 import { createTextSchema } from '../text';
 
 export const MAX_REPORT_NOTE_LENGTH = 500;
 
 export const REPORT_REASONS = ['spam', 'abuse', 'nudity', 'other'] as const;
-export const reportReasonSchema = z.enum(REPORT_REASONS);
+const reportReasonSchema = z.enum(REPORT_REASONS);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 /** The `targetId` of an `ai_image` is its media key. */
@@ -23,7 +22,7 @@ export const reportTargetTypeSchema = z.enum([
 ]);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
-export const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
+const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
 export type ReportStatus = z.infer<typeof reportStatusSchema>;
 
 export const reportRequestSchema = z.object({
@@ -35,21 +34,19 @@ export const reportRequestSchema = z.object({
 });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 
-export const reportSchema = reportRequestSchema.extend({
-  note: z.string(),
-  status: reportStatusSchema,
-  createdAt: timestampSchema,
-});
-export type Report = z.infer<typeof reportSchema>;
+export interface Report extends ReportRequest {
+  note: string;
+  status: ReportStatus;
+  createdAt: string;
+}
 
 export const staffReportQuerySchema = pageQuerySchema.extend({ status: reportStatusSchema.default('open') });
 export type StaffReportQuery = z.infer<typeof staffReportQuerySchema>;
 
 /** A report with the content as it was when reported. */
-export const staffReportSchema = reportSchema.extend({
-  reporter: userSummarySchema.nullable(),
-  author: userSummarySchema.nullable(),
-  text: z.string(),
-  mediaKeys: z.array(mediaKeySchema),
-});
-export type StaffReport = z.infer<typeof staffReportSchema>;
+export interface StaffReport extends Report {
+  reporter: UserSummary | null;
+  author: UserSummary | null;
+  text: string;
+  mediaKeys: string[];
+}

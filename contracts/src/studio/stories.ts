@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, timestampSchema } from '../common';
-import { errorCodeSchema } from '../errors';
+import { idSchema, timestampSchema } from '../common';
 import { languageCodeSchema } from '../languages';
 import { createTextSchema } from '../text';
 
 export const MAX_STORY_THEME_LENGTH = 200;
 export const MAX_CHARACTER_COUNT = 6;
 export const MAX_CHARACTER_LENGTH = 40;
-export const MAX_STORY_LENGTH = 30_000;
+const MAX_STORY_LENGTH = 30_000;
 
 // prettier-ignore
 export const STORY_TRADITIONS = ['ramayana', 'panchatantra', 'mahabharata', 'jataka', 'sangam', 'sufi', 'folk'] as const;
@@ -34,15 +33,6 @@ export const storyPromptSchema = z
   });
 export type StoryPrompt = z.infer<typeof storyPromptSchema>;
 
-/** Every stream ends with `done`, also after `blocked` or `error`. Closing the connection stops the story. */
-export const storyStreamEventSchema = z.discriminatedUnion('event', [
-  z.object({ event: z.literal('token'), data: z.object({ text: z.string() }) }),
-  z.object({ event: z.literal('blocked'), data: z.object({ blocked: z.literal(true) }) }),
-  z.object({ event: z.literal('error'), data: z.object({ code: errorCodeSchema }) }),
-  z.object({ event: z.literal('done'), data: z.object({}) }),
-]);
-export type StoryStreamEvent = z.infer<typeof storyStreamEventSchema>;
-
 export const newStorySchema = z.object({
   prompt: storyPromptSchema,
   /** As it was streamed; `parseStoryText` splits it into title and paragraphs. */
@@ -52,5 +42,3 @@ export type NewStory = z.infer<typeof newStorySchema>;
 
 export const storySchema = newStorySchema.extend({ id: idSchema, createdAt: timestampSchema });
 export type Story = z.infer<typeof storySchema>;
-
-export const storyPageSchema = createPageSchema(storySchema);

@@ -10,11 +10,10 @@ import { imagePromptSchema, MAX_IMAGE_PROMPT_LENGTH } from '../studio/images';
 
 export const MAX_RECIPIENT_COUNT = 10;
 
-export const actionTypeSchema = z.enum(['post', 'poll', 'message', 'multi_send', 'letter', 'image']);
-export type ActionType = z.infer<typeof actionTypeSchema>;
+export type ActionType = 'post' | 'poll' | 'message' | 'multi_send' | 'letter' | 'image';
 
 /** `confirmed` lasts while the server executes the action. */
-export const actionStateSchema = z.enum(['drafted', 'confirmed', 'executed', 'cancelled', 'failed']);
+const actionStateSchema = z.enum(['drafted', 'confirmed', 'executed', 'cancelled', 'failed']);
 export type ActionState = z.infer<typeof actionStateSchema>;
 
 /** What each type of action publishes or sends, with the limits of the composer and of chats. */
@@ -37,7 +36,7 @@ export const MAX_ACTION_TEXT_LENGTHS: Record<ActionType, number> = {
   image: MAX_IMAGE_PROMPT_LENGTH,
 };
 
-export const recipientSchema = z.object({
+const recipientSchema = z.object({
   /** The name as the member wrote it. */
   name: z.string(),
   /** Null until the member picks one of `candidates`. */

@@ -18,7 +18,6 @@ export const answerStageSchema = z.enum([
   'writing',
   'checking',
 ]);
-export type AnswerStage = z.infer<typeof answerStageSchema>;
 
 /** Why an answer lacks the sources or the card that was asked for. Its text also says so, in the reply language. */
 export const answerNoticeSchema = z.enum([
@@ -45,11 +44,10 @@ export const answerDetailsSchema = z.object({
   /** What this turn added to memory. */
   savedMemories: z.array(memorySchema),
 });
-export type AnswerDetails = z.infer<typeof answerDetailsSchema>;
 
 const messageFields = { id: idSchema, threadId: idSchema, content: z.string(), createdAt: timestampSchema };
 
-export const vibeQuestionSchema = z.object({ ...messageFields, role: z.literal('user') });
+const vibeQuestionSchema = z.object({ ...messageFields, role: z.literal('user') });
 export type VibeQuestion = z.infer<typeof vibeQuestionSchema>;
 
 /** `content` is markdown. In a report, each `##` heading starts a card. */
@@ -68,7 +66,7 @@ export const vibeAnswerSchema = answerDetailsSchema.extend({
 });
 export type VibeAnswer = z.infer<typeof vibeAnswerSchema>;
 
-export const vibeMessageSchema = z.discriminatedUnion('role', [vibeQuestionSchema, vibeAnswerSchema]);
+const vibeMessageSchema = z.discriminatedUnion('role', [vibeQuestionSchema, vibeAnswerSchema]);
 export type VibeMessage = z.infer<typeof vibeMessageSchema>;
 
 export const vibeMessagePageSchema = createPageSchema(vibeMessageSchema);

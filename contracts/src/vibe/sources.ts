@@ -23,7 +23,7 @@ export const sourceImageSchema = z.object({
 });
 export type SourceImage = z.infer<typeof sourceImageSchema>;
 
-export const supportStatusSchema = z.enum(['lexical_match', 'model_match', 'unsupported', 'unchecked']);
+const supportStatusSchema = z.enum(['lexical_match', 'model_match', 'unsupported', 'unchecked']);
 export type SupportStatus = z.infer<typeof supportStatusSchema>;
 
 /** The check of one source number in one marker. `markerOffset` and `sourceIndex` identify it. */

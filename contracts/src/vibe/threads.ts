@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, timestampSchema } from '../common';
+import { idSchema, timestampSchema } from '../common';
 import { createTextSchema } from '../text';
 
 export const MAX_THREAD_TITLE_LENGTH = 80;
@@ -16,7 +16,5 @@ export const vibeThreadSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type VibeThread = z.infer<typeof vibeThreadSchema>;
-
-export const vibeThreadPageSchema = createPageSchema(vibeThreadSchema);
 
 export const threadUpdateSchema = z.object({ title: createTextSchema(MAX_THREAD_TITLE_LENGTH).min(1) });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { link, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+import { SECOND_MS } from '@saanjh/contracts/durations';
 import { Router } from 'express';
 import { HttpError, NotFoundError, UpstreamError } from '../../errors';
 import { UPLOAD_URL_LIFETIME_SECONDS, type ObjectStore } from './objectStore';
@@ -48,7 +49,7 @@ export function createDirectoryStore(rootDirectory: string, urlSigner: UrlSigner
   return {
     uploadRouter,
     async createUploadTarget(key, { contentType, byteLength }) {
-      const expiresAtMs = Date.now() + UPLOAD_URL_LIFETIME_SECONDS * 1000;
+      const expiresAtMs = Date.now() + UPLOAD_URL_LIFETIME_SECONDS * SECOND_MS;
       return {
         url: urlSigner.createUrl(key, `PUT ${contentType} ${byteLength}`, expiresAtMs),
         headers: { 'Content-Type': contentType },

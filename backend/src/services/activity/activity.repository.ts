@@ -29,7 +29,7 @@ export async function markWithdrawn(
   await db
     .updateTable('activities')
     .set({ isWithdrawn: true })
-    .where((eb) => eb.and({ kind, actorId, targetId }))
+    .where((builder) => builder.and({ kind, actorId, targetId }))
     .execute();
 }
 
@@ -45,7 +45,7 @@ function selectVisibleActivities(
     .selectFrom('activities')
     .where('recipientId', '=', recipientId)
     .where('isWithdrawn', '=', false)
-    .where((eb) => eb('actorId', 'is', null).or(isVisibleTo(recipientId, 'activities.actorId')));
+    .where((builder) => builder('actorId', 'is', null).or(isVisibleTo(recipientId, 'activities.actorId')));
 }
 
 export function listActivities(

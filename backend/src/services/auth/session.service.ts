@@ -8,7 +8,8 @@ import { closeSessionSockets } from '../../realtime/userEvents';
 import * as sessionRepository from './session.repository';
 
 const SESSION_IDLE_LIFETIME_MS = 90 * DAY_MS;
-export const REUSE_GRACE_PERIOD_MS = 30 * SECOND_MS;
+const REUSE_GRACE_PERIOD_MS = 30 * SECOND_MS;
+const REFRESH_TOKEN_LENGTH_BYTES = 32;
 
 export interface ActiveSession {
   userId: string;
@@ -24,13 +25,13 @@ function getSessionExpiry(): Date {
   return new Date(Date.now() + SESSION_IDLE_LIFETIME_MS);
 }
 
-async function issueTokens(
+async function createTokenPair(
   context: Context,
   db: Database,
   sessionId: string,
   parentHash: Buffer | null,
 ): Promise<TokenPair> {
-  const refreshToken = randomBytes(32).toString('base64url');
+  const refreshToken = randomBytes(REFRESH_TOKEN_LENGTH_BYTES).toString('base64url');
   await sessionRepository.insertRefreshToken(db, {
     tokenHash: hashToken(refreshToken),
     sessionId,
@@ -47,7 +48,7 @@ export function createSession(context: Context, userId: string): Promise<TokenPa
       userId,
       expiresAt: getSessionExpiry(),
     });
-    return issueTokens(context, transaction, sessionId, null);
+    return createTokenPair(context, transaction, sessionId, null);
   });
 }
 
@@ -86,7 +87,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     // A delayed duplicate of an older request must not supersede the token that the client now holds.
     if (!token.supersededAt)
       await sessionRepository.supersedeOtherTokens(transaction, token.sessionId, tokenHash, now);
-    return issueTokens(context, transaction, token.sessionId, tokenHash);
+    return createTokenPair(context, transaction, token.sessionId, tokenHash);
   });
 }
 

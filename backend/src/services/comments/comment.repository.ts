@@ -29,7 +29,7 @@ export function listVisibleComments(
   const query = selectComments(db)
     .where('postId', '=', postId)
     .where('state', '<>', 'deleted')
-    .where((expression) => expression.or({ state: 'published', authorId: viewerId }))
+    .where((builder) => builder.or({ state: 'published', authorId: viewerId }))
     .where('comments.id', 'not in', dismissedIds)
     .where(isVisibleTo(viewerId, 'authorId'));
   return selectNewestFirst(query, { timeColumn: 'comments.createdAt', idColumn: 'comments.id' }, pageQuery);
@@ -39,7 +39,7 @@ export async function hasComment(db: Database, authorId: string, postId: string)
   const row = await db
     .selectFrom('comments')
     .select('id')
-    .where((expression) => expression.and({ authorId, postId }))
+    .where((builder) => builder.and({ authorId, postId }))
     .where('state', '<>', 'deleted')
     .limit(1)
     .executeTakeFirst();

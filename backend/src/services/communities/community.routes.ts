@@ -17,7 +17,7 @@ import type { CommunityMemberKey } from './communityMember.repository';
 import * as memberService from './communityMember.service';
 
 /** The caller, in the community that the route's `:id` names. */
-function parseKey(request: Request): CommunityMemberKey {
+function parseCommunityKey(request: Request): CommunityMemberKey {
   return { communityId: idParamsSchema.parse(request.params).id, userId: request.userId };
 }
 
@@ -35,68 +35,68 @@ export function createCommunityRouter(context: Context): Router {
   });
 
   router.get('/communities/:id', async (request, response) => {
-    response.json(await communityService.getCommunity(context, parseKey(request)));
+    response.json(await communityService.getCommunity(context, parseCommunityKey(request)));
   });
 
   router.put('/communities/:id', async (request, response) => {
     const details = communityDetailsSchema.parse(request.body);
-    response.json(await communityService.updateCommunity(context, parseKey(request), details));
+    response.json(await communityService.updateCommunity(context, parseCommunityKey(request), details));
   });
 
   router.delete('/communities/:id', async (request, response) => {
-    await deleteEmptyCommunity(context, parseKey(request));
+    await deleteEmptyCommunity(context, parseCommunityKey(request));
     response.status(204).end();
   });
 
   router.get('/communities/:id/groups', async (request, response) => {
-    const items = await communityService.listCommunityGroups(context, parseKey(request));
+    const items = await communityService.listCommunityGroups(context, parseCommunityKey(request));
     response.json({ items, nextCursor: null });
   });
 
   router.post('/communities/:id/groups', async (request, response) => {
     const group = newCommunityGroupSchema.parse(request.body);
-    await communityService.createCommunityGroup(context, parseKey(request), group);
+    await communityService.createCommunityGroup(context, parseCommunityKey(request), group);
     response.status(204).end();
   });
 
   router.put('/communities/:id/groups/:groupId/membership', async (request, response) => {
     const groupId = idSchema.parse(request.params.groupId);
-    await communityService.joinCommunityGroup(context, parseKey(request), groupId);
+    await communityService.joinCommunityGroup(context, parseCommunityKey(request), groupId);
     response.status(204).end();
   });
 
   router.put('/communities/:id/join-request', async (request, response) => {
-    await memberService.requestToJoin(context, parseKey(request));
+    await memberService.requestToJoin(context, parseCommunityKey(request));
     response.status(204).end();
   });
 
   router.delete('/communities/:id/join-request', async (request, response) => {
-    await memberService.withdrawJoinRequest(context, parseKey(request));
+    await memberService.withdrawJoinRequest(context, parseCommunityKey(request));
     response.status(204).end();
   });
 
   router.get('/communities/:id/members', async (request, response) => {
     const query = communityMemberQuerySchema.parse(request.query);
-    response.json(await memberService.listCommunityMembers(context, parseKey(request), query));
+    response.json(await memberService.listCommunityMembers(context, parseCommunityKey(request), query));
   });
 
   router.put('/communities/:id/members/:userId/status', async (request, response) => {
     const { userId } = memberParamsSchema.parse(request.params);
     const { status } = joinDecisionSchema.parse(request.body);
-    await memberService.decideJoinRequest(context, parseKey(request), userId, status);
+    await memberService.decideJoinRequest(context, parseCommunityKey(request), userId, status);
     response.status(204).end();
   });
 
   router.put('/communities/:id/members/:userId/role', async (request, response) => {
     const { userId } = memberParamsSchema.parse(request.params);
     const { role } = communityRoleUpdateSchema.parse(request.body);
-    await memberService.setCommunityRole(context, parseKey(request), userId, role);
+    await memberService.setCommunityRole(context, parseCommunityKey(request), userId, role);
     response.status(204).end();
   });
 
   router.delete('/communities/:id/members/:userId', async (request, response) => {
     const { userId } = memberParamsSchema.parse(request.params);
-    await memberService.removeCommunityMember(context, parseKey(request), userId);
+    await memberService.removeCommunityMember(context, parseCommunityKey(request), userId);
     response.status(204).end();
   });
 

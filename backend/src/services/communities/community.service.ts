@@ -35,6 +35,7 @@ export async function listCommunities(
   query: CommunityQuery,
 ): Promise<Page<Community>> {
   const { items, nextCursor } = await communityRepository.listCommunities(context.db, userId, query);
+  // Parsing drops the cursor columns.
   return { items: items.map((row) => communitySchema.parse(row)), nextCursor };
 }
 

@@ -10,7 +10,7 @@ import {
   setUpGroup,
 } from '../../../dev/testing/testChats';
 import type { TestUser } from '../../../dev/testing/testUser';
-import { handOverCommunities } from './communityDeletion.service';
+import { transferCommunities } from './communityDeletion.service';
 
 const backend = await startTestBackend();
 
@@ -218,7 +218,7 @@ describe('the last admin', () => {
     const firstMember = await addMember();
     await addMember('moderator');
 
-    await handOverCommunities(backend.context, admin.id);
+    await transferCommunities(backend.context, admin.id);
 
     expect(await fetchCommunity(firstMember)).toMatchObject({ role: 'admin' });
   });

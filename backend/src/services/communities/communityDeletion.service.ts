@@ -31,7 +31,7 @@ export async function deleteEmptyCommunity(context: Context, key: CommunityMembe
 }
 
 /** Before an account is deleted: gives each community that it administers to a successor, or deletes an empty one. */
-export async function handOverCommunities(context: Context, userId: string): Promise<void> {
+export async function transferCommunities(context: Context, userId: string): Promise<void> {
   for (const communityId of await memberRepository.listAdministeredCommunityIds(context.db, userId)) {
     const key = { communityId, userId };
     await runWithCommunityLock(context, communityId, async (transaction, { ownerId }) => {

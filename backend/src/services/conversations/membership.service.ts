@@ -44,8 +44,8 @@ export async function publishConversationChange(
 /** Ignores a non-member, because a member can be removed while their event is in flight. */
 export async function publishTyping(context: Context, key: MemberKey): Promise<void> {
   const members = await memberRepository.listMembers(context.db, key, { includeBlocked: false });
-  const typist = members.find((member) => member.id === key.userId);
-  if (!typist) return;
-  const recipientIds = members.filter((member) => member !== typist).map((member) => member.id);
-  sendToUsers(context.eventBus, recipientIds, { type: 'typing', ...key, displayName: typist.displayName });
+  const sender = members.find((member) => member.id === key.userId);
+  if (!sender) return;
+  const recipientIds = members.filter((member) => member !== sender).map((member) => member.id);
+  sendToUsers(context.eventBus, recipientIds, { type: 'typing', ...key, displayName: sender.displayName });
 }

@@ -18,7 +18,7 @@ export function findSnapshotSlice(
   return db
     .selectFrom('feedSnapshots')
     .select(['isComplete', sql<string[]>`post_ids[${startOffset + 1}:${endOffset}]`.as('postIds')])
-    .where((expression) => expression.and(key))
+    .where((builder) => builder.and(key))
     .executeTakeFirst();
 }
 

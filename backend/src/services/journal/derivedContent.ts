@@ -18,7 +18,7 @@ export interface RemovalScope extends JournalWriteScope {
   discardDerivedContent(removedText: RemovedText): Promise<void>;
 }
 
-/** `writeJournal` for an edit, deletion or erasure: derived content goes in the same transaction as its source. */
+/** `writeJournal` for an edit, deletion or erasure: one transaction removes the text and its derived content. */
 export async function removeJournalText(
   context: Context,
   userId: string,

@@ -3,7 +3,7 @@ import { sendToUsers } from '../../realtime/userEvents';
 import { publishMessage, storeLetterMessage } from '../messages/message.service';
 import * as letterRepository from './letter.repository';
 
-/** Returns false when no letter is due. One transaction stores the message and settles the letter, so it is delivered once. */
+/** Returns false when no letter is due. One transaction stores the message and updates the letter, so it is delivered once. */
 async function deliverNextLetter(context: Context): Promise<boolean> {
   const now = context.clock.getCurrentTime();
   const delivery = await context.db.transaction().execute(async (transaction) => {

@@ -66,7 +66,9 @@ export async function setMediaRecord(
     .where('key', '=', key)
     .where('ownerId', '=', ownerId)
     .where('isProcessed', '=', true)
-    .where((eb) => eb('recordId', 'is', null).or(eb.and({ recordId, isPrivate, purgeAt: null })))
+    .where((builder) =>
+      builder('recordId', 'is', null).or(builder.and({ recordId, isPrivate, purgeAt: null })),
+    )
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }

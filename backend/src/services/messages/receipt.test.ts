@@ -79,7 +79,7 @@ describe('unread counts', () => {
 });
 
 describe('typing', () => {
-  it('reaches the other member with the name of the typist', async () => {
+  it('reaches the other member with the name of the sender', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
     const [senderSocket, recipientSocket] = await Promise.all([sender.openSocket(), recipient.openSocket()]);
 

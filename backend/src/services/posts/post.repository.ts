@@ -39,7 +39,7 @@ export function listRepostsAndQuotes(
   return db
     .selectFrom('posts')
     .select(POST_COLUMNS)
-    .where((expression) => expression.and({ authorId, quotedPostId }))
+    .where((builder) => builder.and({ authorId, quotedPostId }))
     .where('state', '<>', 'deleted')
     .execute();
 }

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Post } from '@saanjh/contracts/posts/posts';
-import { normalizeSearchText } from '@saanjh/contracts/posts/searchText';
+import { normalizeSearchText } from '@saanjh/contracts/searchText';
 import type { Context } from '../../context';
 import {
   listAuthorPostIds,

@@ -13,6 +13,6 @@ export async function insertReaction(db: Database, reaction: ReactionRow): Promi
 export async function deleteReaction(db: Database, key: Omit<ReactionRow, 'createdAt'>): Promise<void> {
   await db
     .deleteFrom('postReactions')
-    .where((expression) => expression.and(key))
+    .where((builder) => builder.and(key))
     .execute();
 }

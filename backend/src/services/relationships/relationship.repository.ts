@@ -21,7 +21,7 @@ export async function insertFollow(db: Database, follow: Tables['follows']): Pro
 export async function deleteFollow(db: Database, followerId: string, followeeId: string): Promise<void> {
   await db
     .deleteFrom('follows')
-    .where((eb) => eb.and({ followerId, followeeId }))
+    .where((builder) => builder.and({ followerId, followeeId }))
     .execute();
 }
 
@@ -36,7 +36,7 @@ export async function insertBlock(db: Database, block: Tables['blocks']): Promis
 export async function deleteBlock(db: Database, blockerId: string, blockedId: string): Promise<void> {
   await db
     .deleteFrom('blocks')
-    .where((eb) => eb.and({ blockerId, blockedId }))
+    .where((builder) => builder.and({ blockerId, blockedId }))
     .execute();
 }
 

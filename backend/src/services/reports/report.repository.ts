@@ -42,7 +42,7 @@ export function resolveOpenReports(
   return db
     .updateTable('reports')
     .set(resolution)
-    .where((eb) => eb.and({ targetType, targetId, status: 'open' }))
+    .where((builder) => builder.and({ targetType, targetId, status: 'open' }))
     .returningAll()
     .execute();
 }

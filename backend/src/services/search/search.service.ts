@@ -2,7 +2,7 @@ import type { Page } from '@saanjh/contracts/common';
 import { DAY_MS } from '@saanjh/contracts/durations';
 import type { Post } from '@saanjh/contracts/posts/posts';
 import type { Hashtag, PersonResult, SearchQuery } from '@saanjh/contracts/posts/search';
-import { normalizeSearchText } from '@saanjh/contracts/posts/searchText';
+import { normalizeSearchText } from '@saanjh/contracts/searchText';
 import type { Context } from '../../context';
 import { createQueryOperands } from '../../db/textSearch';
 import { getPostPage } from '../posts/postReading.service';

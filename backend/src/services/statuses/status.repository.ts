@@ -46,7 +46,7 @@ export function findVisibleStatus(
 ): Promise<ViewedStatusRow | undefined> {
   return selectStatuses(db, viewerId)
     .where('id', '=', id)
-    .where((eb) => eb('highlighted', '=', true).or(isInRingsOf(viewerId, now)))
+    .where((builder) => builder('highlighted', '=', true).or(isInRingsOf(viewerId, now)))
     .executeTakeFirst();
 }
 
@@ -56,7 +56,7 @@ export function findOwnStatus(
   id: string,
 ): Promise<ViewedStatusRow | undefined> {
   return selectStatuses(db, authorId)
-    .where((eb) => eb.and({ id, authorId }))
+    .where((builder) => builder.and({ id, authorId }))
     .executeTakeFirst();
 }
 
@@ -69,7 +69,7 @@ export function listActiveStatuses(
 ): Promise<ViewedStatusRow[]> {
   return selectStatuses(db, viewerId)
     .where(isInRingsOf(viewerId, now))
-    .orderBy((eb) => eb('authorId', '=', viewerId), 'desc')
+    .orderBy((builder) => builder('authorId', '=', viewerId), 'desc')
     .orderBy('createdAt', 'desc')
     .limit(limit)
     .execute();

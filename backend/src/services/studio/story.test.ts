@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  storyStreamEventSchema,
-  type StoryPrompt,
-  type StoryStreamEvent,
-} from '@saanjh/contracts/studio/stories';
+import type { StoryPrompt } from '@saanjh/contracts/studio/stories';
+import { textStreamEventSchema, type TextStreamEvent } from '@saanjh/contracts/textStream';
 import { describe, expect, it } from 'vitest';
 import { parseEventStream } from '../../../dev/testing/eventStreams';
 import { startTestBackend } from '../../../dev/testing/testBackend';
@@ -15,9 +12,9 @@ const { state } = backend.fakes;
 
 const NEW_STORY = { prompt: { tradition: 'jataka' }, text: '# The Deer\n\nIt was dusk.' };
 
-async function fetchStoryEvents(prompt: Partial<StoryPrompt>): Promise<StoryStreamEvent[]> {
+async function fetchStoryEvents(prompt: Partial<StoryPrompt>): Promise<TextStreamEvent[]> {
   const response = await user.post('/stories/stream', prompt).expect(200);
-  return parseEventStream(response.text).map((event) => storyStreamEventSchema.parse(event));
+  return parseEventStream(response.text).map((event) => textStreamEventSchema.parse(event));
 }
 
 async function fetchStoryText(prompt: Partial<StoryPrompt>): Promise<string> {

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@saanjh/contracts/languages';
-import type { StoryPrompt, StoryStreamEvent } from '@saanjh/contracts/studio/stories';
+import type { StoryPrompt } from '@saanjh/contracts/studio/stories';
+import type { TextStreamEvent } from '@saanjh/contracts/textStream';
 import type { Context } from '../../context';
 import { convertToHttpError } from '../../errorConversion';
 import { createTaskMessages } from '../../integrations/model/taskMessages';
@@ -38,7 +39,7 @@ async function* generateStoryEvents(
   context: Context,
   prompt: StoryPrompt,
   signal: AbortSignal,
-): AsyncGenerator<StoryStreamEvent> {
+): AsyncGenerator<TextStreamEvent> {
   const memberText = [prompt.theme, ...prompt.characters].filter(Boolean).join('\n');
   try {
     if (memberText && !(await isPromptAllowed(context, { purpose: 'story', request: memberText }, signal))) {
@@ -61,7 +62,7 @@ export async function startStory(
   userId: string,
   prompt: StoryPrompt,
   signal: AbortSignal,
-): Promise<AsyncGenerator<StoryStreamEvent>> {
+): Promise<AsyncGenerator<TextStreamEvent>> {
   await consumeAiQuota(context, userId, 'text');
   return generateStoryEvents(context, prompt, signal);
 }

@@ -1,6 +1,7 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { imageEditRequestSchema, imageGenerationRequestSchema } from '@saanjh/contracts/studio/images';
-import { newStorySchema, storyPromptSchema, type StoryStreamEvent } from '@saanjh/contracts/studio/stories';
+import { newStorySchema, storyPromptSchema } from '@saanjh/contracts/studio/stories';
+import type { TextStreamEvent } from '@saanjh/contracts/textStream';
 import { Router, type Response } from 'express';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
@@ -38,7 +39,7 @@ export function createStudioRouter(context: Context): Router {
   router.post('/stories/stream', async (request, response) => {
     const prompt = storyPromptSchema.parse(request.body);
     const events = await startStory(context, request.userId, prompt, createDisconnectSignal(response));
-    const stream = openEventStream<StoryStreamEvent>(response);
+    const stream = openEventStream<TextStreamEvent>(response);
     for await (const event of events) stream.sendEvent(event);
     stream.close();
   });

@@ -1,5 +1,5 @@
-import { normalizeSearchText } from '@saanjh/contracts/posts/searchText';
 import { findTextEntities, type TextEntity } from '@saanjh/contracts/posts/textEntities';
+import { normalizeSearchText } from '@saanjh/contracts/searchText';
 import type { ReactNode } from 'react';
 import { pushScreen } from '../../navigation/pushScreen';
 import { getPlatform } from '../../platform/platformServices';

@@ -1,5 +1,5 @@
 import type { JournalMessage } from '@saanjh/contracts/journal/entries';
-import { replyEventSchema } from '@saanjh/contracts/journal/replies';
+import { textStreamEventSchema } from '@saanjh/contracts/textStream';
 import { create } from 'zustand';
 import type { Unsubscribe } from '../../platform/device';
 import { readEventStream } from '../api/eventStream';
@@ -39,7 +39,7 @@ async function streamReply(localDate: string, message: JournalMessage): Promise<
     await readEventStream({
       url: `/journal/messages/${message.id}/reply`,
       body: {},
-      eventSchema: replyEventSchema,
+      eventSchema: textStreamEventSchema,
       signal,
       onEvent({ event, data }) {
         if (event === 'token') text += data.text;

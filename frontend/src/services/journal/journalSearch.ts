@@ -1,5 +1,5 @@
 import { joinMemberText } from '@saanjh/contracts/journal/entries';
-import { extractSearchTerms, normalizeSearchText } from '@saanjh/contracts/posts/searchText';
+import { extractSearchTerms, normalizeSearchText } from '@saanjh/contracts/searchText';
 import type { LocalEntry } from './journalWrite';
 
 const WORDS_BEFORE_MATCH = 5;

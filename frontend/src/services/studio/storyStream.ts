@@ -1,4 +1,5 @@
-import { storyStreamEventSchema, type StoryPrompt } from '@saanjh/contracts/studio/stories';
+import type { StoryPrompt } from '@saanjh/contracts/studio/stories';
+import { textStreamEventSchema } from '@saanjh/contracts/textStream';
 import { useEffect, useRef, useState } from 'react';
 import { readEventStream } from '../api/eventStream';
 import { getErrorCode, type AppErrorCode } from '../api/requestError';
@@ -21,7 +22,7 @@ async function streamStory(
   await readEventStream({
     url: '/stories/stream',
     body: prompt,
-    eventSchema: storyStreamEventSchema,
+    eventSchema: textStreamEventSchema,
     signal,
     onEvent({ event, data }) {
       if (event === 'token') onToken(data.text);

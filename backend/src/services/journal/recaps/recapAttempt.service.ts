@@ -81,7 +81,7 @@ async function writeRecapCover(context: Context, week: RecapWeekRow, scene: Cove
   });
 }
 
-/** The text is stored first, so a failed cover does not hold it back, and a retry repeats only what is missing. */
+/** The text is stored first, so a failed cover does not delay it, and a retry repeats only what is missing. */
 async function writeMissingParts(context: Context, week: RecapWeekRow): Promise<void> {
   if (!(await findCurrentRecap(context, week))) await writeRecapText(context, week);
   const recap = await findCurrentRecap(context, week);

@@ -91,7 +91,7 @@ export interface WeekClaim {
   weekId?: string;
 }
 
-/** Takes one due week. `retryAt` hides it from other workers, and is also its retry if this process dies. */
+/** Claims one due week. Other workers skip it until `retryAt`, which is also its retry time after a crash. */
 export function claimDueWeek(db: Database, claim: WeekClaim): Promise<RecapWeekRow | undefined> {
   const dueWeeks = db
     .selectFrom('journalRecapWeeks as weeks')

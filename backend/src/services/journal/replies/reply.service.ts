@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
 import { SECOND_MS } from '@saanjh/contracts/durations';
 import { joinMemberText, type JournalEntry } from '@saanjh/contracts/journal/entries';
-import type { ReplyEvent } from '@saanjh/contracts/journal/replies';
+import type { TextStreamEvent } from '@saanjh/contracts/textStream';
 import type { Context } from '../../../context';
 import { runInUserScope } from '../../../db/userScope';
 import { convertToHttpError } from '../../../errorConversion';
@@ -24,7 +24,7 @@ import { acquireLease, releaseLease } from './replyLease.repository';
 export const REPLY_LEASE_MS = 30 * SECOND_MS;
 const LEASE_POLL_INTERVAL_MS = 400;
 
-type ReplyStream = EventStream<ReplyEvent>;
+type ReplyStream = EventStream<TextStreamEvent>;
 
 /** The entry of `messageId` while that is its last message and the member's, else null. Throws when no reply is allowed. */
 export function findUnansweredEntry(
@@ -58,7 +58,7 @@ async function storeReply(scope: JournalWriteScope, sourceEntry: JournalEntry, t
   await refreshEntry(scope, sourceEntry.id);
 }
 
-/** Holds the first characters back until they are known not to be a refusal. Returns null for a refusal. */
+/** Buffers the first characters until they are known not to be a refusal. Returns null for a refusal. */
 async function streamModelText(
   context: Context,
   entry: JournalEntry,

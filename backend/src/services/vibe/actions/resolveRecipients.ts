@@ -16,7 +16,7 @@ function containsWholeName({ displayName, handle }: UserSummary, spellings: stri
   );
 }
 
-/** A name is settled only by an exact handle, or by being a whole word in the name of its one match. */
+/** A name is resolved only by an exact handle, or by being a whole word in the name of its one match. */
 async function resolveName(
   { context, account }: Turn,
   { name, latinName, isSelf }: RecipientName,

@@ -12,7 +12,7 @@ import {
 } from '@saanjh/contracts/vibe/actions';
 import { createTaskMessages } from '../../../integrations/model/taskMessages';
 import { truncateToTokenCount } from '../../../integrations/model/tokenBudget';
-import { describeLanguage, type ClassifiedTurn } from '../pipeline/classifyTurn';
+import { formatLanguage, type ClassifiedTurn } from '../pipeline/classifyTurn';
 import { getRemainingTokenCount, getTokenBudget } from '../pipeline/contextBudget';
 import { takeLatestExchanges, withholdJournalAnswers } from '../pipeline/history';
 import { formatLocalTime, type Turn } from '../pipeline/turn';
@@ -51,7 +51,7 @@ function requestDraft(
   const baseInput = {
     type,
     localTime: formatLocalTime(turn),
-    replyLanguage: describeLanguage(turn.replyLanguage),
+    replyLanguage: formatLanguage(turn.replyLanguage),
     recipientNames,
     currentDraft: currentDraft ? describeDraft(turn, currentDraft) : null,
   };

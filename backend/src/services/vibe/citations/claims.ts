@@ -41,7 +41,7 @@ function groupAdjacentMarkers(
   return groups;
 }
 
-/** In a sentence with markers at several positions, each answers for the clause that it closes. */
+/** In a sentence with markers at several positions, each applies to the clause that precedes it. */
 function extractSentenceClaims(text: string, sentence: TextRange, markers: CitationMarker[]): CitedClaim[] {
   const groups = groupAdjacentMarkers(text, markers);
   return groups.flatMap((group, index) => {

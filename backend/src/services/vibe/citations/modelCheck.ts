@@ -21,7 +21,7 @@ function listSentences({ selectedPassages }: SelectedSource): Excerpt[] {
 }
 
 /**
- * Settles the `unchecked` citations in one call. The model returns only the index of a sentence, so a quote is always
+ * Resolves the `unchecked` citations in one call. The model returns only the index of a sentence, so a quote is always
  * the source's own text.
  */
 export async function checkWithModel(

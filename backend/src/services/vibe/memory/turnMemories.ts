@@ -58,8 +58,8 @@ async function extractAndSaveFacts({ context, account, answerId, text, signal }:
   });
 }
 
-/** Reads only the member's message, so no page, post or journal text can become a memory. A failure spares the answer. */
-export async function rememberFacts(turn: Turn): Promise<void> {
+/** Reads only the member's message, so no page, post or journal text can become a memory. Errors are only logged. */
+export async function saveTurnMemories(turn: Turn): Promise<void> {
   try {
     const savedMemories = await extractAndSaveFacts(turn);
     if (savedMemories.length > 0) turn.sendEvent({ event: 'details', data: { savedMemories } });

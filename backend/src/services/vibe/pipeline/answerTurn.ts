@@ -1,5 +1,5 @@
 import { draftAction } from '../actions/draftAction';
-import { rememberFacts } from '../memory/turnMemories';
+import { saveTurnMemories } from '../memory/turnMemories';
 import { findPeople, retrieveFeedSources } from '../sources/feedSources';
 import { retrieveJournalSources } from '../sources/journalSources';
 import { retrieveWebSources } from '../sources/webSources';
@@ -50,5 +50,5 @@ export async function answerTurn(newTurn: Turn): Promise<void> {
   if (safety === 'refuse') return sendEvent({ event: 'blocked', data: { blocked: true } });
 
   await respondToIntent(turn);
-  if (hasPersonalFact && turn.account.memoryEnabled) await rememberFacts(turn);
+  if (hasPersonalFact && turn.account.memoryEnabled) await saveTurnMemories(turn);
 }

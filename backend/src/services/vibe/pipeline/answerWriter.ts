@@ -11,7 +11,7 @@ import type { SendEvent } from './turn';
 
 const CHECKPOINT_INTERVAL_MS = 2 * SECOND_MS;
 
-/** Takes the pipeline's events to the response, to the member's sockets and to the database. */
+/** Forwards the pipeline's events to the response, to the member's sockets and to the database. */
 export interface AnswerWriter {
   signal: AbortSignal;
   sendEvent: SendEvent;

@@ -24,7 +24,7 @@ export interface ReplyLanguage {
 }
 
 /** As the prompts name it: `Hindi, in Latin script`. */
-export function describeLanguage({ language, isRomanized }: ReplyLanguage): string {
+export function formatLanguage({ language, isRomanized }: ReplyLanguage): string {
   const { englishName, script } = LANGUAGES[language];
   return `${englishName}, in ${isRomanized ? 'Latin' : script} script`;
 }

@@ -12,7 +12,7 @@ export function getTokenBudget(context: Context, part: keyof typeof CONTEXT_SHAR
   return Math.min(tokenCount, MAX_PART_TOKEN_COUNT);
 }
 
-/** The tokens that are free once the output and `requestParts` have their room. */
+/** The context tokens that remain after the output budget and `requestParts`. */
 export function getRemainingTokenCount(context: Context, ...requestParts: unknown[]): number {
   const usedTokenCount = getTokenBudget(context, 'output') + estimateTokenCount(JSON.stringify(requestParts));
   return context.integrations.chatModel.contextTokenCount - usedTokenCount - TEMPLATE_TOKEN_COUNT;

@@ -22,8 +22,8 @@ export interface StoredExchange extends Exchange {
 }
 
 /**
- * Pairs questions with their answers, oldest first, and leaves out refused and unanswered ones. Markers and images go,
- * because their numbers would point at the next answer's sources.
+ * Pairs questions with their answers, oldest first, and leaves out refused and unanswered ones. Removes markers and
+ * images, because their numbers would point at the next answer's sources.
  */
 export function createHistory(messagesNewestFirst: StoredMessage[]): StoredExchange[] {
   return messagesNewestFirst.toReversed().flatMap(({ message, journalDates }, index, storedMessages) => {

@@ -10,7 +10,7 @@ import { createAnswerInstructions, createAnswerRequest, type AnswerContext } fro
 import { createPromptSource, type SelectedSource } from '../sources/selectSources';
 import { splitSentences } from '../sources/sentences';
 import { insertJournalDays, listStoredIds } from '../threads/message.repository';
-import { describeLanguage, type ClassifiedTurn } from './classifyTurn';
+import { formatLanguage, type ClassifiedTurn } from './classifyTurn';
 import { getRemainingTokenCount, getTokenBudget } from './contextBudget';
 import { takeLatestExchanges, type StoredExchange } from './history';
 import { formatLocalTime, type Turn } from './turn';
@@ -65,7 +65,7 @@ async function createAnswerContext(turn: ClassifiedTurn, material: AnswerMateria
     sources: material.sources?.map(createPromptSource),
     people: material.people?.map(({ displayName, handle }) => `${displayName} (@${handle})`),
     unknownNames: material.unknownNames,
-    replyLanguage: describeLanguage(turn.replyLanguage),
+    replyLanguage: formatLanguage(turn.replyLanguage),
   };
 }
 

@@ -1,5 +1,5 @@
 import { convertDigitsToAscii } from '@saanjh/contracts/digits';
-import { normalizeSearchText } from '@saanjh/contracts/posts/searchText';
+import { normalizeSearchText } from '@saanjh/contracts/searchText';
 import type { PageBlock } from '../../../integrations/pages/pageFetcher';
 import { splitSentences } from './sentences';
 import { foldSpellingVariants } from './spellingVariants';

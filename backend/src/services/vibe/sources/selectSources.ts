@@ -40,7 +40,7 @@ export function createPromptSource({ source, selectedPassages, images }: Selecte
   };
 }
 
-/** Takes turns between the queries and the requested documents, so that every question gets its best passages. */
+/** Interleaves the rankings of `queries` and the requested documents, so that every question gets its best passages. */
 async function orderPassages(documents: SourceDocument[], queries: string[]): Promise<Set<Passage>> {
   const allPassages = documents.flatMap(({ passages }) => passages);
   const rankedLists: Passage[][] = [];
@@ -61,13 +61,11 @@ function numberSources(documents: SourceDocument[], chosenPassages: Passage[]): 
   let imageCount = 0;
   return [...chosenDocuments].map(({ source, passages, images }, documentIndex) => {
     const index = documentIndex + 1;
-    const numberedImages = images
-      .slice(0, MAX_IMAGE_COUNT - imageCount)
-      .map((image, imageIndex) => ({
-        ...image,
-        reference: `image:${imageCount + imageIndex + 1}`,
-        sourceIndex: index,
-      }));
+    const numberedImages = images.slice(0, MAX_IMAGE_COUNT - imageCount).map((image, imageIndex) => ({
+      ...image,
+      reference: `image:${imageCount + imageIndex + 1}`,
+      sourceIndex: index,
+    }));
     imageCount += numberedImages.length;
     const selectedPassages = passages.filter((passage) => chosenPassages.includes(passage));
     return { source: { ...source, index }, passages, selectedPassages, images: numberedImages };

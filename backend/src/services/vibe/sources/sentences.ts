@@ -4,7 +4,7 @@ export interface TextRange {
   end: number;
 }
 
-// Intl.Segmenter would do, but on Node 20 its time grows with the square of the text's length.
+// Intl.Segmenter is not used: on Node 20 its time grows with the square of the text's length.
 const SENTENCE_END = /[.!?]["'”’)*_]*\s+|[।॥۔؟]["'”’)*_]*\s*|\n\s*/g;
 const ABBREVIATION = /(?:^|[\s(.])(?:\p{Lu}|Mrs?|Ms|Dr|Prof|St|Mt|Rs|No|vs|e\.g|i\.e|approx|डॉ|रु|ரூ)$/u;
 const MAX_ABBREVIATION_LENGTH = 8;

@@ -8,7 +8,7 @@ function listSourcePostIds({ message }: StoredMessage): string[] {
 }
 
 /**
- * Empties each answer that was written from a post which `userId` can no longer read. The whole text goes, because
+ * Empties each answer that was written from a post which `userId` can no longer read. It drops all text, because
  * the model can repeat a post in a sentence that has no marker. Nothing is stored, so unblocking restores the answer.
  */
 export async function withholdAnswersOfUnreadablePosts(

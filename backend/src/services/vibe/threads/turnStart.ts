@@ -14,6 +14,8 @@ import type { StoredMessage } from './message.repository';
 import { upsertThread } from './thread.repository';
 
 const MAX_HISTORY_MESSAGE_COUNT = 40;
+// A question and its answer. The position of a deleted answer stays reserved for Retry.
+const POSITIONS_PER_TURN = 2;
 
 /** A stored question whose empty answer the caller must now write. */
 export interface StartedTurn {
@@ -61,10 +63,8 @@ async function appendTurn(scope: UserScope, request: VibeStreamRequest, now: Dat
     limit: MAX_HISTORY_MESSAGE_COUNT,
   });
   const previousQuestion = earlierMessages.find(({ message }) => message.role === 'user');
-  await messageRepository.insertMessages(scope, previousQuestion ? previousQuestion.position + 2 : 0, [
-    question,
-    answer,
-  ]);
+  const position = previousQuestion ? previousQuestion.position + POSITIONS_PER_TURN : 0;
+  await messageRepository.insertMessages(scope, position, [question, answer]);
   const openDraft = previousQuestion && (await actionRepository.findOpenDraft(scope, threadId));
   return { question, answer, earlierMessages, openDraft };
 }
