@@ -64,13 +64,23 @@ export type QueuedLetterMessage = Pick<
   deliverAt: string;
 };
 
+// Unknown keys are stripped, so without this a message with deliverAt would be sent immediately.
+const absentDeliverAtSchema = z.null('deliverAt requires kind text or letter').optional();
+
+/** A `text` message with `deliverAt` is scheduled as a letter. */
 export const newMessageSchema = z.discriminatedUnion('kind', [
-  z.object({ id: idSchema, kind: z.literal('text'), body: messageBodySchema }),
+  z.object({
+    id: idSchema,
+    kind: z.literal('text'),
+    body: messageBodySchema,
+    deliverAt: timestampSchema.nullish(),
+  }),
   z.object({
     id: idSchema,
     kind: z.literal('voice'),
     mediaKey: mediaKeySchema,
     waveform: waveformSchema.default([]),
+    deliverAt: absentDeliverAtSchema,
   }),
   z
     .object({
@@ -79,6 +89,7 @@ export const newMessageSchema = z.discriminatedUnion('kind', [
       mediaKey: mediaKeySchema,
       body: messageBodySchema.optional(),
       viewOnce: z.boolean().default(false),
+      deliverAt: absentDeliverAtSchema,
     })
     .refine(
       ({ viewOnce, body }) => !viewOnce || body === undefined,
@@ -87,8 +98,7 @@ export const newMessageSchema = z.discriminatedUnion('kind', [
   z.object({ id: idSchema, kind: z.literal('letter'), body: letterBodySchema, deliverAt: timestampSchema }),
 ]);
 export type NewMessage = z.infer<typeof newMessageSchema>;
-export type NewLetterMessage = Extract<NewMessage, { kind: 'letter' }>;
-export type NewInstantMessage = Exclude<NewMessage, NewLetterMessage>;
+export type NewInstantMessage = Exclude<NewMessage, { kind: 'letter' }>;
 
 /** With `after`, pages forward from that sequence number; without it, pages back from the newest message. */
 export const messageQuerySchema = z.object({

@@ -55,6 +55,18 @@ describe('a join request', () => {
     expect((await admin.get(`${path}/members?status=pending`)).body.items).toHaveLength(1);
   });
 
+  it('sends no push to an admin who blocked the applicant', async () => {
+    const { admin, path } = await setUpCommunity();
+    const applicant = await backend.createUser();
+    await admin.put(`/users/${applicant.id}/block`);
+
+    const events = await recordEvents(backend, admin, () =>
+      applicant.put(`${path}/join-request`).expect(204),
+    );
+
+    expect(events).toMatchObject([{ type: 'community.changed' }]);
+  });
+
   it('cannot be approved after it was withdrawn', async () => {
     const { admin, path, addApplicant } = await setUpCommunity();
     const applicant = await addApplicant();

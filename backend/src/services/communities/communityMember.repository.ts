@@ -43,12 +43,14 @@ export async function listMembers(
   return createPage(rows, limit, (row) => [row.roleRank, row.statusChangedAt, row.id]);
 }
 
-export async function listAdminIds(db: Database, communityId: string): Promise<string[]> {
+/** With `viewerId`, omits the admins who have a block with that user. */
+export async function listAdminIds(db: Database, communityId: string, viewerId?: string): Promise<string[]> {
   const rows = await db
     .selectFrom('communityMembers')
     .select('userId')
     .where('communityId', '=', communityId)
     .where('role', '=', 'admin')
+    .where(viewerId ? isVisibleTo(viewerId, 'userId') : sql.lit(true))
     .execute();
   return rows.map((row) => row.userId);
 }

@@ -70,7 +70,7 @@ export async function requestToJoin(context: Context, key: CommunityMemberKey): 
   if (!community) return;
 
   await publishCommunityChange(context, key);
-  const adminIds = await memberRepository.listAdminIds(context.db, community.id);
+  const adminIds = await memberRepository.listAdminIds(context.db, community.id, key.userId);
   sendPush(context, adminIds, {
     kind: 'community',
     targetId: community.id,

@@ -13,19 +13,21 @@ async function deleteDirectChat(context: Context, conversationId: string): Promi
   await publishConversationChange(context, conversationId, memberIds);
 }
 
-async function leaveGroupWithMessages(context: Context, key: MemberKey): Promise<void> {
-  const { conversationId, userId } = key;
+async function deleteGroupMessages(context: Context, { conversationId, userId }: MemberKey): Promise<void> {
   await context.db.transaction().execute(async (transaction) => {
     await conversationRepository.resetRevisions(transaction, [conversationId]);
     await deleteConversationMessages(context, transaction, { conversationId, senderId: userId });
   });
-  await leaveGroup(context, key);
+  await publishConversationChange(context, conversationId);
 }
 
 /** Before an account is deleted: hands over its groups, and removes its messages from the other members' phones. */
 export async function removeAccountFromConversations(context: Context, userId: string): Promise<void> {
   for (const { id, type } of await memberRepository.listConversationsOfUser(context.db, userId)) {
     if (type === 'direct') await deleteDirectChat(context, id);
-    else await leaveGroupWithMessages(context, { conversationId: id, userId });
+    else await leaveGroup(context, { conversationId: id, userId });
+  }
+  for (const conversationId of await conversationRepository.listConversationIdsOfSender(context.db, userId)) {
+    await deleteGroupMessages(context, { conversationId, userId });
   }
 }

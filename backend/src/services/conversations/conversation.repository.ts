@@ -59,6 +59,17 @@ export async function listSharedConversationIds(
   return rows.map((row) => row.id);
 }
 
+/** The conversations that hold a message of `senderId`, including those that the sender has left. */
+export async function listConversationIdsOfSender(db: Database, senderId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .select('conversationId')
+    .distinct()
+    .where('senderId', '=', senderId)
+    .execute();
+  return rows.map((row) => row.conversationId);
+}
+
 /** Makes every client discard its copy of these conversations' messages at its next resync. */
 export async function resetRevisions(db: Database, ids: string[]): Promise<void> {
   const nextRevision = sql<number>`revision + 1`;

@@ -162,6 +162,25 @@ describe('a group', () => {
     expect(await fetchConversations(otherMember)).toMatchObject([{ role: 'owner', memberCount: 2 }]);
   });
 
+  it('can be created with no name', async () => {
+    const [owner, member] = await Promise.all([backend.createUser(), backend.createUser()]);
+    const id = randomUUID();
+
+    const { body } = await owner.post('/conversations', { id, type: 'group', memberIds: [member.id] });
+
+    expect(body).toMatchObject({ id, name: null, memberCount: 2 });
+  });
+
+  it('must be read again when the account of a former member is deleted', async () => {
+    const { owner, member, groupId } = await setUpGroup(backend);
+    await sendTestMessage(member, groupId);
+    await member.delete(`/conversations/${groupId}/members/${member.id}`);
+
+    await removeAccountFromConversations(backend.context, member.id);
+
+    expect((await owner.get(`/conversations/${groupId}/changes?after=0`)).body.isComplete).toBe(false);
+  });
+
   it("tells the members' phones to discard their copy when an account is deleted", async () => {
     const { owner, member, groupId } = await setUpGroup(backend);
     await sendTestMessage(owner, groupId);

@@ -4,12 +4,13 @@ import {
   type LetterContent,
   type NewLetter,
 } from '@saanjh/contracts/chat/letters';
-import type { NewLetterMessage, QueuedLetterMessage } from '@saanjh/contracts/chat/messages';
+import type { Message, QueuedLetterMessage } from '@saanjh/contracts/chat/messages';
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
 import { ConflictError, IdConflictError, NotFoundError, ValidationError } from '../../errors';
 import { getConversation, openDirectChat } from '../conversations/conversation.service';
 import type { MemberKey } from '../conversations/membership.service';
+import { getMessage } from '../messages/messageHistory.service';
 import { getUserSummariesById } from '../users/userSummaries';
 import { assertUserVisible } from '../users/visibility';
 import * as letterRepository from './letter.repository';
@@ -96,11 +97,12 @@ export async function scheduleLetter(context: Context, senderId: string, input: 
   return letter;
 }
 
+/** A retry after delivery returns the delivered message. */
 export async function scheduleLetterInConversation(
   context: Context,
   key: MemberKey,
-  input: NewLetterMessage,
-): Promise<QueuedLetterMessage> {
+  input: Omit<NewLetter, 'recipientId'>,
+): Promise<QueuedLetterMessage | Message> {
   const { peer } = await getConversation(context, key);
   if (!peer)
     throw new ValidationError(
@@ -109,9 +111,19 @@ export async function scheduleLetterInConversation(
     );
 
   const letter = await scheduleLetter(context, key.userId, { ...input, recipientId: peer.id });
+  if (letter.state === 'delivered') return getMessage(context, key.userId, letter.id);
+
   const { id, conversationId, body, deliverAt, createdAt } = letter;
-  const state = letter.state === 'delivered' ? 'sent' : 'queued';
-  return { id, conversationId, sequenceNumber: null, kind: 'letter', body, deliverAt, state, createdAt };
+  return {
+    id,
+    conversationId,
+    sequenceNumber: null,
+    kind: 'letter',
+    body,
+    deliverAt,
+    state: 'queued',
+    createdAt,
+  };
 }
 
 /** The text stays editable during the last hour if the time is unchanged. An undeliverable letter is queued again. */

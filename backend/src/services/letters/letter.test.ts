@@ -11,6 +11,7 @@ import {
   setUpDirectChat,
   setUpGroup,
 } from '../../../dev/testing/testChats';
+import { uploadTestPhoto } from '../../../dev/testing/testMedia';
 import { deliverDueLetters } from './letterDelivery.service';
 
 const backend = await startTestBackend();
@@ -51,6 +52,33 @@ describe('scheduling a letter', () => {
     expect(await fetchMessages(recipient, chatId)).toEqual([]);
     expect(await fetchConversations(recipient)).toEqual([]);
     await recipient.get('/conversations/unread').expect({ conversationCount: 0 });
+  });
+
+  it('treats a text message with deliverAt as a letter', async () => {
+    const { sender, recipient, chatId } = await setUpDirectChat(backend);
+
+    await postMessage(sender, chatId, { ...createLetterFields(), kind: 'text' }).expect(200);
+    expect(await fetchMessages(recipient, chatId)).toEqual([]);
+
+    await backend.advanceTime(DELAY_MS);
+    expect(await fetchMessages(recipient, chatId)).toMatchObject([{ kind: 'letter', sequenceNumber: 1 }]);
+  });
+
+  it('refuses a photo with deliverAt', async () => {
+    const { sender, chatId } = await setUpDirectChat(backend);
+    const mediaKey = await uploadTestPhoto(sender);
+
+    await postMessage(sender, chatId, { ...createLetterFields(), kind: 'image', mediaKey }).expect(400);
+  });
+
+  it('answers a retry after delivery with the delivered message', async () => {
+    const { sender, chatId, letter } = await setUpLetter();
+    await backend.advanceTime(DELAY_MS);
+
+    expect(await sendTestMessage(sender, chatId, letter)).toMatchObject({
+      body: letter.body,
+      sequenceNumber: 1,
+    });
   });
 
   it('lists it for the sender', async () => {

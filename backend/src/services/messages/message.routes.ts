@@ -22,11 +22,15 @@ export function createMessageRouter(context: Context): Router {
   router.post('/conversations/:id/messages', async (request, response) => {
     const key = parseMemberKey(request);
     const input = newMessageSchema.parse(request.body);
-    response.json(
-      input.kind === 'letter'
-        ? await scheduleLetterInConversation(context, key, input)
-        : await sendMessage(context, key, input),
-    );
+    if (input.kind === 'letter') {
+      response.json(await scheduleLetterInConversation(context, key, input));
+    } else if (input.kind === 'text' && input.deliverAt) {
+      response.json(
+        await scheduleLetterInConversation(context, key, { ...input, deliverAt: input.deliverAt }),
+      );
+    } else {
+      response.json(await sendMessage(context, key, input));
+    }
   });
 
   router.get('/conversations/:id/messages', async (request, response) => {

@@ -1,3 +1,4 @@
+import type { UserSummary } from '@saanjh/contracts/account/users';
 import { letterBodySchema, MAX_LETTER_LENGTH } from '@saanjh/contracts/chat/letters';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -34,7 +35,7 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
   const { t } = useTranslation();
   const letter = route.params?.letter;
   const fixedRecipient = letter?.recipient ?? route.params?.recipient;
-  const [id] = useState(() => letter?.id ?? createId());
+  const [id, setId] = useState(() => letter?.id ?? createId());
   const [draft, setDraft] = useDraft(
     getLetterDraftName(letter?.id ?? fixedRecipient?.id),
     letterDraftSchema,
@@ -61,6 +62,12 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
   function updateDraft(changes: LetterDraft): void {
     if (saveMutation.isError) saveMutation.reset();
     setDraft({ ...draft, ...changes });
+  }
+
+  function changeRecipient(person: UserSummary): void {
+    // The server may hold the previous id, addressed to the previous recipient.
+    if (person.id !== recipient?.id) setId(createId());
+    updateDraft({ recipient: person });
   }
 
   function saveLetter(): void {
@@ -90,11 +97,7 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
       )}
       <ScrollContent contentContainerStyle={tw`gap-2`}>
         <LetterPaper style={tw`mb-1 grow`}>
-          <RecipientField
-            recipient={recipient}
-            isEditable={!fixedRecipient}
-            onChange={(person) => updateDraft({ recipient: person })}
-          />
+          <RecipientField recipient={recipient} isEditable={!fixedRecipient} onChange={changeRecipient} />
           {/* The input scrolls inside the space that is left, which keeps the caret above the keyboard. */}
           <View style={tw`min-h-36 grow`}>
             <TextInput

@@ -9,11 +9,10 @@ import { callApi } from '../api/apiClient';
 import { queryClient } from '../api/queryClient';
 import { createId } from '../ids';
 import { discardItem } from '../outbox/outbox';
-import { getOutboxItems } from '../outbox/outboxStorage';
 import { CHAT_KEYS } from './chatKeys';
 import { cacheReadPosition, updateConversation } from './conversationCache';
 import { getListedConversations } from './conversationQueries';
-import { discardQueuedMessages, messageOutboxKind, type RoomMessage } from './messageOutbox';
+import { discardQueuedMessages, isMessageQueued, messageOutboxKind, type RoomMessage } from './messageOutbox';
 import { refreshQueries } from './refreshQueries';
 
 async function createConversation(data: NewConversation): Promise<Conversation> {
@@ -85,8 +84,7 @@ export async function markConversationRead(id: string, sequenceNumber: number): 
 }
 
 export async function deleteMessage({ id, conversationId, outboxItem }: RoomMessage): Promise<void> {
-  const isStillQueued = outboxItem && getOutboxItems().some((item) => item.id === id);
-  if (isStillQueued) return discardItem(messageOutboxKind, outboxItem);
+  if (outboxItem && isMessageQueued(id)) return discardItem(messageOutboxKind, outboxItem);
   await callApi({ method: 'DELETE', url: `/messages/${id}` });
   refreshConversation(conversationId);
 }

@@ -20,14 +20,16 @@ export function useScheduledLetters(): PagedQuery<Letter> {
   });
 }
 
-export async function scheduleLetter(data: NewLetter): Promise<void> {
-  await callApi({ method: 'POST', url: '/letters', data });
-  refreshQueries(CHAT_KEYS.letters);
-}
-
 export async function editLetter({ id, body, deliverAt }: NewLetter): Promise<void> {
   await callApi({ method: 'PUT', url: `/letters/${id}`, data: { body, deliverAt } });
   refreshQueries(CHAT_KEYS.letters);
+}
+
+export async function scheduleLetter(data: NewLetter): Promise<void> {
+  const letter = await callApi({ method: 'POST', url: '/letters', data }, letterSchema);
+  refreshQueries(CHAT_KEYS.letters);
+  // After a lost response the server returns the first attempt, which lacks the edits that were made since.
+  if (letter.body !== data.body.trim() || letter.deliverAt !== data.deliverAt) await editLetter(data);
 }
 
 export async function cancelLetter(id: string): Promise<void> {

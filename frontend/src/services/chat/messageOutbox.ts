@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { Recording } from '../../platform/audio';
 import type { LocalPhoto } from '../../platform/files';
 import { getPlatform } from '../../platform/platformServices';
+import { useSessionStore } from '../../store/session';
 import { callApi } from '../api/apiClient';
 import { createId } from '../ids';
 import { localFileSchema, localPhotoSchema } from '../media/localFiles';
@@ -59,16 +60,27 @@ async function createRequestBody(id: string, content: OutgoingContent): Promise<
   }
 }
 
+export function isMessageQueued(id: string): boolean {
+  return getOutboxItems().some((item) => item.id === id);
+}
+
+/** The end of a session also empties the outbox, but its messages must stay pending. */
+function wasDeletedDuringSend(id: string): boolean {
+  return useSessionStore.getState().session !== null && !isMessageQueued(id);
+}
+
 export const messageOutboxKind: OutboxKind<OutgoingMessage> = {
   name: 'chat.message',
   payloadSchema,
   async sendItem({ id, payload: { conversationId, content } }) {
     const data = await createRequestBody(id, content);
+    if (wasDeletedDuringSend(id)) return;
     const message = await callApi(
       { method: 'POST', url: `/conversations/${conversationId}/messages`, data },
       messageSchema,
     );
-    cacheMessage(message, { isUnread: false });
+    if (wasDeletedDuringSend(id)) await callApi({ method: 'DELETE', url: `/messages/${id}` });
+    else cacheMessage(message, { isUnread: false });
   },
   async releasePayload({ content }) {
     if (content.kind === 'image') await getPlatform().files.deleteFile(content.photo);

@@ -48,6 +48,10 @@ it('keeps a deletion when the original message arrives again', () => {
   expect(addLiveMessage(timeline, createMessage(1)).messages).toEqual([deletedMessage]);
 });
 
+it('ignores a late send response that is older than the loaded page', () => {
+  expect(getSequenceNumbers(addLiveMessage(createTestTimeline([8, 9]), createMessage(2)))).toEqual([8, 9]);
+});
+
 it('ignores a change to a message that is not loaded', () => {
   const timeline = applyResync(createTestTimeline([5]), [], { ...NO_CHANGES, items: [createMessage(1)] });
 

@@ -45,6 +45,9 @@ export function createPlaceholderTimeline(lastMessage: Message | null): Timeline
 
 /** Adds a message from an event or a send response. Either can repeat a message or arrive out of order. */
 export function addLiveMessage(timeline: Timeline, message: Message): Timeline {
+  // An older message is either stored already or belongs to a page that is not loaded.
+  if (message.sequenceNumber <= timeline.syncedSequenceNumber) return timeline;
+
   const isNext = message.sequenceNumber === timeline.syncedSequenceNumber + 1;
   return {
     ...timeline,

@@ -96,11 +96,21 @@ export function trimUnusedTimeline(conversationId: string): void {
   );
 }
 
-export function addToTimeline(message: Message): void {
+function storeLiveMessage(message: Message): void {
   const { conversationId } = message;
   updateTimeline(conversationId, (timeline) => addLiveMessage(timeline, message));
   trimUnusedTimeline(conversationId);
+
   const timeline = getTimeline(conversationId);
-  if (!timeline) fetchTimeline(conversationId).catch(reportUnexpectedError);
-  else if (hasGap(timeline)) refreshQueries(CHAT_KEYS.timeline(conversationId));
+  if (timeline && hasGap(timeline)) refreshQueries(CHAT_KEYS.timeline(conversationId));
+}
+
+export function addToTimeline(message: Message): void {
+  const { conversationId } = message;
+  const isFetching = queryClient.isFetching({ queryKey: CHAT_KEYS.timeline(conversationId) }) > 0;
+  storeLiveMessage(message);
+  if (getTimeline(conversationId) && !isFetching) return;
+
+  // A response in flight can predate the message and replace the timeline, so the message is stored again after it.
+  fetchTimeline(conversationId).then(() => storeLiveMessage(message), reportUnexpectedError);
 }
