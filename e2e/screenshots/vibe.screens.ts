@@ -3,7 +3,13 @@ import { askVibe } from '../../backend/dev/testing/testVibe';
 import { failRequests, stallRequests } from '../support/apiFaults';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { askInNewThread, askVibeOnPhone, createUserWithJournalAccess, sendToVibe } from '../support/vibe';
+import {
+  askInNewThread,
+  askVibeOnPhone,
+  createUserWithJournalAccess,
+  openLongThread,
+  sendToVibe,
+} from '../support/vibe';
 
 const REPORT_QUESTION = 'When should I visit Hampi, and what should I see first?';
 const FORMATTED_ANSWER = `### Your first three weeks
@@ -160,6 +166,34 @@ test('Vibe history', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'vibe-thread-error');
 });
 
+test('Vibe long thread', async ({ backend, openPhone }) => {
+  const user = await backend.createUser();
+  const phone = await openPhone(user);
+  await openLongThread(phone, user, 14);
+  await captureScreen(phone, 'vibe-thread-long');
+
+  await phone.getButton('Show earlier messages').click();
+  await expect(phone.getText('Hello 4')).toBeVisible();
+  await captureScreen(phone, 'vibe-thread-earlier');
+});
+
+test('Vibe lists without data', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  for (const [screenName, name] of [
+    ['VibeHistory', 'history'],
+    ['Memory', 'memory'],
+  ] as const) {
+    await failRequests(phone.page, /\/(threads|memories)$/);
+    await phone.navigateTo(screenName);
+    await expect(phone.getButton('Retry')).toBeVisible();
+    await captureScreen(phone, `vibe-${name}-error`);
+
+    await stallRequests(phone.page, /\/(threads|memories)$/);
+    await phone.getButton('Retry').click();
+    await captureScreen(phone, `vibe-${name}-loading`);
+  }
+});
+
 test('Vibe memory', async ({ backend, openPhone }) => {
   const phone = await openPhone(await backend.createUser());
   await phone.navigateTo('Memory');
@@ -174,6 +208,13 @@ test('Vibe memory', async ({ backend, openPhone }) => {
   await phone.page.getByRole('link', { name: 'Remembered' }).first().click();
   await expect(phone.getButton('Clear all')).toBeVisible();
   await captureScreen(phone, 'vibe-memory');
+
+  await phone.getButton('Clear all').click();
+  await captureScreen(phone, 'vibe-memory-clear');
+
+  await phone.getButton('Cancel').click();
+  await phone.setDevice({ isOnline: false });
+  await captureScreen(phone, 'vibe-memory-offline');
 });
 
 test('Vibe answer from the journal', async ({ backend, openPhone }) => {

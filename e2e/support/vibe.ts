@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { LanguageCode } from '@saanjh/contracts/languages';
 import type { TemporaryBackend } from '../../backend/dev/testing/temporaryBackend';
 import type { TestUser } from '../../backend/dev/testing/testUser';
+import { askVibe } from '../../backend/dev/testing/testVibe';
 import type { Phone } from './phone';
 
 export async function createUserWithJournalAccess(backend: TemporaryBackend): Promise<TestUser> {
@@ -27,6 +28,18 @@ export async function askInNewThread(phone: Phone, text: string): Promise<void> 
   await phone.openTab('Vibe');
   await phone.getButton('New conversation').click();
   await askVibeOnPhone(phone, text);
+}
+
+/** Opens a thread of `turnCount` questions, "Hello 1" onward, scrolled to its "Show earlier messages" button. */
+export async function openLongThread(phone: Phone, user: TestUser, turnCount: number): Promise<void> {
+  const { threadId } = await askVibe(user, 'Hello 1');
+  for (let turnNumber = 2; turnNumber <= turnCount; turnNumber++)
+    await askVibe(user, `Hello ${turnNumber}`, { threadId });
+  await phone.openTab('Vibe');
+  await phone.getButton('History').click();
+  await phone.getButton(/^Hello 1/).click();
+  await expect(phone.getText(`Hello ${turnCount}`)).toBeInViewport();
+  await phone.getButton('Show earlier messages').scrollIntoViewIfNeeded();
 }
 
 export async function openVoiceMode(phone: Phone): Promise<void> {

@@ -1,7 +1,7 @@
 import { saveJournalMessage } from '../../backend/dev/testing/testJournal';
 import { askVibe, setSearchPages } from '../../backend/dev/testing/testVibe';
 import { expect, test } from '../support/fixtures';
-import { askVibeOnPhone, createUserWithJournalAccess, sendToVibe } from '../support/vibe';
+import { askVibeOnPhone, createUserWithJournalAccess, openLongThread, sendToVibe } from '../support/vibe';
 
 const MIN_WORD_WIDTH = 10;
 const SMALL_TALK = 'Hello';
@@ -107,6 +107,17 @@ test('the list follows the stream until the member scrolls up', async ({ backend
   await expect(phone.getText('Last line.')).toBeVisible(LONG_ANSWER_TIMEOUT);
 
   await expect(phone.getText('First line.')).toBeInViewport();
+});
+
+test('Show earlier messages scrolls to the newest of the loaded turns', async ({ backend, openPhone }) => {
+  const user = await backend.createUser();
+  const phone = await openPhone(user);
+  // A page holds ten turns, so the first page starts at "Hello 7".
+  await openLongThread(phone, user, 16);
+
+  await phone.getButton('Show earlier messages').click();
+
+  await expect(phone.getText('Hello 6')).toBeInViewport();
 });
 
 test('Stop cancels the model request and keeps the text so far', async ({ backend, openPhone }) => {

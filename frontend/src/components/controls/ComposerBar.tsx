@@ -10,6 +10,8 @@ import { TextInput, type TextInputProps } from './TextInput';
 
 export const COMPOSER_BUTTON_SIZE = 48;
 const COUNTER_THRESHOLD = 0.9;
+// Keeps an empty field on one line. Typed text has the phone's full text size.
+const MAX_PLACEHOLDER_SCALE = 1.2;
 
 interface ComposerBarProps extends Omit<TextInputProps, 'style'> {
   placeholder: string;
@@ -52,7 +54,12 @@ export function ComposerBar({
           )}
         >
           {leadingButton}
-          <TextInput multiline style={tw`max-h-34 flex-1 self-center py-3`} {...inputProps} />
+          <TextInput
+            multiline
+            maxScale={inputProps.value === '' ? MAX_PLACEHOLDER_SCALE : undefined}
+            style={tw`max-h-34 flex-1 self-center py-3`}
+            {...inputProps}
+          />
           {fieldOverlay}
         </View>
         {actionButton || (

@@ -7,14 +7,17 @@ import { getFontStyle, type TextVariant } from '../../theme/typography';
 export interface TextInputProps extends NativeTextInputProps {
   value: string;
   variant?: TextVariant;
+  /** Limits growth with the phone's text size. */
+  maxScale?: number;
   ref?: Ref<NativeTextInput>;
 }
 
 /** An undecorated input in the theme's font, aligned by the direction of what was typed. */
-export function TextInput({ variant = 'body', style, ...props }: TextInputProps): ReactNode {
+export function TextInput({ variant = 'body', maxScale, style, ...props }: TextInputProps): ReactNode {
   const theme = useTheme();
   const { lineHeight, ...fontStyle } = getFontStyle(theme, {
     variant,
+    maxScale,
     isIndianScript: containsIndianScript(props.value || (props.placeholder ?? '')),
   });
   const isRightToLeft = isRightToLeftText(props.value) ?? theme.isRightToLeft;

@@ -27,11 +27,11 @@ function PlaceholderFrame({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function PromptSuggestions({ onSelect }: { onSelect(prompt: string): void }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   return (
     <PlaceholderFrame>
-      <AssistantIndicator size={84} hasHalo />
+      {!isLargeText && <AssistantIndicator size={84} hasHalo />}
       <Text variant="subheadline" align="center" style={tw`my-2`}>
         {t('studio.image.suggestionsTitle')}
       </Text>

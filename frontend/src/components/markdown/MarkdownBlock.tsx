@@ -77,12 +77,12 @@ export const MarkdownBlock = memo(function MarkdownBlock({ block }: { block: Blo
       );
     case 'code':
       return (
-        <ScrollView horizontal style={tw`rounded-tile bg-surfaceMuted`} contentContainerStyle={tw`p-3`}>
+        <ScrollView horizontal style={tw`rounded-tile bg-surfaceMuted`} contentContainerStyle={tw`grow p-3`}>
           <Text
             selectable
             variant="secondary"
             align={isRightToLeft ? 'end' : 'start'}
-            style={[CODE_FONT, { writingDirection: 'ltr' }]}
+            style={[tw`grow`, CODE_FONT, { writingDirection: 'ltr' }]}
           >
             {block.text}
           </Text>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { isRightToLeftText } from '../../i18n/scripts';
 import type { Span } from '../../services/markdown/markdownTypes';
+import { getSpanText } from '../../services/markdown/spans';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MarkdownText } from './MarkdownText';
 
@@ -8,7 +10,10 @@ const MIN_COLUMN_WIDTH = 104;
 
 /** Columns are equally wide, so that rows do not shift while they stream. A wide table scrolls sideways. */
 export function MarkdownTable({ rows }: { rows: Span[][][] }): ReactNode {
-  const { tw, fontScale } = useTheme();
+  const { tw, fontScale, isRightToLeft } = useTheme();
+  const [headerCells = []] = rows;
+  // Columns run in the direction of the header's text, not of the interface.
+  const isReversed = isRightToLeftText(getSpanText(headerCells.flat())) === !isRightToLeft;
 
   return (
     <ScrollView horizontal style={tw`outlined rounded-tile bg-surface`} contentContainerStyle={tw`grow`}>
@@ -19,7 +24,10 @@ export function MarkdownTable({ rows }: { rows: Span[][][] }): ReactNode {
             <View
               key={rowIndex}
               role="row"
-              style={tw.style('flex-row', isHeader ? 'bg-surfaceMuted' : 'border-t border-border')}
+              style={tw.style(
+                isReversed ? 'flex-row-reverse' : 'flex-row',
+                isHeader ? 'bg-surfaceMuted' : 'border-t border-border',
+              )}
             >
               {cells.map((spans, columnIndex) => (
                 <View

@@ -7,7 +7,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -40,13 +39,6 @@ function StoryActions({ story }: { story: NewStoryState }): ReactNode {
     );
   return (
     <>
-      {story.errorCode && (
-        <View style={tw`w-full`}>
-          <InlineNotice message={getErrorCodeMessage(story.errorCode)}>
-            <Button isCompact variant="outlined" label={t('common.retry')} onPress={story.restartStory} />
-          </InlineNotice>
-        </View>
-      )}
       <ShareStoryButton text={story.text} />
       {story.isSaved ? (
         <Button
@@ -73,6 +65,11 @@ function StoryAttempt(options: NewStoryOptions): ReactNode {
   const { t } = useTranslation();
   const story = useNewStory(options);
   const { text, isWriting, errorCode } = story;
+  const errorNotice = errorCode && (
+    <InlineNotice message={getErrorCodeMessage(errorCode)}>
+      <Button isCompact variant="outlined" label={t('common.retry')} onPress={story.restartStory} />
+    </InlineNotice>
+  );
 
   function showOptions(): void {
     showMenu({
@@ -94,7 +91,7 @@ function StoryAttempt(options: NewStoryOptions): ReactNode {
         <StoryFailure errorCode={errorCode} onRetry={story.restartStory} />
       ) : (
         <>
-          <StoryPage prompt={options.prompt} text={text} isWriting={isWriting} />
+          <StoryPage prompt={options.prompt} text={text} isWriting={isWriting} errorNotice={errorNotice} />
           <StoryActionBar>
             <StoryActions story={story} />
           </StoryActionBar>

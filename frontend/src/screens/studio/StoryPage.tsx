@@ -51,7 +51,13 @@ function WritingIndicator(): ReactNode {
   );
 }
 
-export function StoryPage({ prompt, text, isWriting }: NewStory & { isWriting?: boolean }): ReactNode {
+interface StoryPageProps extends NewStory {
+  isWriting?: boolean;
+  /** Replaces the closing divider of a story that failed midway. */
+  errorNotice?: ReactNode;
+}
+
+export function StoryPage({ prompt, text, isWriting, errorNotice }: StoryPageProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { title, paragraphs } = parseStoryText(text);
@@ -62,7 +68,7 @@ export function StoryPage({ prompt, text, isWriting }: NewStory & { isWriting?: 
         <MediaLabel label={t('studio.story.label')} style={tw`bottom-2.5 start-2.5`} />
       </View>
       <View style={tw`gap-1.5 px-2`}>
-        <Text variant="secondary" weight="semibold" color="primary" align="center">
+        <Text variant="secondary" weight="semibold" color="primary" align="center" maxScale={1.4}>
           {t(`studio.traditions.${prompt.tradition ?? 'custom'}`)}
         </Text>
         {title !== '' && (
@@ -76,7 +82,7 @@ export function StoryPage({ prompt, text, isWriting }: NewStory & { isWriting?: 
         {paragraphs.map((paragraph, index) => (
           <Paragraph key={index} text={paragraph} />
         ))}
-        {isWriting ? <WritingIndicator /> : <Divider />}
+        {isWriting ? <WritingIndicator /> : (errorNotice ?? <Divider />)}
       </View>
       <AiNotice align="center" />
     </ScrollContent>

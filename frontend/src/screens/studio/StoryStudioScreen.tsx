@@ -74,7 +74,7 @@ export function StoryStudioScreen({ navigation }: ScreenProps<'StoryStudio'>): R
         />
       </ScreenHeader>
       <OfflineNotice message={t('common.needsInternet')} />
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={tw`gap-4`}>
         <Text role="heading" variant="title">
           {t('studio.form.headline')}
         </Text>

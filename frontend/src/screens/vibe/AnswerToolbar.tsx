@@ -71,7 +71,7 @@ export function AnswerToolbar({ answer, onRetry }: { answer: VibeAnswer; onRetry
         )}
       </View>
       {answer.containsJournalContent && (
-        <IconText icon={Lock} variant="caption" style={tw`mb-1`}>
+        <IconText icon={Lock} variant="caption" maxScale={1.4} style={tw`mb-1`}>
           {t('vibe.answer.private')}
         </IconText>
       )}

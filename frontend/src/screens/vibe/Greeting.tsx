@@ -3,9 +3,9 @@ import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AssistantIndicator } from '../../components/artwork/AssistantIndicator';
 import { IconTile } from '../../components/artwork/IconTile';
 import { Button } from '../../components/controls/Button';
@@ -21,7 +21,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { HorizontalList } from './HorizontalList';
 
 const STARTER_ICONS = { lookUp: Globe, post: PencilLine, letter: Mail, story: ScrollText };
-const SHORT_SCREEN_HEIGHT = 820;
+const SUN_HEIGHT_RANGE = { minHeight: 72, maxHeight: 168 };
 const SUGGESTION_NAMES = ['sleep', 'travel', 'festival', 'running', 'money'] as const;
 
 function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
@@ -30,19 +30,36 @@ function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }
 
+/** Takes the height that the text leaves, so that the suggestions stay on screen in a longer language. */
+function GreetingSun(): ReactNode {
+  const { tw } = useTheme();
+  const [diameter, setDiameter] = useState(0);
+
+  return (
+    <View
+      style={[tw`w-full grow items-center`, SUN_HEIGHT_RANGE]}
+      onLayout={({ nativeEvent }) => setDiameter(nativeEvent.layout.height)}
+    >
+      <View style={tw`absolute`}>
+        <AssistantIndicator size={diameter} hasHalo />
+      </View>
+    </View>
+  );
+}
+
 function StarterCard({ name, onPress }: { name: keyof typeof STARTER_ICONS; onPress(): void }): ReactNode {
   const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
 
   return (
-    <Touchable onPress={onPress} style={tw.style('card grow p-3.5', isLargeText ? 'w-full' : 'w-2/5')}>
-      <IconTile icon={STARTER_ICONS[name]} />
-      <Text weight="semibold" style={tw`mt-2`}>
-        {t(`vibe.starters.${name}.title`)}
-      </Text>
-      <Text variant="secondary" color="textSecondary">
-        {t(`vibe.starters.${name}.subtitle`)}
-      </Text>
+    <Touchable onPress={onPress} style={tw.style('card grow gap-2 p-3.5', isLargeText ? 'w-full' : 'w-2/5')}>
+      {!isLargeText && <IconTile icon={STARTER_ICONS[name]} />}
+      <View>
+        <Text weight="semibold">{t(`vibe.starters.${name}.title`)}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {t(`vibe.starters.${name}.subtitle`)}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -52,7 +69,6 @@ export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNod
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const dayPeriod = useTimeValue(getDayPeriod);
   const [firstName = ''] = useAccount().displayName.split(/\s/);
 
@@ -64,11 +80,11 @@ export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNod
   return (
     <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={tw`gap-2 pb-0`}>
       <View style={tw`grow items-center justify-center gap-1.5 pb-3`}>
-        <AssistantIndicator size={isShortScreen ? 88 : 168} hasHalo />
+        <GreetingSun />
         <Text role="heading" variant="title" align="center" style={tw`mt-2`}>
           {t(`vibe.greeting.${dayPeriod}`, { name: isolateText(firstName) })}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" maxScale={1.4}>
           {t('vibe.greeting.promise')}
         </Text>
       </View>

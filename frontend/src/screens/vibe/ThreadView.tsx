@@ -20,7 +20,7 @@ function ThreadSkeleton(): ReactNode {
   const { tw } = useTheme();
 
   return (
-    <Skeleton style={tw`flex-1 gap-3 px-4 pt-3`}>
+    <Skeleton style={tw`gap-3 pt-2`}>
       <SkeletonShape style={tw`h-11 w-3/5 self-end rounded-bubble`} />
       <SkeletonShape style={tw`mt-2 w-1/3`} />
       <SkeletonShape style={tw`h-32 rounded-card`} />
@@ -45,8 +45,14 @@ export function ThreadView({ threadId, emptyState }: { threadId: string; emptySt
     query.fetchNextPage({ throwOnError: true }).catch(showErrorToast);
   }
 
-  if (!latestTurn)
-    return query.data ? emptyState : <QueryFallback query={query} skeleton={<ThreadSkeleton />} />;
+  if (!latestTurn && query.data) return emptyState;
+  if (!latestTurn) {
+    return (
+      <ScrollContent>
+        <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
+      </ScrollContent>
+    );
+  }
 
   return (
     <View style={tw`flex-1 border-t border-border`}>

@@ -31,7 +31,7 @@ export const TurnView = memo(function TurnView({
       {answer ? (
         <AnswerView key={answer.id} turn={{ ...turn, answer }} canRetry={isLatest} />
       ) : (
-        <IconText icon={Eraser} style={tw`mt-2`}>
+        <IconText icon={Eraser} style={tw`outlined gap-2.5 rounded-tile border-dashed p-3`}>
           {t('vibe.answer.removed')}
         </IconText>
       )}

@@ -57,6 +57,41 @@ function getOutcomeRows(action: VibeAction): OutcomeRow[] {
   return deliveryRows.length > 0 ? deliveryRows : [{ title: t('actions.sent') }];
 }
 
+function OutcomeRowView({
+  title,
+  excerpt,
+  isCancelled,
+  openResult,
+}: OutcomeRow & { excerpt: string }): ReactNode {
+  const { tw, isLargeText } = useTheme();
+
+  return (
+    <View style={isLargeText ? tw`items-end` : tw`flex-row items-center`}>
+      <View
+        style={tw.style(
+          'flex-row items-center gap-2.5 ps-4',
+          openResult && !isLargeText ? 'flex-1' : 'w-full pe-4',
+        )}
+      >
+        <Icon
+          icon={isCancelled ? CircleX : CircleCheck}
+          size={22}
+          color={isCancelled ? 'textSecondary' : 'success'}
+        />
+        <View style={tw`flex-1`}>
+          <Text weight="semibold" aria-live="polite">
+            {title}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
+            {excerpt.replace(/\s+/g, ' ')}
+          </Text>
+        </View>
+      </View>
+      {openResult && <Button isCompact variant="link" label={t('actions.view')} onPress={openResult} />}
+    </View>
+  );
+}
+
 /** An executed or cancelled action, with a link to each result. */
 export function ActionOutcome({ action }: { action: VibeAction }): ReactNode {
   const { tw } = useTheme();
@@ -65,31 +100,8 @@ export function ActionOutcome({ action }: { action: VibeAction }): ReactNode {
 
   return (
     <View style={tw`card gap-2 py-3`}>
-      {getOutcomeRows(action).map(({ title, isCancelled, openResult }, index) => (
-        <View key={index} style={tw.style('flex-row items-center gap-2.5 ps-4', !openResult && 'pe-4')}>
-          <Icon
-            icon={isCancelled ? CircleX : CircleCheck}
-            size={22}
-            color={isCancelled ? 'textSecondary' : 'success'}
-          />
-          <View style={tw`flex-1`}>
-            <Text weight="semibold" aria-live="polite">
-              {title}
-            </Text>
-            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-              {getActionText(action)}
-            </Text>
-          </View>
-          {openResult && (
-            <Button
-              isCompact
-              variant="link"
-              label={t('actions.view')}
-              onPress={openResult}
-              style={tw`max-w-2/5`}
-            />
-          )}
-        </View>
+      {getOutcomeRows(action).map((row, index) => (
+        <OutcomeRowView key={index} {...row} excerpt={getActionText(action)} />
       ))}
       {photo && (
         <View style={tw`gap-3 px-4 py-1`}>

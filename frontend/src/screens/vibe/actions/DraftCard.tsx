@@ -77,7 +77,9 @@ export function DraftCard({ threadId, action }: ActionInThread): ReactNode {
   const hasFailed = action.state === 'failed' && !isExecuting;
   const hasAmbiguousRecipient = getRecipients(action).some(({ user }) => user === null);
   const tone = hasFailed ? 'danger' : 'primary';
-  const idleStatus = t(hasFailed ? 'actions.failed' : ACTION_TYPES[action.type].draftLabelKey);
+  const isPartlySent = getRecipients(action).some(({ conversationId }) => conversationId !== null);
+  const failureLabelKey = isPartlySent ? 'actions.partlySent' : 'actions.failed';
+  const idleStatus = t(hasFailed ? failureLabelKey : ACTION_TYPES[action.type].draftLabelKey);
 
   return (
     <View style={tw`outlined overflow-hidden rounded-card border-${tone} bg-surface`}>

@@ -55,16 +55,21 @@ function CandidateChoice({
 
 /** Who receives the action, with the outcome for each, or a choice where a name matches several people. */
 export function RecipientList({ threadId, action }: ActionInThread): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
 
   return getRecipients(action).map((recipient, index) =>
     recipient.user ? (
       <View key={index} style={tw`gap-2`}>
-        <View style={tw`flex-row items-center gap-2`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
           <PersonSummary person={recipient.user} />
           {recipient.conversationId !== null && (
-            <IconText icon={Check} color="success" weight="semibold">
+            <IconText
+              icon={Check}
+              color="success"
+              weight="semibold"
+              style={isLargeText && tw`w-full justify-end`}
+            >
               {t('actions.sent')}
             </IconText>
           )}

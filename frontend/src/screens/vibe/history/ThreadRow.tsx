@@ -33,7 +33,7 @@ export function ThreadRow({ thread, onOpen, onShowOptions }: ThreadRowProps): Re
       >
         {!isLargeText && <IconTile icon={MODE_ICONS[thread.mode]} />}
         <View style={tw`flex-1`}>
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={isLargeText ? 4 : 2}>
             {thread.title}
           </Text>
           <Text variant="secondary" color="textSecondary">

@@ -18,7 +18,7 @@ export function MemoryRow({ memory }: { memory: Memory }): ReactNode {
 
   return (
     <View style={tw`card mb-2 flex-row items-center gap-1 py-3 pe-1 ps-4`}>
-      <View style={tw`flex-1 gap-0.5`}>
+      <View style={tw`flex-1 items-start gap-0.5`}>
         <MemberText text={memory.text} />
         <Text variant="caption" color="textSecondary">
           {formatRelativeDay(memory.createdAt)}

@@ -11,6 +11,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SwitchRow } from '../../../components/layout/SwitchRow';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { OfflineNotice } from '../../../components/states/OfflineNotice';
 import { RowsSkeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/text/Text';
 import { useAccount } from '../../../hooks/useAccount';
@@ -22,6 +23,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { MemoryRow } from './MemoryRow';
 
 function MemorySwitch(): ReactNode {
+  const { tw } = useTheme();
   const { t } = useTranslation();
   const { memoryEnabled } = useAccount();
   const switchMutation = useMutation({
@@ -30,15 +32,19 @@ function MemorySwitch(): ReactNode {
   const isOn = switchMutation.isPending ? switchMutation.variables : memoryEnabled;
 
   return (
-    <ListGroup>
-      <SwitchRow
-        icon={Brain}
-        title={t('vibe.memory.switchTitle')}
-        subtitle={t(isOn ? 'vibe.memory.switchOn' : 'vibe.memory.switchOff')}
-        isOn={isOn}
-        onChange={switchMutation.mutate}
-      />
-    </ListGroup>
+    <View style={tw`gap-2`}>
+      <ListGroup>
+        <SwitchRow
+          icon={Brain}
+          title={t('vibe.memory.switchTitle')}
+          isOn={isOn}
+          onChange={switchMutation.mutate}
+        />
+      </ListGroup>
+      <Text variant="secondary" color="textSecondary" style={tw`px-4`}>
+        {t(isOn ? 'vibe.memory.switchOn' : 'vibe.memory.switchOff')}
+      </Text>
+    </View>
   );
 }
 
@@ -59,7 +65,7 @@ function MemoryListHeading(): ReactNode {
   }
 
   return (
-    <View style={tw`mb-1 mt-3 flex-row flex-wrap items-center justify-between`}>
+    <View style={tw`mb-1 mt-4 flex-row flex-wrap items-center justify-between`}>
       <Text role="heading" variant="section" style={tw`shrink`}>
         {t('vibe.memory.listTitle')}
       </Text>
@@ -81,6 +87,7 @@ export function MemoryScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('vibe.memory.title')} />
+      <OfflineNotice />
       <PagedList
         query={memoriesQuery}
         keyExtractor={({ id }) => id}

@@ -55,7 +55,7 @@ function SourceExcerpt({ citation }: { citation: Citation }): ReactNode {
 
 /** Puts a claim beside the passage that the server compared it with, and says what the check found. */
 export function CitationSheet({ source, citation, isCheckPending, onHidden }: CitationSheetProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(true);
   const supportStatus = citation?.supportStatus ?? 'unchecked';
@@ -78,6 +78,7 @@ export function CitationSheet({ source, citation, isCheckPending, onHidden }: Ci
             )}
           </IconText>
           <Button
+            isCompact={isLargeText}
             icon={ExternalLink}
             label={t(`vibe.sources.open.${getSourceCategory(source)}`)}
             onPress={openOriginal}

@@ -1,5 +1,6 @@
 import type { Source } from '@saanjh/contracts/vibe/sources';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/text/Text';
 import { getSourceTitle } from '../../../services/vibe/sources';
@@ -10,6 +11,8 @@ import { SourceNumber } from './SourceNumber';
 
 export const SourceChips = memo(function SourceChips({ sources }: { sources: Source[] }): ReactNode {
   const { tw } = useTheme();
+  // The title of a journal source is a date, which changes with the language.
+  useTranslation();
   if (sources.length === 0) return null;
 
   return (

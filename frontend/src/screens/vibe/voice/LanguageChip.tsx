@@ -1,16 +1,14 @@
-import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@saanjh/contracts/languages';
+import { LANGUAGES, type LanguageCode } from '@saanjh/contracts/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
-import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { LanguageGrid } from '../../../components/languages/LanguageGrid';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { isolateText } from '../../../i18n/scripts';
+import { forceTextDirection, isolateText } from '../../../i18n/scripts';
 import { pauseConversation } from '../../../services/voice/voiceConversation';
 import { useVoiceState } from '../../../services/voice/voiceState';
 import { useTheme } from '../../../theme/ThemeProvider';
-
-const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].nativeName }));
 
 /** Shows the conversation's language, or the change that was just detected. A tap chooses another. */
 export function LanguageChip({ onSelected }: { onSelected(): unknown }): ReactNode {
@@ -40,7 +38,7 @@ export function LanguageChip({ onSelected }: { onSelected(): unknown }): ReactNo
         isCompact
         variant="outlined"
         icon={Languages}
-        label={label}
+        label={forceTextDirection(label, isRightToLeft)}
         aria-label={t('auth.changeLanguage', { language: LANGUAGES[language].nativeName })}
         onPress={openSheet}
         style={tw`self-center`}
@@ -50,12 +48,7 @@ export function LanguageChip({ onSelected }: { onSelected(): unknown }): ReactNo
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}
       >
-        <ChoiceChips
-          label={t('vibe.voice.languageTitle')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={selectLanguage}
-        />
+        <LanguageGrid value={language} onChange={selectLanguage} />
       </Sheet>
     </>
   );

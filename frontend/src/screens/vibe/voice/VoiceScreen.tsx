@@ -13,6 +13,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { InlineNotice } from '../../../components/states/InlineNotice';
 import { AiNotice } from '../../../components/text/AiNotice';
 import { Text } from '../../../components/text/Text';
+import { useFollowScroll } from '../../../hooks/useFollowScroll';
 import { isolateText } from '../../../i18n/scripts';
 import { useCurrentThread } from '../../../services/vibe/currentThread';
 import { stopAnswer } from '../../../services/vibe/questions';
@@ -22,6 +23,7 @@ import { ThemeProvider, useTheme } from '../../../theme/ThemeProvider';
 import { LanguageChip } from './LanguageChip';
 import { useVoiceSession } from './useVoiceSession';
 import { VoiceAnswer } from './VoiceAnswer';
+import { VoiceBackground } from './VoiceBackground';
 import { VoiceSun } from './VoiceSun';
 
 const HINT_NAMES = {
@@ -41,8 +43,8 @@ function VoiceCaption(): ReactNode {
   const language = useVoiceState((state) => state.language);
 
   return (
-    <View style={tw`gap-3`}>
-      <Text weight="semibold" color="primary" align="center">
+    <View style={tw`gap-2`}>
+      <Text weight="semibold" color="primary" align="center" maxScale={1.5}>
         {t(`vibe.voice.phases.${phase}`)}
       </Text>
       {caption !== '' && (
@@ -50,7 +52,7 @@ function VoiceCaption(): ReactNode {
           {caption}
         </Text>
       )}
-      <Text variant="secondary" color="textSecondary" align="center">
+      <Text variant="secondary" color="textSecondary" align="center" maxScale={1.4} style={tw`mb-1`}>
         {t(`vibe.voice.hints.${HINT_NAMES[phase]}`)}
       </Text>
       {notice && (
@@ -72,6 +74,7 @@ function VoiceContent(): ReactNode {
   const { threadId, mode } = useCurrentThread();
   const isListening = useVoiceState(({ phase }) => phase === 'listening');
   const restartListening = useVoiceSession();
+  const { scrollProps } = useFollowScroll();
 
   function endVoiceMode(): void {
     stopAnswer();
@@ -80,11 +83,12 @@ function VoiceContent(): ReactNode {
 
   return (
     <Screen>
-      <Text role="heading" variant="section" align="center" style={tw`px-4 pb-1 pt-4`}>
+      <VoiceBackground />
+      <Text role="heading" variant="section" align="center" maxScale={1.3} style={tw`px-4 pb-1 pt-4`}>
         {t(`vibe.modes.${mode}`)}
       </Text>
       <LanguageChip onSelected={restartListening} />
-      <ScrollContent contentContainerStyle={tw`pb-2`}>
+      <ScrollContent {...scrollProps} contentContainerStyle={tw`pb-2`}>
         <VoiceSun onPress={restartListening} />
         <View style={tw`min-h-2/5 gap-3`}>
           <VoiceCaption />

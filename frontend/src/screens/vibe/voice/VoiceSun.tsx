@@ -1,10 +1,8 @@
-import { useId, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
-import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { AssistantIndicator } from '../../../components/artwork/AssistantIndicator';
-import { SvgBackground } from '../../../components/artwork/SvgBackground';
 import { Touchable } from '../../../components/controls/Touchable';
 import { useVoiceState } from '../../../services/voice/voiceState';
 import { FADE_DURATION_MS, FIRM_SPRING } from '../../../theme/motion';
@@ -17,9 +15,8 @@ const PAUSED_OPACITY = 0.55;
 
 /** The sun swells with the member's voice and pulses while Vibe answers. It shrinks to make room for a card. */
 export function VoiceSun({ onPress }: { onPress(): unknown }): ReactNode {
-  const { tw, gradient } = useTheme();
+  const { tw } = useTheme();
   const { t } = useTranslation();
-  const glowId = useId();
   const phase = useVoiceState((state) => state.phase);
   const inputLevel = useVoiceState((state) => (state.phase === 'listening' ? state.inputLevel : 0));
   const [diameter, setDiameter] = useState(0);
@@ -31,20 +28,11 @@ export function VoiceSun({ onPress }: { onPress(): unknown }): ReactNode {
 
   return (
     <View
-      style={tw`-mx-4 min-h-28 grow items-center justify-center`}
+      style={tw`min-h-28 grow items-center justify-center`}
       onLayout={({ nativeEvent }) =>
         setDiameter(Math.min(nativeEvent.layout.height * HEIGHT_FRACTION, MAX_DIAMETER))
       }
     >
-      <SvgBackground viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Defs>
-          <RadialGradient id={glowId}>
-            <Stop offset={0} stopColor={gradient[2]} stopOpacity={0.5} />
-            <Stop offset={1} stopColor={gradient[2]} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Rect x={-25} width={150} height={100} fill={`url(#${glowId})`} />
-      </SvgBackground>
       <Touchable
         aria-label={t('vibe.voice.interrupt')}
         disabled={!isAnswering}
