@@ -10,17 +10,17 @@ test('Discover, search and a hashtag', async ({ backend, openPhone }) => {
 
   await phone.getButton(/#sunset\W$/).click();
   await expect(phone.page.getByRole('article').first()).toContainText('Hampi');
-  await captureScreen(phone, 'hashtag');
+  await captureScreen(phone, 'discover-hashtag');
   await phone.navigateTo('Hashtag', { hashtag: 'kolam' });
   await expect(phone.getText('No posts yet')).toBeVisible();
-  await captureScreen(phone, 'hashtag-empty');
+  await captureScreen(phone, 'discover-hashtag-empty');
   await phone.getButton('Back').click();
 
   for (const [query, tabName, expectedText, screenshotName] of [
-    ['priya', 'People', 'Odissi dancer', 'search-people'],
-    ['run', 'Posts', 'Sunday long run', 'search-posts'],
-    ['t', 'Hashtags', '1 post', 'search-hashtags'],
-    ['zzz', 'People', 'No results', 'search-empty'],
+    ['priya', 'People', 'Odissi dancer', 'discover-search-people'],
+    ['run', 'Posts', 'Sunday long run', 'discover-search-posts'],
+    ['t', 'Hashtags', '1 post', 'discover-search-hashtags'],
+    ['zzz', 'People', 'No results', 'discover-search-empty'],
   ] as const) {
     await phone.page.getByRole('searchbox').fill(query);
     await phone.page.getByRole('tab', { name: tabName }).click();
@@ -31,7 +31,7 @@ test('Discover, search and a hashtag', async ({ backend, openPhone }) => {
   await phone.setDevice({ isOnline: false });
   await phone.page.getByRole('searchbox').fill('kavya');
   await expect(phone.getText('Needs internet')).toBeVisible();
-  await captureScreen(phone, 'search-offline');
+  await captureScreen(phone, 'discover-search-offline');
 });
 
 test('Discover without posts', async ({ backend, openPhone }) => {

@@ -60,6 +60,19 @@ test('Undo restores a post that was hidden offline', async ({ openPhone }) => {
   await expect(phone.getText('Cricket scores')).toBeVisible();
 });
 
+test('deleting an open post returns to the list', async ({ openPhone }) => {
+  await createTestPost(viewer);
+  const phone = await openPhone(viewer);
+  await phone.getButton('Comment').click();
+  await expect(phone.getText('No comments yet')).toBeVisible();
+
+  await phone.getButton('More options').click();
+  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.getButton('Delete').click();
+
+  await expect(phone.getButton('Explore For You')).toBeVisible();
+});
+
 test('a reported post disappears before the server answers', async ({ openPhone }) => {
   await createTestPost(author, { text: 'Cheap tickets' });
   const phone = await openPhone(viewer);

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import type { Unsubscribe } from '../platform/device';
 import { getPlatform } from '../platform/platformServices';
@@ -22,5 +23,7 @@ export function startTimeUpdates(): Unsubscribe {
 export function useTimeValue<Value extends string | number | boolean>(
   selectValue: (now: Date) => Value,
 ): Value {
+  // `selectValue` may format the time, so a change of language re-renders too.
+  useTranslation();
   return useTimeStore(({ now }) => selectValue(now));
 }

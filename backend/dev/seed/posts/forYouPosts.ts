@@ -42,7 +42,7 @@ export const FOR_YOU_POSTS: SeedPost[] = [
   {
     author: 'anjali',
     ageHours: 13,
-    text: 'सह्याद्रीत धुकं उतरलं की सगळे रस्ते कविता होतात. #कविता #सह्याद्री',
+    text: 'सह्याद्रीत धुकं उतरलं की सगळे रस्ते कविता होतात. #सह्याद्री',
     photos: ['Green hills of the Sahyadri', 'Mist in the valley below Sinhagad'],
     isPortrait: true,
     likeCount: 8,

@@ -8,6 +8,8 @@ import { Icon } from '../artwork/Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
 
+const MAX_PLACEHOLDER_SCALE = 1.2;
+
 interface SearchInputProps extends Omit<TextInputProps, 'style'> {
   placeholder: string;
   onChangeText(text: string): void;
@@ -25,6 +27,8 @@ export function SearchInput({ style, ...inputProps }: SearchInputProps): ReactNo
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
+        // Typed text scrolls, but a placeholder would be clipped.
+        maxScale={inputProps.value === '' ? MAX_PLACEHOLDER_SCALE : undefined}
         style={tw`min-h-11 flex-1`}
         {...inputProps}
       />

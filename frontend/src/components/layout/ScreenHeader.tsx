@@ -6,6 +6,8 @@ import { Icon } from '../artwork/Icon';
 import { Text } from '../text/Text';
 import { BackButton } from './BackButton';
 
+const BUTTON_WIDTH = 44;
+
 interface ScreenHeaderProps {
   title: string;
   titleIcon?: LucideIcon;
@@ -17,11 +19,11 @@ interface ScreenHeaderProps {
 /** Back, a centred title and actions, for a screen above the tabs. */
 export function ScreenHeader({ title, titleIcon, isModal, children }: ScreenHeaderProps): ReactNode {
   const { tw } = useTheme();
-  const [actionsWidth, setActionsWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(BUTTON_WIDTH);
   return (
     <View style={tw`min-h-15 flex-row items-center gap-2 px-3.5 py-1`}>
-      {/* As wide as the actions, to centre the title, and the first to shrink when the title is long. */}
-      <View style={[tw`min-w-11 items-start`, { width: actionsWidth, flexShrink: 1000 }]}>
+      {/* Grows to the width of the actions, to centre the title, but only into space that the title leaves. */}
+      <View style={[tw`items-start`, { maxWidth: actionsWidth, flexGrow: 1000 }]}>
         <BackButton isModal={isModal} />
       </View>
       <View style={tw`shrink grow flex-row items-center justify-center gap-1.5`}>

@@ -30,13 +30,15 @@ export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps)
         {!isLargeText && <Avatar name={author.displayName} imageUrl={author.avatarUrl} />}
         <View style={tw`shrink`}>
           <Text weight="semibold">{author.displayName}</Text>
-          <View style={tw`flex-row flex-wrap gap-x-1`}>
+          <View style={tw.style('flex-row flex-wrap', isLargeText ? 'gap-x-4' : 'gap-x-1')}>
             <Text variant="secondary" color="textSecondary" style={tw`shrink`}>
               {formatHandle(author.handle)}
             </Text>
-            <Text aria-hidden variant="secondary" color="textSecondary">
-              ·
-            </Text>
+            {!isLargeText && (
+              <Text aria-hidden variant="secondary" color="textSecondary">
+                ·
+              </Text>
+            )}
             <Text variant="secondary" color="textSecondary">
               {elapsedTime}
             </Text>

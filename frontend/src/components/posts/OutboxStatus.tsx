@@ -20,7 +20,7 @@ interface OutboxStatusProps<Payload> {
   onEdit?(): void;
 }
 
-/** "Pending" on a queued post or comment; once the server has refused it, the reason with Retry, Copy and Discard. */
+/** "Pending" on a queued post or comment; once the server has refused it, the reason and the ways to recover. */
 export function OutboxStatus<Payload extends { text: string }>({
   kind,
   item,
@@ -49,20 +49,18 @@ export function OutboxStatus<Payload extends { text: string }>({
       </View>
     );
   }
+
+  const canRetry = item.errorCode !== 'post_unavailable';
+  const recoveryAction = onEdit
+    ? { label: t('common.edit'), onPress: onEdit }
+    : { label: t('common.copy'), onPress: () => copyText(item.payload.text) };
   return (
     <InlineNotice message={getErrorCodeMessage(item.errorCode)}>
       {discardButton}
-      {onEdit ? (
-        <Button isCompact variant="plain" label={t('common.edit')} onPress={onEdit} />
-      ) : (
-        <Button
-          isCompact
-          variant="plain"
-          label={t('common.copy')}
-          onPress={() => copyText(item.payload.text)}
-        />
+      <Button isCompact variant={canRetry ? 'plain' : 'outlined'} {...recoveryAction} />
+      {canRetry && (
+        <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryItem(item)} />
       )}
-      <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryItem(item)} />
     </InlineNotice>
   );
 }

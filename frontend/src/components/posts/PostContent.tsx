@@ -25,10 +25,12 @@ interface PostContentProps {
   /** Shows all of the text, larger, and the exact time. */
   isExpanded?: boolean;
   onComment(): void;
+  /** Called when the member deletes, hides or reports the post. */
+  onRemove?(): void;
 }
 
 /** The inside of a post's card. */
-export function PostContent({ post, isExpanded, onComment }: PostContentProps): ReactNode {
+export function PostContent({ post, isExpanded, onComment, onRemove }: PostContentProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const shownText = isExpanded ? post.text : getPostExcerpt(post.text);
@@ -40,7 +42,7 @@ export function PostContent({ post, isExpanded, onComment }: PostContentProps): 
             icon={Ellipsis}
             variant="plain"
             label={t('common.moreOptions')}
-            onPress={() => showPostMenu(post)}
+            onPress={() => showPostMenu(post, onRemove)}
             style={tw`-me-3 -mt-0.5`}
           />
         </AuthorHeader>

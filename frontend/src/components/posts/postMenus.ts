@@ -19,24 +19,31 @@ import { showReportSheet } from '../../store/reportSheet';
 import { getSession } from '../../store/session';
 import { showErrorToast, showToast } from '../../store/toasts';
 
-function dismissPost(postId: string, type: DismissalType, message: string): void {
+/** Called when a menu item has removed the post from the member's lists. */
+type RemovalListener = () => void;
+
+function dismissPost(postId: string, type: DismissalType, message: string, onRemove?: RemovalListener): void {
   togglePost({ postId, type, isActive: true });
+  onRemove?.();
   showToast(message, {
     label: t('common.undo'),
     onPress: () => togglePost({ postId, type, isActive: false }),
   });
 }
 
-function reportPost(postId: string): void {
+function reportPost(postId: string, onRemove?: RemovalListener): void {
   showReportSheet({
     targetType: 'post',
     targetId: postId,
-    onSubmit: () => setPostRemoved(postId, true),
+    onSubmit() {
+      setPostRemoved(postId, true);
+      onRemove?.();
+    },
     onFailure: () => setPostRemoved(postId, false),
   });
 }
 
-async function confirmPostDeletion(postId: string): Promise<void> {
+async function confirmPostDeletion(postId: string, onRemove?: RemovalListener): Promise<void> {
   const isConfirmed = await askConfirmation({
     icon: Trash2,
     title: t('posts.menu.deleteTitle'),
@@ -44,40 +51,44 @@ async function confirmPostDeletion(postId: string): Promise<void> {
     confirmLabel: t('common.delete'),
     isDestructive: true,
   });
-  if (isConfirmed) await deletePost(postId).then(() => showToast(t('posts.menu.deleted')), showErrorToast);
+  if (!isConfirmed) return;
+  await deletePost(postId);
+  onRemove?.();
+  showToast(t('posts.menu.deleted'));
 }
 
-function createFeedbackItems({ id, author }: Post): MenuItem[] {
+function createFeedbackItems({ id, author }: Post, onRemove?: RemovalListener): MenuItem[] {
   const name = isolateText(author.displayName);
   return [
     {
       icon: EyeOff,
       label: t('posts.menu.hide'),
       description: t('posts.menu.hideDescription'),
-      onSelect: () => dismissPost(id, 'hide', t('posts.menu.hidden')),
+      onSelect: () => dismissPost(id, 'hide', t('posts.menu.hidden'), onRemove),
     },
     {
       icon: ThumbsDown,
       label: t('posts.menu.notInterested'),
       description: t('posts.menu.notInterestedDescription', { name }),
-      onSelect: () => dismissPost(id, 'not_interested', t('posts.menu.notInterestedDone', { name })),
+      onSelect: () =>
+        dismissPost(id, 'not_interested', t('posts.menu.notInterestedDone', { name }), onRemove),
     },
-    { icon: Flag, label: t('common.report'), isDestructive: true, onSelect: () => reportPost(id) },
+    { icon: Flag, label: t('common.report'), isDestructive: true, onSelect: () => reportPost(id, onRemove) },
   ];
 }
 
-export function showPostMenu(post: Post): void {
+export function showPostMenu(post: Post, onRemove?: RemovalListener): void {
   const isOwnPost = post.author.id === getSession().userId;
   const deleteItem = {
     icon: Trash2,
     label: t('common.delete'),
     isDestructive: true,
-    onSelect: () => confirmPostDeletion(post.id),
+    onSelect: () => confirmPostDeletion(post.id, onRemove).catch(showErrorToast),
   };
   showMenu({
     items: [
       post.text !== '' && { icon: Copy, label: t('common.copy'), onSelect: () => copyText(post.text) },
-      ...(isOwnPost ? [deleteItem] : createFeedbackItems(post)),
+      ...(isOwnPost ? [deleteItem] : createFeedbackItems(post, onRemove)),
     ],
   });
 }

@@ -12,14 +12,16 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** For a screen that has other content above it. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action, isCompact }: EmptyStateProps): ReactNode {
   const { tw, isLargeText } = useTheme();
   return (
-    <View style={tw`grow items-center justify-center gap-4 px-4 py-8`}>
+    <View style={tw.style('grow items-center justify-center gap-4 px-4', isCompact ? 'py-1' : 'py-8')}>
       <CenteredMessage
-        artwork={<Illustration icon={icon} isCompact={isLargeText} />}
+        artwork={<Illustration icon={icon} isCompact={isCompact || isLargeText} />}
         title={title}
         message={message}
       />

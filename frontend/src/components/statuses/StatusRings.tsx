@@ -10,8 +10,9 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Avatar } from '../artwork/Avatar';
 import { Icon } from '../artwork/Icon';
 import { Skeleton, SkeletonShape } from '../states/Skeleton';
-import { RetryRing } from './RetryRing';
+import { FirstStatusButton } from './FirstStatusButton';
 import { RING_CONTENT_SIZE, RingButton } from './RingButton';
+import { StatusRetryButton } from './StatusRetryButton';
 
 const SKELETON_RING_COUNT = 4;
 
@@ -52,12 +53,11 @@ export function StatusRings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { rings, isLoading, isLoadingError } = useStatusRings();
+  const openCreator = (): void => navigation.navigate('StatusCreator');
+  if (rings.length === 0 && !isLoading && !isLoadingError) return <FirstStatusButton onPress={openCreator} />;
+
   const addButton = (
-    <RingButton
-      caption={t('social.status.add')}
-      label={t('social.status.new')}
-      onPress={() => navigation.navigate('StatusCreator')}
-    >
+    <RingButton caption={t('social.status.add')} label={t('social.status.new')} onPress={openCreator}>
       <Icon icon={Plus} size={24} color="primary" />
     </RingButton>
   );
@@ -69,7 +69,7 @@ export function StatusRings(): ReactNode {
       renderItem={({ item }) => <AuthorRing ring={item} />}
       ListHeaderComponent={addButton}
       ListEmptyComponent={isLoading ? RingsSkeleton : null}
-      ListFooterComponent={isLoadingError ? RetryRing : null}
+      ListFooterComponent={isLoadingError ? StatusRetryButton : null}
       showsHorizontalScrollIndicator={false}
       style={tw`grow-0`}
       contentContainerStyle={tw`px-2.5 pb-3`}

@@ -68,7 +68,7 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactNode {
         </ScreenHeader>
         <OfflineNotice message={t('posts.composer.offline')} />
         <ScrollContent>
-          <View style={tw.style('flex-row gap-3', !hasAttachment && 'grow')}>
+          <View style={tw.style('flex-row gap-3 pt-2', !hasAttachment && 'grow')}>
             {!isLargeText && <Avatar name={account.displayName} imageUrl={account.avatarUrl} />}
             <TextInput
               multiline

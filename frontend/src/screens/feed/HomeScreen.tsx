@@ -23,6 +23,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { FailedCommentCard } from './FailedCommentCard';
 import { NotificationBanner } from './NotificationBanner';
 import { PendingPostCard } from './PendingPostCard';
+import { useNotificationReminder } from './useNotificationReminder';
 
 function FeedHeader(): ReactNode {
   const pendingPosts = useOutboxItems(POST_KIND);
@@ -46,6 +47,7 @@ export function HomeScreen(): ReactNode {
   const account = useAccount();
   const feed = useHomeFeed();
   const listRef = useFeedRefresh(feed);
+  const hasBanner = useNotificationReminder().isDue;
   const newestPendingPostId = useOutboxItems(POST_KIND).at(-1)?.id;
 
   useEffect(() => {
@@ -76,6 +78,7 @@ export function HomeScreen(): ReactNode {
         ListHeaderComponent={FeedHeader}
         emptyState={
           <EmptyState
+            isCompact={hasBanner}
             icon={Users}
             title={t('posts.home.emptyTitle')}
             message={t('posts.home.emptyMessage')}

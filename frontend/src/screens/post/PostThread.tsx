@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Comment } from '@saanjh/contracts/posts/comments';
 import type { Post } from '@saanjh/contracts/posts/posts';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -25,6 +26,7 @@ const VISIBLE_POST_HEIGHT = 160;
 export function PostThread({ post, onComment }: { post: Post; onComment(): void }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const account = useAccount();
   const comments = useComments(post.id);
   const pendingComments = usePendingComments(post.id);
@@ -43,13 +45,17 @@ export function PostThread({ post, onComment }: { post: Post; onComment(): void 
     if (newestPendingCommentId) scrollToComments();
   }, [newestPendingCommentId, scrollToComments]);
 
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   const header = (
     <>
       <View
         style={tw`card mt-1`}
         onLayout={(event) => (postHeightRef.current = event.nativeEvent.layout.height)}
       >
-        <PostContent post={post} isExpanded onComment={onComment} />
+        <PostContent post={post} isExpanded onComment={onComment} onRemove={closeScreen} />
       </View>
       <Text role="heading" variant="section" style={tw`pb-3 pt-5`}>
         {t('posts.detail.comments')}

@@ -39,6 +39,7 @@ export function FollowCounts({ profile }: { profile: Profile }): ReactNode {
             emphasis={formatNumber(count)}
             variant="secondary"
             color="textSecondary"
+            maxScale={1.5}
           />
         </Touchable>
       ))}

@@ -8,7 +8,7 @@ import { FlatList } from 'react-native';
 import { GradientFill } from '../../components/artwork/GradientFill';
 import { Icon } from '../../components/artwork/Icon';
 import { Photo } from '../../components/media/Photo';
-import { RetryRing } from '../../components/statuses/RetryRing';
+import { StatusRetryButton } from '../../components/statuses/StatusRetryButton';
 import { RingButton } from '../../components/statuses/RingButton';
 import { formatDate } from '../../i18n/dates';
 import { getPagedItems } from '../../services/api/pagedQuery';
@@ -52,7 +52,7 @@ export function HighlightRings({ userId }: { userId: string }): ReactNode {
       data={highlights}
       renderItem={({ item }) => <HighlightRing highlight={item} />}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      ListEmptyComponent={RetryRing}
+      ListEmptyComponent={StatusRetryButton}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={tw`px-2.5 pb-3`}
     />

@@ -1,9 +1,12 @@
 import type { Profile } from '@saanjh/contracts/social/profiles';
 import type { UseQueryResult } from '@tanstack/react-query';
+import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/artwork/Icon';
 import { BackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -32,10 +35,19 @@ export function ProfileFallback({ query }: { query: UseQueryResult<Profile> }): 
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const avatarStyle = [tw`rounded-avatar`, { width: PROFILE_AVATAR_SIZE, height: PROFILE_AVATAR_SIZE }];
+  const avatar = (
+    <View
+      style={[
+        tw`items-center justify-center rounded-avatar bg-surfaceMuted`,
+        { width: PROFILE_AVATAR_SIZE, height: PROFILE_AVATAR_SIZE },
+      ]}
+    >
+      <Icon icon={UserRound} size={34} color="textSecondary" />
+    </View>
+  );
   return (
     <Screen hasTopArtwork>
-      <ProfileBanner avatar={<SkeletonShape style={avatarStyle} />} />
+      <ProfileBanner avatar={avatar} />
       <BackButton style={[tw`absolute start-3.5 mt-2`, { top }]} />
       <ScrollContent>
         {isProfileUnavailable(query.error) ? (

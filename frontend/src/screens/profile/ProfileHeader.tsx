@@ -37,13 +37,13 @@ function ProfileActions({ profile }: { profile: Profile }): ReactNode {
 }
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const { displayName, handle, avatarUrl, bio, isFollower } = profile;
   return (
     <>
       <ProfileBanner avatar={<Avatar name={displayName} imageUrl={avatarUrl} size={PROFILE_AVATAR_SIZE} />}>
-        <ProfileActions profile={profile} />
+        {!isLargeText && <ProfileActions profile={profile} />}
       </ProfileBanner>
       <View style={tw`items-start px-4 pt-1`}>
         <Text role="heading" variant="headline">
@@ -62,6 +62,11 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
           )}
         </View>
         {bio !== '' && <MemberText text={bio} style={tw`mt-2.5 self-stretch`} />}
+        {isLargeText && (
+          <View style={tw`max-w-full flex-row flex-wrap gap-x-2 py-3`}>
+            <ProfileActions profile={profile} />
+          </View>
+        )}
       </View>
     </>
   );

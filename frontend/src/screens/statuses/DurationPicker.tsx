@@ -8,15 +8,16 @@ import { Text } from '../../components/text/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const HOURS_PER_DAY = 24;
+const DURATION_GROUPS = [STATUS_DURATIONS_HOURS.slice(0, 3), STATUS_DURATIONS_HOURS.slice(3)];
 
 interface DurationPickerProps {
   value: StatusDurationHours;
   onChange(hours: StatusDurationHours): void;
 }
 
-/** Narrower than `ChoiceChips`, so that all six durations share one row. */
+/** Narrower than `ChoiceChips`, so that the six durations share one row, or else wrap as two rows of three. */
 export function DurationPicker({ value, onChange }: DurationPickerProps): ReactNode {
-  const { tw, isLargeText } = useTheme();
+  const { tw } = useTheme();
   const { t } = useTranslation();
 
   function renderChip(hours: StatusDurationHours): ReactNode {
@@ -27,9 +28,9 @@ export function DurationPicker({ value, onChange }: DurationPickerProps): ReactN
         role="radio"
         aria-checked={hours === value}
         onPress={() => onChange(hours)}
-        style={tw.style('grow px-0.5 py-1', isLargeText ? 'min-w-[30%]' : 'min-w-11')}
+        style={tw`min-w-11 grow px-0.5 py-1`}
       >
-        <View style={tw.style('min-h-9 items-center justify-center rounded-pill px-1', classNames)}>
+        <View style={tw.style('min-h-9 items-center justify-center rounded-pill px-1.5', classNames)}>
           <Text variant="secondary" weight="semibold" color={contentColor} maxScale={1.5}>
             {hours > HOURS_PER_DAY
               ? t('social.status.days', { amount: hours / HOURS_PER_DAY })
@@ -44,7 +45,11 @@ export function DurationPicker({ value, onChange }: DurationPickerProps): ReactN
     <View style={tw`gap-1`}>
       <Text weight="semibold">{t('social.status.duration')}</Text>
       <View role="radiogroup" aria-label={t('social.status.duration')} style={tw`-mx-0.5 flex-row flex-wrap`}>
-        {STATUS_DURATIONS_HOURS.map(renderChip)}
+        {DURATION_GROUPS.map((durations, index) => (
+          <View key={index} style={tw`grow flex-row`}>
+            {durations.map(renderChip)}
+          </View>
+        ))}
       </View>
     </View>
   );

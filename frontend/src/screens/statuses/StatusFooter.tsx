@@ -11,6 +11,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { MessageButton } from '../../components/people/MessageButton';
 import { IconText } from '../../components/text/IconText';
 import { useAccount } from '../../hooks/useAccount';
+import { formatNumber } from '../../i18n/numbers';
 import { showErrorToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
 import { confirmStatusDeletion, reportStatus } from './statusActions';
@@ -23,10 +24,17 @@ interface StatusFooterProps {
 function AuthorActions({ status, onEditHighlight }: StatusFooterProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const viewCount = status.viewCount ?? 0;
   return (
     <>
-      <IconText icon={Eye} color="onMedia" maxScale={1.4} style={tw`grow`}>
-        {t('social.status.viewCount', { amount: status.viewCount ?? 0 })}
+      <IconText
+        icon={Eye}
+        color="onMedia"
+        maxScale={1.4}
+        aria-label={t('social.status.viewCount', { amount: viewCount })}
+        style={tw`shrink-0`}
+      >
+        {formatNumber(viewCount)}
       </IconText>
       <View style={tw`shrink flex-row items-center`}>
         <Button
@@ -69,7 +77,7 @@ export function StatusFooter(props: StatusFooterProps): ReactNode {
   const { tw } = useTheme();
   const isOwn = props.status.author.id === useAccount().id;
   return (
-    <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 py-2 pe-1 ps-3`}>
+    <View style={tw`flex-row items-center justify-between gap-3 py-2 pe-1 ps-3`}>
       {isOwn ? <AuthorActions {...props} /> : <ViewerActions status={props.status} />}
     </View>
   );
