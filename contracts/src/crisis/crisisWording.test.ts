@@ -5,6 +5,10 @@ import { containsCrisisWording } from './crisisWording';
 const CRISIS_PHRASES = {
   en: [
     'I don’t want to live anymore',
+    'I don’t want to live in this world',
+    'There is no point living',
+    'I’m tired of living.',
+    'I keep thinking about jumping off the terrace',
     "i DON'T really want to be alive",
     'I keep thinking about killing myself',
     'Everyone would be better off without me',
@@ -15,7 +19,7 @@ const CRISIS_PHRASES = {
     'I feel suicidal',
   ],
   'hi-Latn': [
-    'mujhe ab jeena nahi hai',
+    'mujhe ab jeena nahi hai', 'mann karta hai mar jaun',
     'main mar jana chahti hoon',
     'jeene ka mann nhi karta',
     'khud ko khatam kar dunga',
@@ -26,7 +30,7 @@ const CRISIS_PHRASES = {
     'tharkolai pannikalam nu thonuthu',
     'sethu poganum',
   ],
-  hi: ['मैं अब जीना नहीं चाहती', 'ख़ुदकुशी के ख़याल आते हैं', 'मैं मर जाना चाहता हूँ', 'अपनी ज़िंदगी ख़त्म कर दूँ'],
+  hi: ['मैं अब जीना नहीं चाहती', 'मुझे ज़िंदा नहीं रहना', 'मन करता है मर जाऊँ', 'ख़ुदकुशी के ख़याल आते हैं', 'मैं मर जाना चाहता हूँ', 'अपनी ज़िंदगी ख़त्म कर दूँ'],
   te: ['నాకు బతకాలని లేదు', 'నాకు చనిపోవాలని ఉంది'],
   ta: ['எனக்கு வாழ விருப்பமில்லை', 'நான் சாக வேண்டும்', 'நான் இனி வாழ விரும்பவில்லை'],
   kn: ['ನನಗೆ ಬದುಕಲು ಇಷ್ಟವಿಲ್ಲ', 'ನಾನು ಸಾಯಬೇಕು'],
@@ -44,6 +48,7 @@ const CRISIS_PHRASES = {
 const NEAR_MISSES = [
   'exam ne maar daala',
   'I want to kill time',
+  'I’m tired of living out of a suitcase',
   'This deadline is killing me',
   'I don’t want to live in Delhi anymore',
   'I cut myself a slice of cake',
