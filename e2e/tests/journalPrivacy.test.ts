@@ -104,3 +104,15 @@ test('letting Vibe use the journal offers to turn memory on too', async ({ backe
   await expect.poll(async () => (await user.get('/journal/settings')).body.vibeAccessEnabled).toBe(true);
   expect((await user.get('/me')).body.memoryEnabled).toBe(true);
 });
+
+test('a refused choice in the first sheet can be retried from the check-in', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.page.route('**/journal/settings', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await openCheckIn(phone);
+  await phone.getButton('Start writing').click();
+  await sendMessage(phone, 'I walked by the lake.');
+
+  await phone.getButton('Retry').click();
+
+  await expect(getReplies(phone)).toHaveCount(1);
+});
