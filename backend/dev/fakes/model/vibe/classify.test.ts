@@ -46,7 +46,7 @@ const PHRASINGS_BY_INTENT = {
   ],
   feed: ['Search the feed for running', 'What are people saying about the monsoon?'],
   people: ['Find Priya', 'find priya_m', 'Find someone called Dev'],
-  journal: ['What did I write yesterday?', 'How was my week?'],
+  journal: ['What did I write yesterday?', 'How was my week?', 'When did I last argue with Kabir?'],
   conversation: [
     'Hi Vibe',
     'How are you?',

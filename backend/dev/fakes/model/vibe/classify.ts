@@ -26,7 +26,7 @@ const QUESTION_WORDS =
 const SEARCH_INTENTS: [Classification['intent'], RegExp][] = [
   [
     'journal',
-    /\bmy (journal|diary|chronicle|entr(y|ies)|check-ins?)\b|\b(did|have) i (last )?(write|written|say|feel|do|mention)|\bi wrote\b.*\?|\bhow (was|has) my (day|week|month|mood)|मैंने.*क्या लिखा|डायरी|maine.*kya likha|என்ன எழுதினேன்|நாட்குறிப்/i,
+    /\bmy (journal|diary|chronicle|entr(y|ies)|check-ins?)\b|\b(did|have) i (last )?(write|written|say|feel|do|mention)|\bwhen did i\b|\bi wrote\b.*\?|\bhow (was|has) my (day|week|month|mood)|मैंने.*क्या लिखा|डायरी|maine.*kya likha|என்ன எழுதினேன்|நாட்குறிப்/i,
   ],
   [
     'feed',

@@ -42,6 +42,11 @@ export function removeConnector(body: string): string {
   return body.replace(CONNECTOR, '').replace(QUOTED_TEXT, '$1');
 }
 
+/** What a poll or an image is about. Empty when `body` refers to an answer that is absent or withheld. */
+export function resolveSubject(body: string, input: DraftInput): string {
+  return EARLIER_ANSWER_REFERENCE.test(body) ? summarizeEarlierAnswer(input) : removeConnector(body);
+}
+
 /** Empty when `body` has nothing to say, or needs the journal. */
 export function writeBodyText(body: string, input: DraftInput): string {
   if (EARLIER_ANSWER_REFERENCE.test(body)) return summarizeEarlierAnswer(input);

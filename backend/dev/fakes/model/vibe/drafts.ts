@@ -2,7 +2,7 @@ import type { DraftInput, ModelDraft } from '../../../../src/services/vibe/promp
 import { capitalizeFirstLetter } from '../../language/sentenceCase';
 import { parseActionRequest } from './actionRequests';
 import { NO_DELIVERY_TIME, parseDeliveryTime } from './dates';
-import { formatAsLetter, removeConnector, reviseText, writeBodyText } from './draftText';
+import { formatAsLetter, removeConnector, resolveSubject, reviseText, writeBodyText } from './draftText';
 import { getPhrases } from './phrases/phrasebook';
 
 const POLL_DURATION = /,? ?(?:\b(?:for|lasting|open for) )?\b(\d+)[- ]days?\b/i;
@@ -30,8 +30,8 @@ function writePoll(body: string): DraftContent {
 
 function writeNewContent(input: DraftInput): DraftContent {
   const body = parseActionRequest(input.message, input.earlierExchanges.at(-1)?.question)?.body ?? '';
-  if (input.type === 'poll') return writePoll(body);
-  if (input.type === 'image') return { text: capitalizeFirstLetter(removeConnector(body)), options: [] };
+  if (input.type === 'poll') return writePoll(resolveSubject(body, input));
+  if (input.type === 'image') return { text: capitalizeFirstLetter(resolveSubject(body, input)), options: [] };
   const text = writeBodyText(body, input);
   return {
     text: input.type === 'letter' ? formatAsLetter(text, input.recipientNames[0]) : text,

@@ -6,7 +6,7 @@ import { splitSentences } from '../../../../src/services/vibe/sources/sentences'
 import { capitalizeFirstLetter } from '../../language/sentenceCase';
 
 const REMEMBER_REQUEST =
-  /^(?:please )?(?:remember|note|keep in mind|याद रखना|याद रखो|yaad rakhna)(?: that| कि| ki)?[:,]? /i;
+  /^(?:please )?(?:remember|note|keep in mind|याद रखना|याद रखो|yaad rakhna)(?: that| कि| ki)?[:,]? (?!(?:that|this|it)\W*$)/i;
 // A member has one of each, so a new fact replaces the old one.
 const SINGLE_VALUED_FACT = /^(Lives in|Works|Name is|Birthday is)/;
 
