@@ -105,7 +105,10 @@ test('letting Vibe use the journal offers to turn memory on too', async ({ backe
   expect((await user.get('/me')).body.memoryEnabled).toBe(true);
 });
 
-test('a refused choice in the first sheet can be retried from the check-in', async ({ backend, openPhone }) => {
+test('a refused choice in the first sheet can be retried from the check-in', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone(await backend.createUser());
   await phone.page.route('**/journal/settings', (route) => route.fulfill({ status: 500 }), { times: 1 });
   await openCheckIn(phone);

@@ -31,7 +31,8 @@ function writePoll(body: string): DraftContent {
 function writeNewContent(input: DraftInput): DraftContent {
   const body = parseActionRequest(input.message, input.earlierExchanges.at(-1)?.question)?.body ?? '';
   if (input.type === 'poll') return writePoll(resolveSubject(body, input));
-  if (input.type === 'image') return { text: capitalizeFirstLetter(resolveSubject(body, input)), options: [] };
+  if (input.type === 'image')
+    return { text: capitalizeFirstLetter(resolveSubject(body, input)), options: [] };
   const text = writeBodyText(body, input);
   return {
     text: input.type === 'letter' ? formatAsLetter(text, input.recipientNames[0]) : text,

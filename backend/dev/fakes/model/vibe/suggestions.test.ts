@@ -59,6 +59,9 @@ it.each(['Compare Goa and Ladakh', 'Goa vs Ladakh'])('cites a page on each subje
   expect([...new Set(titles)]).toEqual(['Goa in the monsoon', 'A first trip to Ladakh']);
 });
 
-it.each(['Draw that', 'Make a poll about that'])('asks for details when %j refers to nothing', async (text) => {
-  expect((await askVibe(recipient, text)).notice).toBe('draft_needs_details');
-});
+it.each(['Draw that', 'Make a poll about that'])(
+  'asks for details when %j refers to nothing',
+  async (text) => {
+    expect((await askVibe(recipient, text)).notice).toBe('draft_needs_details');
+  },
+);
