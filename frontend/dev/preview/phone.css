@@ -36,6 +36,11 @@ body > [style*='safe-area-inset'] {
   text-align: left !important;
 }
 
+/* On a phone, a placeholder has its own direction. With `dir="auto"`, an empty input is left-to-right. */
+[dir='rtl'] :placeholder-shown {
+  direction: rtl;
+}
+
 /* A covered screen keeps its size, as on a phone. At a size of zero, FlashList would mount every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

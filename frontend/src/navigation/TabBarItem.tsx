@@ -43,9 +43,12 @@ export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarIte
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={tw`flex-1 items-center gap-0.5 pb-1 pt-1.5`}
+      style={tw`flex-1 items-center gap-1 pb-0.5 pt-2`}
     >
       <View>
+        {isAssistant && isSelected && (
+          <View style={tw`absolute -inset-0.75 rounded-pill bg-primary opacity-25`} />
+        )}
         <View
           style={tw.style(
             'h-8 w-13.5 items-center justify-center overflow-hidden rounded-pill',
@@ -55,7 +58,7 @@ export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarIte
           {isAssistant && <GradientFill colors={gradient.slice(1)} direction="downRight" />}
           <Icon icon={TABS[name].icon} size={22} color={isAssistant ? 'onMedia' : color} />
         </View>
-        <CountBadge count={unreadCount} style={tw`absolute -top-1 end-0`} />
+        <CountBadge count={unreadCount} style={tw`absolute -top-0.5 end-0`} />
       </View>
       <Text variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {label}

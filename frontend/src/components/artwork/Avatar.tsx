@@ -1,5 +1,6 @@
 import { truncateGraphemes } from '@saanjh/contracts/text';
 import { Image } from 'expo-image';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { containsIndianScript } from '../../i18n/scripts';
@@ -33,6 +34,7 @@ function getInitialsVariant(size: number): TextVariant {
 export const Avatar = memo(function Avatar({ name, imageUrl, size = 40 }: AvatarProps): ReactNode {
   const { tw } = useTheme();
   const tint = getAvatarTint(name);
+  const initials = getInitials(name);
   return (
     <View
       aria-hidden
@@ -41,9 +43,13 @@ export const Avatar = memo(function Avatar({ name, imageUrl, size = 40 }: Avatar
         { width: size, height: size, backgroundColor: tint.background },
       ]}
     >
-      <Text variant={getInitialsVariant(size)} weight="semibold" maxScale={1} style={{ color: tint.text }}>
-        {getInitials(name)}
-      </Text>
+      {initials === '' ? (
+        <UserRound size={size / 2} strokeWidth={1.5} color={tint.text} />
+      ) : (
+        <Text variant={getInitialsVariant(size)} weight="semibold" maxScale={1} style={{ color: tint.text }}>
+          {initials}
+        </Text>
+      )}
       {imageUrl ? (
         <Image source={createImageSource(imageUrl)} recyclingKey={imageUrl} style={tw`absolute inset-0`} />
       ) : null}

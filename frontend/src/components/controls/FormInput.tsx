@@ -13,6 +13,7 @@ export interface FormInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur
   error?: string;
   hint?: string;
   hintColor?: ColorName;
+  /** Precedes a left-to-right value, so it stays on the left in a mirrored layout. */
   prefix?: string;
   /** Shows a counter. Typing past the limit is allowed, so that pasted text is never cut. */
   maxGraphemeCount?: number;
@@ -30,7 +31,7 @@ export function FormInput({
   style,
   ...inputProps
 }: FormInputProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isRightToLeft } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
 
@@ -52,6 +53,7 @@ export function FormInput({
       <View
         style={tw.style(
           'outlined flex-row items-center gap-1 rounded-tile bg-surface px-4',
+          prefix !== undefined && isRightToLeft && 'flex-row-reverse',
           isFocused && 'border-accent',
           error !== undefined && 'border-danger',
         )}

@@ -31,18 +31,26 @@ export function ListRow({
   const { tw, isLargeText } = useTheme();
   const Container = touchableProps.onPress ? Touchable : View;
   const hasChevron = trailing === undefined && Boolean(touchableProps.onPress);
+  const trailingContent = hasChevron ? (
+    <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional />
+  ) : (
+    trailing
+  );
+  // The subtitle keeps its contrast, because it says why the row is disabled.
+  const disabledStyle = isDisabled && tw`opacity-50`;
   return (
     <Container
       {...touchableProps}
       disabled={isDisabled}
-      style={tw.style(
-        'min-h-15 flex-row items-center gap-3 border-t border-border px-4 py-3',
-        isDisabled && 'opacity-55',
-      )}
+      style={tw`min-h-15 flex-row items-center gap-3 border-t border-border px-4 py-3`}
     >
-      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+      {icon && !isLargeText && (
+        <View style={[!touchableProps.onPress && tw`self-start`, disabledStyle]}>
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+        </View>
+      )}
       <View style={tw`flex-1`}>
-        <Text weight="semibold" color={isDestructive ? 'danger' : 'text'}>
+        <Text weight="semibold" color={isDestructive ? 'danger' : 'text'} style={disabledStyle}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -51,7 +59,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {hasChevron ? <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional /> : trailing}
+      {trailingContent ? <View style={disabledStyle}>{trailingContent}</View> : null}
     </Container>
   );
 }

@@ -13,7 +13,7 @@ interface ConfirmationContentProps {
 }
 
 export function ConfirmationContent({ confirmation, onAnswer }: ConfirmationContentProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const {
     icon,
@@ -26,7 +26,11 @@ export function ConfirmationContent({ confirmation, onAnswer }: ConfirmationCont
   return (
     <>
       <CenteredMessage
-        artwork={<IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />}
+        artwork={
+          isLargeText ? undefined : (
+            <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />
+          )
+        }
         title={title}
         message={message}
       />

@@ -13,6 +13,7 @@ import { Text } from '../text/Text';
 
 // react-native-modal treats a duration of 0 as unset.
 const INSTANT_MS = 1;
+const BACKDROP_OPACITIES = { light: 0.5, dark: 0.72 };
 
 export interface SheetProps {
   isVisible: boolean;
@@ -40,7 +41,7 @@ export function SheetFrame({
   footer,
   overlay,
 }: SheetProps & { overlay?: ReactNode }): ReactNode {
-  const { tw, colors } = useTheme();
+  const { tw, colors, mode } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
@@ -63,7 +64,7 @@ export function SheetFrame({
       backdropTransitionInTiming={openingMs}
       backdropTransitionOutTiming={closingMs}
       backdropColor={colors.mediaBackground}
-      backdropOpacity={0.5}
+      backdropOpacity={BACKDROP_OPACITIES[mode]}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
       statusBarTranslucent
@@ -79,7 +80,10 @@ export function SheetFrame({
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[tw`shrink rounded-t-sheet bg-background`, { paddingBottom: insets.bottom }]}
+          style={[
+            tw`-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-background`,
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <Pressable
             role="button"
@@ -93,7 +97,7 @@ export function SheetFrame({
             ref={scrollRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw`gap-3 px-5 pb-3`}
+            contentContainerStyle={tw.style('gap-3 px-5', footer ? 'pb-1' : 'pb-3')}
           >
             {title !== undefined && (
               <Text role="heading" variant="headline">
@@ -102,7 +106,7 @@ export function SheetFrame({
             )}
             {children}
           </ScrollView>
-          {footer && <View style={tw`gap-2 px-5 pb-3 pt-1`}>{footer}</View>}
+          {footer && <View style={tw`gap-2 px-5 py-3`}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       {overlay}

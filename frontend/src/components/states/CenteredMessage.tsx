@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../text/Text';
 
 interface CenteredMessageProps {
-  artwork: ReactNode;
+  artwork?: ReactNode;
   title: string;
   message: string;
 }
@@ -13,11 +13,11 @@ export function CenteredMessage({ artwork, title, message }: CenteredMessageProp
   const { tw } = useTheme();
   return (
     <View style={tw`w-full max-w-84 gap-2 self-center`}>
-      <View style={tw`mb-2 items-center`}>{artwork}</View>
+      {artwork !== undefined && <View style={tw`mb-2 items-center`}>{artwork}</View>}
       <Text role="heading" variant="headline" align="center" style={tw`max-w-72 self-center`}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" textBreakStrategy="balanced" lineBreakStrategyIOS="push-out">
         {message}
       </Text>
     </View>

@@ -18,10 +18,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, isCompact }: EmptyStateProps): ReactNode {
   const { tw, isLargeText } = useTheme();
+  const hasCompactLayout = isCompact || isLargeText;
   return (
-    <View style={tw.style('grow items-center justify-center gap-4 px-4', isCompact ? 'py-1' : 'py-8')}>
+    <View style={tw.style('grow items-center justify-center gap-4 px-4', hasCompactLayout ? 'py-1' : 'py-8')}>
       <CenteredMessage
-        artwork={<Illustration icon={icon} isCompact={isCompact || isLargeText} />}
+        artwork={<Illustration icon={icon} isCompact={hasCompactLayout} />}
         title={title}
         message={message}
       />

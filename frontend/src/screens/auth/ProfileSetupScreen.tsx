@@ -34,10 +34,12 @@ export function ProfileSetupScreen(): ReactNode {
     <Screen>
       <ScrollContent contentContainerStyle={tw`gap-5 px-6 pt-6`}>
         <View style={tw`gap-2`}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" align="center">
             {t('auth.setup.title')}
           </Text>
-          <Text color="textSecondary">{t('auth.setup.subtitle')}</Text>
+          <Text color="textSecondary" align="center">
+            {t('auth.setup.subtitle')}
+          </Text>
         </View>
         <FormikProvider value={form}>
           <AvatarField savedUrl={account?.avatarUrl} />

@@ -38,7 +38,7 @@ export function ProviderButtons(): ReactNode {
     );
   }
   if (configQuery.isPaused)
-    return <InlineNotice icon={WifiOff} tone="warning" message={t('common.needsInternet')} />;
+    return <InlineNotice icon={WifiOff} tone="warning" message={t('errors.unreachable')} />;
   if (configQuery.error) {
     return (
       <>

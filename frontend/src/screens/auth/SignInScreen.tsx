@@ -47,8 +47,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
               {t('common.appName')}
             </Text>
           </View>
-          <Text variant="headline">{t('auth.tagline')}</Text>
-          <IconText icon={Lock}>{t('auth.privacyPromise')}</IconText>
+          <Text variant="headline" maxScale={1.3}>
+            {t('auth.tagline')}
+          </Text>
+          <IconText icon={Lock} maxScale={1.5}>
+            {t('auth.privacyPromise')}
+          </IconText>
           <View style={tw`mt-7 gap-3`}>
             {hasSessionExpired && <InlineNotice tone="warning" message={t('auth.sessionExpired')} />}
             <ProviderButtons />

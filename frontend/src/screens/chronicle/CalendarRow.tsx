@@ -20,10 +20,12 @@ export function WeekdayLabels({ weekStart }: { weekStart: string }): ReactNode {
       {listWeekDates(weekStart).map((localDate) => (
         <Text
           key={localDate}
-          variant="secondary"
+          variant="caption"
           color="textSecondary"
           align="center"
-          maxScale={1.2}
+          maxScale={1.3}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={tw`flex-1`}
         >
           {formatWeekday(localDate, 'narrow')}

@@ -39,8 +39,8 @@ function LicenseGroup({ licenseId }: { licenseId: string }): ReactNode {
         {dependencies
           .filter(({ license }) => license === licenseId)
           .map(({ name, version }) => (
-            <View key={name} style={tw`flex-row justify-between gap-3`}>
-              <Text variant="secondary" style={tw`shrink`}>
+            <View key={name} style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+              <Text variant="secondary" maxScale={1.3} style={tw`shrink`}>
                 {isolateText(name)}
               </Text>
               <Text variant="secondary" color="textSecondary" maxScale={1.3}>

@@ -32,17 +32,19 @@ function StreakTile({
   label: string;
   dayCount: number;
 }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   return (
-    <View accessible style={tw`card grow basis-40 flex-row items-center gap-3 p-3`}>
-      <IconTile icon={icon} size={40} />
-      <View style={tw`flex-1`}>
-        <Text variant="subheadline">{t('journal.dayCount', { count: dayCount })}</Text>
-        <Text variant="caption" color="textSecondary">
-          {label}
+    <View accessible style={tw.style('card grow gap-1.5 p-3', isLargeText ? 'w-full' : 'w-2/5')}>
+      <View style={tw`flex-row items-center gap-2`}>
+        <IconTile icon={icon} size={32} />
+        <Text variant="subheadline" style={tw`shrink`}>
+          {t('journal.dayCount', { count: dayCount })}
         </Text>
       </View>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
     </View>
   );
 }

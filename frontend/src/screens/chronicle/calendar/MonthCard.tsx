@@ -25,6 +25,7 @@ import { useToday } from '../../../services/journal/localDates';
 import { showMenu } from '../../../store/dialogs';
 import { getMoodColor } from '../../../theme/moodColors';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { CalendarCard } from '../CalendarCard';
 import { CalendarRow, WeekdayLabels } from '../CalendarRow';
 
 interface MonthCardProps {
@@ -100,14 +101,14 @@ function MoodLegend(): ReactNode {
   return (
     <View
       aria-hidden
-      style={tw`mx-2 mt-2 flex-row flex-wrap justify-center gap-x-3 gap-y-1 border-t border-border pb-1 pt-3`}
+      style={tw`mx-2 mt-2 flex-row flex-wrap justify-around gap-x-2 gap-y-2 border-t border-border pt-3`}
     >
       {MOODS.map((mood) => (
-        <View key={mood} style={tw`flex-row items-center gap-1`}>
+        <View key={mood} style={tw`min-w-11 items-center gap-1`}>
           <View
-            style={[tw`h-3 w-3 rounded-pill`, { backgroundColor: getMoodColor(theme, mood, 'medium') }]}
+            style={[tw`h-2 w-7 rounded-pill`, { backgroundColor: getMoodColor(theme, mood, 'medium') }]}
           />
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxScale={1.3}>
             {t(`journal.moods.${MOOD_NAMES[mood]}`)}
           </Text>
         </View>
@@ -117,16 +118,15 @@ function MoodLegend(): ReactNode {
 }
 
 export function MonthCard({ month, onChange }: MonthCardProps): ReactNode {
-  const { tw } = useTheme();
   const monthRange = getMonthRange(month);
   return (
-    <View style={tw`card gap-0.5 p-2`}>
+    <CalendarCard>
       <MonthNavigation month={month} onChange={onChange} />
       <WeekdayLabels weekStart={getWeekStart(monthRange.firstDate)} />
       {listWeekStarts(monthRange).map((weekStart) => (
         <CalendarRow key={weekStart} weekStart={weekStart} month={month} />
       ))}
       <MoodLegend />
-    </View>
+    </CalendarCard>
   );
 }

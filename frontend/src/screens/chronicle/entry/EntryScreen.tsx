@@ -62,7 +62,7 @@ function EntryMenuButton({ entry }: { entry: LocalEntry }): ReactNode {
 
 /** Today's check-in, or a past entry. */
 export function EntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const { localDate } = route.params;
   // Fixed when the screen opens, so that the composer stays through midnight.
@@ -78,7 +78,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>):
 
   return (
     <Screen>
-      <ScreenHeader title={formatRelativeDay(localDate)} titleIcon={Lock}>
+      <ScreenHeader title={formatRelativeDay(localDate, isLargeText ? 'short' : 'long')} titleIcon={Lock}>
         {storedEntry && <EntryMenuButton entry={storedEntry} />}
         {isCheckIn && (
           <Button

@@ -77,9 +77,9 @@ export function MemberMessage({ localDate, message }: MemberMessageProps): React
   ];
 
   return (
-    <View style={tw`gap-1`}>
+    <View style={tw`gap-2`}>
       <MemberText variant="reading" text={message.text} />
-      <View style={tw`-my-2.5 flex-row items-center gap-1.5`}>
+      <View style={tw`-mb-2.5 -mt-3.5 flex-row items-center gap-1.5`}>
         <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2.5 py-2.5`}>
           <Text variant="secondary" color="textSecondary">
             {time}

@@ -11,6 +11,7 @@ import { useJournalStore } from '../../../services/journal/journalStore';
 import { getWriteDate } from '../../../services/journal/journalWrite';
 import { useToday } from '../../../services/journal/localDates';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { CalendarCard } from '../CalendarCard';
 import { CalendarRow, WeekdayLabels } from '../CalendarRow';
 import { EntryPreview } from '../EntryPreview';
 import { RecapCard } from '../recaps/RecapCard';
@@ -36,15 +37,14 @@ function CalendarLinkHeader({ title, linkLabel }: { title: string; linkLabel: st
 }
 
 export function WeekCard(): ReactNode {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const weekStart = getWeekStart(useToday());
   return (
-    <View style={tw`card px-2 pb-3 pt-1.5`}>
+    <CalendarCard>
       <CalendarLinkHeader title={t('journal.home.thisWeek')} linkLabel={t('journal.calendar.title')} />
       <WeekdayLabels weekStart={weekStart} />
       <CalendarRow weekStart={weekStart} />
-    </View>
+    </CalendarCard>
   );
 }
 

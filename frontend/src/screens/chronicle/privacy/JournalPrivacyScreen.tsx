@@ -74,6 +74,8 @@ export function JournalPrivacyScreen({ navigation }: ScreenProps<'JournalPrivacy
         <UnsentSettingsNotice />
         <ListGroup>
           <LockRows />
+        </ListGroup>
+        <ListGroup>
           <AiAccessRows />
         </ListGroup>
         <ListGroup>
@@ -83,8 +85,6 @@ export function JournalPrivacyScreen({ navigation }: ScreenProps<'JournalPrivacy
             subtitle={t('journal.export.summary')}
             onPress={() => navigation.navigate('JournalExport')}
           />
-        </ListGroup>
-        <ListGroup>
           <EraseRow />
         </ListGroup>
       </ScrollContent>

@@ -17,13 +17,13 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { RecapCover } from './RecapCover';
 
 function RecapHeading({ weekStart, title }: { weekStart: string; title: string }): ReactNode {
+  const separator = useTheme().isLargeText ? '\n' : ' · ';
   const { t } = useTranslation();
   return (
     <>
-      <Text
-        variant="secondary"
-        color="textSecondary"
-      >{`${t('journal.recaps.single')} · ${formatWeekRange(weekStart)}`}</Text>
+      <Text variant="secondary" color="textSecondary">
+        {[t('journal.recaps.single'), formatWeekRange(weekStart)].join(separator)}
+      </Text>
       <MemberText variant="subheadline" text={title} />
     </>
   );
@@ -71,7 +71,7 @@ export function RecapCard({ week }: { week: RecapWeek }): ReactNode {
       onPress={() => navigation.navigate('Recap', { recapId: week.id })}
       style={tw`card overflow-hidden`}
     >
-      <RecapCover recap={week.recap} style={tw`h-38`} labelStyle={tw`end-2.5 top-2.5`} />
+      <RecapCover recap={week.recap} style={tw`h-38`} labelStyle={tw`bottom-2.5 end-2.5`} />
       <View style={tw`gap-0.5 px-4 pb-3.5 pt-3`}>
         <RecapHeading weekStart={week.weekStart} title={week.recap.title} />
       </View>

@@ -27,7 +27,7 @@ export function RecapPoints({ points }: Pick<WeeklyRecap, 'points'>): ReactNode 
             style={tw.style('min-h-11', isLargeText ? 'gap-1' : 'flex-row gap-3')}
           >
             <View style={tw.style(isLargeText ? 'items-start' : 'items-center')}>
-              <View style={tw`min-h-6.5 min-w-13 justify-center rounded-pill bg-primarySubtle px-1.5`}>
+              <View style={tw`min-h-6.5 min-w-14.5 justify-center rounded-pill bg-primarySubtle px-1.5`}>
                 <Text variant="secondary" weight="semibold" color="primary" align="center" maxScale={1.2}>
                   {formatWeekday(localDate, 'short')}
                 </Text>
