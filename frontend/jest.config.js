@@ -28,6 +28,7 @@ function createProject(platform) {
     // remend's exports have no entry for require.
     moduleNameMapper: { '^remend$': '<rootDir>/../node_modules/remend/dist/index.js' },
     setupFiles: [
+      '@shopify/flash-list/jestSetup',
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/dev/jest/hermesGlobals.ts',
       '<rootDir>/dev/jest/libraryMocks.ts',

@@ -1,8 +1,9 @@
 import type { LanguageCode } from '@saanjh/contracts/languages';
+import english from './locales/en.json';
 
-/** Each language is evaluated only when a member selects it. */
+/** Each language other than English, the fallback, is evaluated only when a member selects it. */
 export const TRANSLATION_LOADERS: Record<LanguageCode, () => Promise<{ default: object }>> = {
-  en: () => import('./locales/en.json'),
+  en: async () => ({ default: english }),
   hi: () => import('./locales/hi.json'),
   te: () => import('./locales/te.json'),
   ta: () => import('./locales/ta.json'),

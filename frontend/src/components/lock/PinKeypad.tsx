@@ -53,15 +53,17 @@ export function PinKeypad({ isCompact, isDisabled, extraKey, onDigit, onDelete }
       <View style={rowStyle}>
         <View style={tw`flex-1`}>{extraKey}</View>
         {renderDigitKey('0')}
-        <IconButton
-          icon={Delete}
-          variant="plain"
-          size={KEYPAD_BUTTON_SIZE}
-          label={t('common.delete')}
-          isDisabled={isDisabled}
-          onPress={onDelete}
-          style={tw`flex-1`}
-        />
+        {/* Yoga would add the button's minimum width to its share of the row, and move 0 off centre. */}
+        <View style={tw`flex-1`}>
+          <IconButton
+            icon={Delete}
+            variant="plain"
+            size={KEYPAD_BUTTON_SIZE}
+            label={t('common.delete')}
+            isDisabled={isDisabled}
+            onPress={onDelete}
+          />
+        </View>
       </View>
     </View>
   );

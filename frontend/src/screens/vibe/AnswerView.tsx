@@ -48,7 +48,7 @@ function SavedMemoriesLink({ memories }: { memories: Memory[] }): ReactNode {
     <Touchable
       role="link"
       onPress={() => navigation.navigate('Memory')}
-      style={tw`min-h-11 justify-center self-start rounded-tile bg-surfaceMuted px-3 py-2`}
+      style={tw`min-h-11 max-w-full justify-center self-start rounded-tile bg-surfaceMuted px-3 py-2`}
     >
       <IconText icon={Brain} color="accent">
         {t('vibe.answer.remembered', { fact: memories.map(({ text }) => isolateText(text)).join(' · ') })}
