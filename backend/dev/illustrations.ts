@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createSeededRandom } from './seededRandom';
+import { createRandomGenerator } from './seededRandom';
 
 interface Palette {
   keywords: RegExp;
@@ -57,7 +57,7 @@ export function drawLandscape(
   description: string,
   size: IllustrationSize = { width: 1200, height: 900 },
 ): Promise<Buffer> {
-  const getRandom = createSeededRandom(description);
+  const getRandom = createRandomGenerator(description);
   const palettes: Palette[] = Object.values(PALETTES);
   const palette =
     palettes.find(({ keywords }) => keywords.test(description)) ??

@@ -1,5 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
-import { FREE_ATTEMPT_COUNT, WRONG_PIN } from '../../backend/dev/testing/testLock';
+import { UNDELAYED_ATTEMPT_COUNT, WRONG_PIN } from '../../backend/dev/testing/testLock';
 import type { Phone } from './phone';
 
 export function getPinPrompt(phone: Phone): Locator {
@@ -11,7 +11,7 @@ export async function enterPin(phone: Phone, pin: string): Promise<void> {
 }
 
 export async function enterWrongPinsUntilDelayed(phone: Phone): Promise<void> {
-  for (let attemptCount = 0; attemptCount < FREE_ATTEMPT_COUNT; attemptCount += 1)
+  for (let attemptCount = 0; attemptCount < UNDELAYED_ATTEMPT_COUNT; attemptCount += 1)
     await enterPin(phone, WRONG_PIN);
   await expect(phone.getText('Too many tries')).toBeVisible();
 }

@@ -8,7 +8,7 @@ const MONOCHROME_REQUEST = /black and white|monochrome|gr[ae]yscale|sketch/i;
 const TINT_BLUR_SIGMA = 8;
 const TINT_SIZE = { width: 64, height: 64 };
 
-/** Washes `photo` with the colours of the landscape that `prompt` describes. */
+/** Tints `photo` with the colours of the landscape that `prompt` describes. */
 async function tintPhoto(photo: ArrayBuffer, prompt: string): Promise<Buffer> {
   const image = sharp(photo);
   if (MONOCHROME_REQUEST.test(prompt)) return image.grayscale().toBuffer();

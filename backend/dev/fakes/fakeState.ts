@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import type { ServerBehavior } from './model/serverBehavior';
 import { DEFAULT_PAGES } from './search/defaultPages';
@@ -46,25 +46,29 @@ export function createFakeState(): FakeState {
   };
 }
 
+function sendRetryableError(response: Response, status: number, message: string): void {
+  response.status(status).set('Retry-After-Ms', '1').json({ error: { message } });
+}
+
 /** Records each request to `service`, and answers it with the fault that is set for that service, if any. */
 export function recordAndApplyFault(state: FakeState, service: FakeService): RequestHandler {
   return (request, response, next) => {
     state.requests.push({ service, body: request.body ?? request.query });
     if (state.requests.length > MAX_RECORDED_REQUEST_COUNT) state.requests.shift();
 
-    const fault = state.faults[service];
-    if (fault === undefined) next();
-    // Real servers quote the request in their errors, which is why the backend never logs an upstream message.
-    else if (fault === 'unavailable')
-      response
-        .status(503)
-        .set('Retry-After-Ms', '1')
-        .json({ error: { message: JSON.stringify(request.body) } });
-    else if (fault === 'rate_limited')
-      response
-        .status(429)
-        .set('Retry-After-Ms', '1')
-        .json({ error: { message: 'Too many requests' } });
-    else if (fault === 'invalid_json') response.send('data: {"choices": [\n\n');
+    switch (state.faults[service]) {
+      case 'unavailable':
+        // Real servers quote the request in their errors, which is why the backend never logs an upstream message.
+        return sendRetryableError(response, 503, JSON.stringify(request.body));
+      case 'rate_limited':
+        return sendRetryableError(response, 429, 'Too many requests');
+      case 'invalid_json':
+        response.send('data: {"choices": [\n\n');
+        return;
+      case 'hang':
+        return;
+      case undefined:
+        return next();
+    }
   };
 }

@@ -8,3 +8,8 @@ export interface SeedContext extends DevControls {
 }
 
 export type SeedStep = (seedContext: SeedContext) => Promise<void>;
+
+/** Sets `clock` to `ageMs` before `now`. */
+export function rewindClock({ clock, now }: SeedContext, ageMs: number): void {
+  clock.setCurrentTime(new Date(now.getTime() - ageMs));
+}

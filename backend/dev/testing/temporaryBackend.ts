@@ -9,6 +9,14 @@ import { startDevBackend, type DevBackend, type DevBackendOptions } from '../sta
 import type { TestLogin } from '../testLogins';
 import { createTestUser, type TestUser } from './testUser';
 
+/** An `environment` for benchmarks and tests that would otherwise reach a rate limit. */
+export const UNLIMITED_RATES = {
+  REQUESTS_PER_MINUTE: '1000000',
+  ANONYMOUS_REQUESTS_PER_MINUTE: '1000000',
+  AI_TEXT_REQUESTS_PER_HOUR: '1000000',
+  AI_IMAGE_REQUESTS_PER_HOUR: '1000000',
+};
+
 export interface TemporaryBackendOptions extends Partial<
   Pick<DevBackendOptions, 'environment' | 'prepareData' | 'logger'>
 > {

@@ -4,7 +4,7 @@ import type { TestUser } from './testUser';
 export const TEST_PIN = '204817';
 export const WRONG_PIN = '999999';
 /** The number of wrong PINs after which the first retry delay starts. */
-export const FREE_ATTEMPT_COUNT = 5;
+export const UNDELAYED_ATTEMPT_COUNT = 5;
 
 export async function createLockedUser(backend: TemporaryBackend): Promise<TestUser> {
   const user = await backend.createUser();

@@ -4,6 +4,10 @@ import { getUserKeyPrefix } from '../../src/integrations/storage/objectStore';
 import { dumpTables } from './markerSearch';
 import type { TemporaryBackend } from './temporaryBackend';
 
+export function listStoredKeys({ context }: TemporaryBackend, userId: string): Promise<string[]> {
+  return context.integrations.storage.listKeys(getUserKeyPrefix(userId));
+}
+
 /** The tables in which any column holds `userId`, and the keys of that user's stored files. */
 export async function findUserData(
   backend: TemporaryBackend,
@@ -12,7 +16,7 @@ export async function findUserData(
   const contentsByTable = await dumpTables(backend.databaseUrl, userId);
   return {
     tables: Object.keys(contentsByTable).filter((table) => contentsByTable[table]?.includes(userId)),
-    fileKeys: await backend.context.integrations.storage.listKeys(getUserKeyPrefix(userId)),
+    fileKeys: await listStoredKeys(backend, userId),
   };
 }
 

@@ -52,7 +52,7 @@ describe('findTextEntities', () => {
 });
 
 describe('any text', () => {
-  const RUN_OPTIONS = { seed: 9, numRuns: 500 };
+  const PROPERTY_OPTIONS = { seed: 9, numRuns: 500 };
   // prettier-ignore
   const FRAGMENTS = ['#', '＃', 'chai', 'பொங்கல்', 'ज़िंदगी', 'İ', '7', '_', ' ', '\n', '.', '(', ')', '\u200d', '🙏', 'https://', 'a.in/'];
   const texts = fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 30, size: 'max' });
@@ -65,7 +65,7 @@ describe('any text', () => {
           expect(value).toBeOneOf(type === 'hashtag' ? [source.slice(1)] : [source, `https://${source}`]);
         }
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -76,7 +76,7 @@ describe('any text', () => {
 
         expect(extractHashtags(`${first}\n${second}`)).toEqual([...expectedHashtags]);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -86,7 +86,7 @@ describe('any text', () => {
         for (const hashtag of extractHashtags(text))
           expect(extractHashtags(`#${hashtag}`)).toEqual([hashtag]);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 });

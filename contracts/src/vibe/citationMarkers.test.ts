@@ -56,7 +56,7 @@ describe('removeIncompleteMarker', () => {
 });
 
 describe('any markdown', () => {
-  const RUN_OPTIONS = { seed: 9, numRuns: 500 };
+  const PROPERTY_OPTIONS = { seed: 9, numRuns: 500 };
   // prettier-ignore
   const FRAGMENTS = ['[1]', '[2, 3]', '【४】', '[', ']', '12', '(https://a.example)', '`', '```', '\n', ' ', 'Rain.', '🙏'];
   const markdowns = fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 30, size: 'max' });
@@ -68,7 +68,7 @@ describe('any markdown', () => {
           markdown,
         );
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -78,7 +78,7 @@ describe('any markdown', () => {
         for (const { start, end, sourceIndexes } of findCitationMarkers(markdown))
           expect(findSourceIndexes(markdown.slice(start, end))).toEqual(sourceIndexes);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -87,7 +87,7 @@ describe('any markdown', () => {
       fc.property(markdowns, (markdown) => {
         expect(findCitationMarkers(`~~~\n${markdown}\n~~~`)).toEqual([]);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 });

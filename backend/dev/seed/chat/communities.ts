@@ -12,8 +12,8 @@ import {
 } from '../../../src/services/communities/communityMember.service';
 import { leaveGroup } from '../../../src/services/conversations/group.service';
 import type { SeedHandle } from '../people';
-import type { SeedContext } from '../seedContext';
-import { rewindClock, seedTranscript, type TranscriptLine } from './transcript';
+import { rewindClock, type SeedContext } from '../seedContext';
+import { seedTranscript, type TranscriptLine } from './transcript';
 
 interface SeedCommunity {
   name: string;

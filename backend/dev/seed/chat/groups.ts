@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@saanjh/contracts/durations';
 import { createGroup, setGroupMemberRole } from '../../../src/services/conversations/group.service';
 import type { SeedHandle } from '../people';
-import type { SeedContext } from '../seedContext';
-import { rewindClock, seedTranscript } from './transcript';
+import { rewindClock, type SeedContext } from '../seedContext';
+import { seedTranscript } from './transcript';
 
 export async function seedGroups(seedContext: SeedContext): Promise<void> {
   const { context, userIds } = seedContext;

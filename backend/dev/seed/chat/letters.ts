@@ -3,8 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@saanjh/contracts/durations';
 import { scheduleLetter } from '../../../src/services/letters/letter.service';
 import { deliverDueLetters } from '../../../src/services/letters/letterDelivery.service';
 import type { SeedHandle } from '../people';
-import type { SeedContext } from '../seedContext';
-import { rewindClock } from './transcript';
+import { rewindClock, type SeedContext } from '../seedContext';
 
 interface SeedLetter {
   sender: SeedHandle;

@@ -14,18 +14,14 @@ import { createUnattachedMedia } from '../../../src/services/media/upload.servic
 import { sendMessage } from '../../../src/services/messages/message.service';
 import { markRead } from '../../../src/services/messages/receipt.service';
 import { drawLandscape } from '../../illustrations';
-import { createSeededRandom } from '../../seededRandom';
+import { createRandomGenerator } from '../../seededRandom';
 import type { SeedHandle } from '../people';
-import type { SeedContext } from '../seedContext';
+import { rewindClock, type SeedContext } from '../seedContext';
 
 const MESSAGE_INTERVAL_MS = 2 * MINUTE_MS;
 
 type LineContent = string | { scene: string; caption?: string; viewOnce?: boolean } | { isVoiceNote: true };
 export type TranscriptLine = [sender: SeedHandle, content: LineContent];
-
-export function rewindClock({ clock, now }: SeedContext, ageMs: number): void {
-  clock.setCurrentTime(new Date(now.getTime() - ageMs));
-}
 
 /** Stores 18 seconds of a synthesised tune. */
 async function createVoiceNote(context: Context, ownerId: string): Promise<NewInstantMessage> {
@@ -36,7 +32,7 @@ async function createVoiceNote(context: Context, ownerId: string): Promise<NewIn
     aiGenerated: false,
   });
   await storeMediaFiles(context, media, await readFile(new URL('melody.m4a', import.meta.url)));
-  const getRandom = createSeededRandom('waveform');
+  const getRandom = createRandomGenerator('waveform');
   const waveform = Array.from({ length: WAVEFORM_SAMPLE_COUNT }, () =>
     Math.round(getRandom() * MAX_WAVEFORM_LEVEL),
   );

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@saanjh/contracts/durations';
 import { followUser } from '../../../src/services/relationships/relationship.service';
 import type { SeedHandle } from '../people';
-import type { SeedContext } from '../seedContext';
+import { rewindClock, type SeedContext } from '../seedContext';
 
 const NEWEST_FOLLOW_AGE_MS = 3 * HOUR_MS;
 const FOLLOW_INTERVAL_MS = 4 * DAY_MS;
@@ -23,9 +23,10 @@ const FOLLOWS: [follower: SeedHandle, followees: SeedHandle[]][] = [
   ['meera', ['arjun_rao', 'kavya', 'devshah', 'zoya', 'ira_sen', 'priya_menon', 'karthik', 'sana_01']],
 ];
 
-export async function seedFollows({ context, clock, now, userIds }: SeedContext): Promise<void> {
+export async function seedFollows(seedContext: SeedContext): Promise<void> {
+  const { context, userIds } = seedContext;
   for (const [index, [follower, followees]] of FOLLOWS.entries()) {
-    clock.setCurrentTime(new Date(now.getTime() - NEWEST_FOLLOW_AGE_MS - index * FOLLOW_INTERVAL_MS));
+    rewindClock(seedContext, NEWEST_FOLLOW_AGE_MS + index * FOLLOW_INTERVAL_MS);
     await Promise.all(followees.map((followee) => followUser(context, userIds[follower], userIds[followee])));
   }
 }

@@ -6,7 +6,7 @@ import { markStatusViewed } from '../../../src/services/statuses/statusReading.s
 import { createStatus } from '../../../src/services/statuses/statusWriting.service';
 import { drawLandscape } from '../../illustrations';
 import type { SeedHandle } from '../people';
-import type { SeedContext } from '../seedContext';
+import { rewindClock, type SeedContext } from '../seedContext';
 
 const PHOTO_SIZE = { width: 720, height: 1280 };
 
@@ -35,7 +35,9 @@ const STATUSES: SeedStatus[] = [
   { author: 'arjun_rao', ageHours: 1, kind: 'text', text: 'Sunday, 6 am, the lake gate. Slow runners especially welcome.', background: 'berry' },
 ];
 
-export async function seedStatuses({ context, clock, now, userIds }: SeedContext): Promise<void> {
+export async function seedStatuses(seedContext: SeedContext): Promise<void> {
+  const { context, userIds } = seedContext;
+
   async function createPhoto(authorId: string, scene: string): Promise<NewStatusInput['photo']> {
     const bytes = await drawLandscape(scene, PHOTO_SIZE);
     const { key } = await createServerPhoto(context, authorId, { bytes, aiGenerated: false });
@@ -43,7 +45,7 @@ export async function seedStatuses({ context, clock, now, userIds }: SeedContext
   }
 
   for (const { author, ageHours, scene, viewers = [], ...content } of STATUSES) {
-    clock.setCurrentTime(new Date(now.getTime() - ageHours * HOUR_MS));
+    rewindClock(seedContext, ageHours * HOUR_MS);
     const newStatus = newStatusSchema.parse({
       ...content,
       id: randomUUID(),

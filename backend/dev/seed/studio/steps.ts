@@ -3,7 +3,7 @@ import { DAY_MS } from '@saanjh/contracts/durations';
 import type { StoryPrompt } from '@saanjh/contracts/studio/stories';
 import { saveStory } from '../../../src/services/studio/story.service';
 import { startStory } from '../../../src/services/studio/storyWriting.service';
-import type { SeedContext, SeedStep } from '../seedContext';
+import { rewindClock, type SeedContext, type SeedStep } from '../seedContext';
 
 const MEERA_STORIES: { ageDays: number; prompt: StoryPrompt }[] = [
   {
@@ -28,9 +28,10 @@ const MEERA_STORIES: { ageDays: number; prompt: StoryPrompt }[] = [
   },
 ];
 
-async function seedStories({ context, clock, now, userIds }: SeedContext): Promise<void> {
+async function seedStories(seedContext: SeedContext): Promise<void> {
+  const { context, userIds } = seedContext;
   for (const { ageDays, prompt } of MEERA_STORIES) {
-    clock.setCurrentTime(new Date(now.getTime() - ageDays * DAY_MS));
+    rewindClock(seedContext, ageDays * DAY_MS);
     let text = '';
     for await (const { event, data } of await startStory(
       context,

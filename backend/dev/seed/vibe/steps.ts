@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@saanjh/contracts/durations';
 import type { VibeMode } from '@saanjh/contracts/vibe/threads';
 import { acceptQuestion } from '../../../src/services/vibe/pipeline/question.service';
-import type { SeedContext, SeedStep } from '../seedContext';
+import { rewindClock, type SeedContext, type SeedStep } from '../seedContext';
 
 /** Only the questions are given. The pipeline and the fakes produce the answers. */
 const MEERA_THREADS: { ageHours: number; mode: VibeMode; questions: string[] }[] = [
@@ -13,9 +13,10 @@ const MEERA_THREADS: { ageHours: number; mode: VibeMode; questions: string[] }[]
   { ageHours: 4, mode: 'friend', questions: ['When should I visit Hampi, and what should I see first?'] },
 ];
 
-async function seedThreads({ context, clock, now, userIds }: SeedContext): Promise<void> {
+async function seedThreads(seedContext: SeedContext): Promise<void> {
+  const { context, userIds } = seedContext;
   for (const { ageHours, mode, questions } of MEERA_THREADS) {
-    clock.setCurrentTime(new Date(now.getTime() - ageHours * HOUR_MS));
+    rewindClock(seedContext, ageHours * HOUR_MS);
     const threadId = randomUUID();
     for (const text of questions) {
       const writeAnswer = await acceptQuestion(context, userIds.meera, {

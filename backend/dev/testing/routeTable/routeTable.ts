@@ -19,11 +19,3 @@ export const ROUTE_TABLE: RouteRow[] = [
   ...VIBE_ROWS,
   ...FILE_ROWS,
 ];
-
-/** Settings under which one member can send the whole table many times. */
-export const UNLIMITED_RATES = {
-  REQUESTS_PER_MINUTE: '1000000',
-  ANONYMOUS_REQUESTS_PER_MINUTE: '1000000',
-  AI_TEXT_REQUESTS_PER_HOUR: '1000000',
-  AI_IMAGE_REQUESTS_PER_HOUR: '1000000',
-};

@@ -18,7 +18,7 @@ create table vibe_messages (
   -- The remaining columns apply to answers.
   question_id uuid unique references vibe_messages on delete cascade,
   state text check (state in ('streaming', 'complete', 'stopped', 'blocked', 'failed')),
-  -- In real time. The process that writes the answer renews it, so an expired lease means that it has died.
+  -- In real time. The process that writes the answer renews it, so an expired lease means that it has crashed.
   lease_expires_at timestamptz,
   is_stop_requested boolean not null default false,
   unique (thread_id, position),

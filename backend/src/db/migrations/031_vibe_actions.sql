@@ -10,7 +10,7 @@ create table vibe_actions (
   ciphertext bytea not null,
   error_code text,
   media_key uuid references media on delete set null,
-  -- In real time. An action that is still confirmed after it was interrupted, and counts as failed.
+  -- In real time. An action that is still confirmed after this time was interrupted, and counts as failed.
   lease_expires_at timestamptz
 );
 create index on vibe_actions (user_id);

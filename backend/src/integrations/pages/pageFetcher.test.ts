@@ -123,7 +123,7 @@ describe('extraction', () => {
     expect(await readTexts(html)).toEqual(['Entry is ₹40.']);
   });
 
-  it('keeps the cells of a table row together and apart', async () => {
+  it('joins the cells of a table row with a separator', async () => {
     const html = '<table><tr><th>Visitor</th><th>Fee</th></tr><tr><td>Age 15</td><td>40</td></tr></table>';
 
     expect(await readTexts(html)).toEqual(['Visitor · Fee', 'Age 15 · 40']);

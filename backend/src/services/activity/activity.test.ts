@@ -3,15 +3,14 @@ import { MINUTE_MS } from '@saanjh/contracts/durations';
 import type { ActivityItem } from '@saanjh/contracts/social/activity';
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../dev/testing/testBackend';
-import { createTestPost } from '../../../dev/testing/testPosts';
+import { createTestFollower, createTestPost } from '../../../dev/testing/testPosts';
 import type { TestUser } from '../../../dev/testing/testUser';
 
 const backend = await startTestBackend();
 
 async function createFollowedUser(): Promise<{ user: TestUser; follower: TestUser }> {
-  const [user, follower] = await Promise.all([backend.createUser(), backend.createUser()]);
-  await follower.put(`/users/${user.id}/follow`);
-  return { user, follower };
+  const user = await backend.createUser();
+  return { user, follower: await createTestFollower(backend, user) };
 }
 
 async function listActivity(user: TestUser): Promise<ActivityItem[]> {
@@ -82,7 +81,7 @@ describe('unread activity', () => {
 
     await follower.put(`/users/${user.id}/follow`);
 
-    await expect(socket.waitForEvent('activity.new')).resolves.toBeDefined();
+    expect(await socket.waitForEvent('activity.new')).toEqual({ type: 'activity.new' });
   });
 
   it('includes an item that arrived after the list was read', async () => {

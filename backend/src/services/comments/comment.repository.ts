@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 import type { UserSummaryRow } from '../users/userSummaries';
@@ -33,6 +33,18 @@ export function listVisibleComments(
     .where('comments.id', 'not in', dismissedIds)
     .where(isVisibleTo(viewerId, 'authorId'));
   return selectNewestFirst(query, { timeColumn: 'comments.createdAt', idColumn: 'comments.id' }, pageQuery);
+}
+
+export function listPublishedCommentTexts(
+  db: Database,
+  commentIds: string[],
+): Promise<{ id: string; text: string }[]> {
+  return db
+    .selectFrom('comments')
+    .select(['id', 'text'])
+    .where('id', '=', sql<string>`any(${commentIds}::uuid[])`)
+    .where('state', '=', 'published')
+    .execute();
 }
 
 export async function hasComment(db: Database, authorId: string, postId: string): Promise<boolean> {

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { listPublishedCommentTexts } from './comment.repository';
 
 /** Reads all of `commentIds` in one query. Deleted and hidden comments are absent. The caller checks access. */
 export async function getCommentTextsById(
@@ -7,11 +7,6 @@ export async function getCommentTextsById(
   commentIds: string[],
 ): Promise<Map<string, string>> {
   if (commentIds.length === 0) return new Map();
-  const rows = await context.db
-    .selectFrom('comments')
-    .select(['id', 'text'])
-    .where('id', '=', sql<string>`any(${commentIds}::uuid[])`)
-    .where('state', '=', 'published')
-    .execute();
+  const rows = await listPublishedCommentTexts(context.db, commentIds);
   return new Map(rows.map((row) => [row.id, row.text]));
 }

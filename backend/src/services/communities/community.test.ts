@@ -43,8 +43,8 @@ async function setUpCommunity() {
 }
 
 describe('a join request', () => {
-  it('stays pending in the admin queue, and pushes to the admin', async () => {
-    const { admin, path, addApplicant } = await setUpCommunity();
+  it('notifies the admin', async () => {
+    const { admin, addApplicant } = await setUpCommunity();
 
     const events = await recordEvents(backend, admin, addApplicant);
 
@@ -52,6 +52,13 @@ describe('a join request', () => {
       { type: 'community.changed' },
       { type: 'push', message: { communityEvent: 'join_requested' } },
     ]);
+  });
+
+  it('is listed for the admin as pending', async () => {
+    const { admin, path, addApplicant } = await setUpCommunity();
+
+    await addApplicant();
+
     expect((await admin.get(`${path}/members?status=pending`)).body.items).toHaveLength(1);
   });
 
@@ -142,7 +149,7 @@ describe("a community's groups", () => {
     await admin.put(`${path}/groups/${groupId}/membership`).expect(404);
   });
 
-  it('close to a removed member at once, with their events', async () => {
+  it('send no messages to a removed member', async () => {
     const { admin, path, groupId, addMember } = await setUpCommunity();
     const member = await addMember();
 
@@ -152,6 +159,14 @@ describe("a community's groups", () => {
     });
 
     expect(events).toMatchObject([{ type: 'community.changed' }, { type: 'conversation.changed' }]);
+  });
+
+  it('answer 404 to a removed member', async () => {
+    const { admin, path, groupId, addMember } = await setUpCommunity();
+    const member = await addMember();
+
+    await admin.delete(`${path}/members/${member.id}`).expect(204);
+
     await postMessage(member, groupId).expect(404);
     await member.get(`/conversations/${groupId}/messages`).expect(404);
   });
@@ -203,7 +218,7 @@ describe('the last admin', () => {
     await admin.put(`${path}/members/${admin.id}/role`, { role: 'member' }).expect(409, /last_admin/);
   });
 
-  it('remains when one of two admins leaves while the other steps down', async () => {
+  it('remains when one of two admins leaves while the other is demoted', async () => {
     const { admin, path, addMember } = await setUpCommunity();
     const otherAdmin = await addMember('admin');
 

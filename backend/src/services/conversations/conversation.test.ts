@@ -95,13 +95,21 @@ describe('the conversation list', () => {
 });
 
 describe('a muted conversation', () => {
-  it('delivers messages with no push and no tab count', async () => {
+  it('delivers messages with no push', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
     await recipient.put(`/conversations/${chatId}/mute`, { isMuted: true }).expect(204);
 
     const events = await recordEvents(backend, recipient, () => sendTestMessage(sender, chatId));
 
     expect(events).toMatchObject([{ type: 'message.new' }]);
+  });
+
+  it('is left out of the unread count', async () => {
+    const { sender, recipient, chatId } = await setUpDirectChat(backend);
+    await recipient.put(`/conversations/${chatId}/mute`, { isMuted: true }).expect(204);
+
+    await sendTestMessage(sender, chatId);
+
     await recipient.get('/conversations/unread').expect({ conversationCount: 0 });
   });
 });
@@ -188,6 +196,14 @@ describe('a group', () => {
     await removeAccountFromConversations(backend.context, owner.id);
 
     expect((await member.get(`/conversations/${groupId}/changes?after=0`)).body.isComplete).toBe(false);
+  });
+
+  it('loses the messages of a deleted account', async () => {
+    const { owner, member, groupId } = await setUpGroup(backend);
+    await sendTestMessage(owner, groupId);
+
+    await removeAccountFromConversations(backend.context, owner.id);
+
     expect(await fetchMessages(member, groupId)).toEqual([]);
   });
 });

@@ -188,14 +188,22 @@ describe('delivering a letter', () => {
     expect(events).toMatchObject([{ type: 'message.new' }, { type: 'push' }]);
   });
 
-  it('checks blocks again, and returns the text to the sender', async () => {
-    const { sender, recipient, chatId, letter } = await setUpLetter();
+  it('is skipped when a block exists at the due time', async () => {
+    const { sender, recipient, chatId } = await setUpLetter();
     await recipient.put(`/users/${sender.id}/block`);
 
     await backend.advanceTime(DELAY_MS);
     await recipient.delete(`/users/${sender.id}/block`);
 
     expect(await fetchMessages(recipient, chatId)).toEqual([]);
+  });
+
+  it('keeps the text for the sender when a block prevents it', async () => {
+    const { sender, recipient, letter } = await setUpLetter();
+    await recipient.put(`/users/${sender.id}/block`);
+
+    await backend.advanceTime(DELAY_MS);
+
     expect((await sender.get('/letters')).body.items).toMatchObject([
       { state: 'undeliverable', body: letter.body },
     ]);

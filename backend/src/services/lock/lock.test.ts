@@ -2,7 +2,12 @@ import { PIN_RESET_DELAY_MS, type AppLock, type PinCheck } from '@saanjh/contrac
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@saanjh/contracts/durations';
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../dev/testing/testBackend';
-import { createLockedUser, FREE_ATTEMPT_COUNT, TEST_PIN, WRONG_PIN } from '../../../dev/testing/testLock';
+import {
+  createLockedUser,
+  UNDELAYED_ATTEMPT_COUNT,
+  TEST_PIN,
+  WRONG_PIN,
+} from '../../../dev/testing/testLock';
 import type { TestUser } from '../../../dev/testing/testUser';
 import { findLock } from './lock.repository';
 
@@ -84,7 +89,7 @@ describe('retry delay', () => {
 
   it('refuses the right PIN too, also in a new session', async () => {
     const user = await createLockedUser(backend);
-    await submitWrongPins(user, FREE_ATTEMPT_COUNT);
+    await submitWrongPins(user, UNDELAYED_ATTEMPT_COUNT);
 
     const newSession = await backend.createUser({ handle: user.handle });
 
@@ -96,7 +101,7 @@ describe('retry delay', () => {
 
     await submitWrongPins(user, 30);
 
-    expect((await findLock(backend.context.db, user.id))?.failedAttemptCount).toBe(FREE_ATTEMPT_COUNT);
+    expect((await findLock(backend.context.db, user.id))?.failedAttemptCount).toBe(UNDELAYED_ATTEMPT_COUNT);
   });
 
   it('counts a wrong PIN on any route', async () => {
@@ -111,7 +116,7 @@ describe('retry delay', () => {
 
   it('starts from zero after the right PIN', async () => {
     const user = await createLockedUser(backend);
-    await submitWrongPins(user, FREE_ATTEMPT_COUNT - 1);
+    await submitWrongPins(user, UNDELAYED_ATTEMPT_COUNT - 1);
 
     await submitPin(user, TEST_PIN);
 
@@ -173,6 +178,6 @@ describe('reset', () => {
 
     await user.put('/lock/reset').expect(200);
 
-    await otherPhone.waitForEvent('lock.changed');
+    expect(await otherPhone.waitForEvent('lock.changed')).toEqual({ type: 'lock.changed' });
   });
 });

@@ -7,7 +7,7 @@ import { startTestBackend } from '../../../dev/testing/testBackend';
 import { uploadTestFile, uploadTestPhoto, uploadTestVoiceNote } from '../../../dev/testing/testMedia';
 import { createTestPhotoStatus } from '../../../dev/testing/testStatuses';
 import type { TestUser } from '../../../dev/testing/testUser';
-import { getUserKeyPrefix } from '../../integrations/storage/objectStore';
+import { listStoredKeys } from '../../../dev/testing/userData';
 import {
   attachMedia,
   createServerPhoto,
@@ -24,10 +24,6 @@ const { context } = backend;
 
 const UPLOAD_REQUEST = { contentType: 'image/jpeg', byteLength: 100 } as const;
 const MEDIA_UNAVAILABLE = { code: 'media_unavailable' };
-
-function listStoredObjects(user: TestUser): Promise<string[]> {
-  return context.integrations.storage.listKeys(getUserKeyPrefix(user.id));
-}
 
 async function attachPhoto(user: TestUser, key: string, isPrivate = false): Promise<void> {
   await prepareMedia(context, user.id, 'photo', [key]);
@@ -95,7 +91,7 @@ describe('attaching a photo', () => {
 
     await attachPhoto(user, await uploadTestPhoto(user));
 
-    expect((await listStoredObjects(user)).filter((key) => !key.endsWith('.jpg'))).toEqual([]);
+    expect((await listStoredKeys(backend, user.id)).filter((key) => !key.endsWith('.jpg'))).toEqual([]);
   });
 
   it('refuses the upload of another member', async () => {
@@ -182,7 +178,7 @@ describe('purging', () => {
 
     await backend.advanceTime(UNATTACHED_MEDIA_LIFETIME_MS);
 
-    expect(await listStoredObjects(user)).toEqual([]);
+    expect(await listStoredKeys(backend, user.id)).toEqual([]);
   });
 
   it('keeps the file and thumbnail of an attached photo', async () => {
@@ -191,7 +187,7 @@ describe('purging', () => {
 
     await backend.advanceTime(UNATTACHED_MEDIA_LIFETIME_MS);
 
-    expect(await listStoredObjects(user)).toHaveLength(2);
+    expect(await listStoredKeys(backend, user.id)).toHaveLength(2);
   });
 
   it('deletes every object of a photo on request', async () => {
@@ -200,6 +196,6 @@ describe('purging', () => {
 
     await deleteMedia(context, [photo.key]);
 
-    expect(await listStoredObjects(user)).toEqual([]);
+    expect(await listStoredKeys(backend, user.id)).toEqual([]);
   });
 });

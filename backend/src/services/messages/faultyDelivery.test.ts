@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { expect, it, onTestFinished } from 'vitest';
-import { createSeededRandom } from '../../../dev/seededRandom';
+import { createRandomGenerator } from '../../../dev/seededRandom';
 import { startBackendProcess } from '../../../dev/testing/backendProcess';
 import { startChatClient, type ChatClient } from '../../../dev/testing/chatClient';
 import { startTestBackend } from '../../../dev/testing/testBackend';
@@ -46,7 +46,7 @@ async function sendWithFaults(
   seed: string,
   onSent: () => Promise<void>,
 ): Promise<void> {
-  const getRandom = createSeededRandom(seed);
+  const getRandom = createRandomGenerator(seed);
   for (const number of createRange(MESSAGES_PER_CLIENT)) {
     const id = randomUUID();
     if (getRandom() < DROPPED_SOCKET_PROBABILITY) client.dropSocket();

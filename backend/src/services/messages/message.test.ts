@@ -37,7 +37,7 @@ describe('sending a message', () => {
     ]);
   });
 
-  it('stores one row, and only prompts a resync, when the request is retried', async () => {
+  it('sends only a resync event when the request is retried', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
     const message = await sendTestMessage(sender, chatId);
 
@@ -46,6 +46,14 @@ describe('sending a message', () => {
     );
 
     expect(events).toEqual([{ type: 'conversation.changed', conversationId: chatId }]);
+  });
+
+  it('stores one row when the request is retried', async () => {
+    const { sender, chatId } = await setUpDirectChat(backend);
+    const message = await sendTestMessage(sender, chatId);
+
+    await sendTestMessage(sender, chatId, { id: message.id });
+
     expect(await fetchMessages(sender, chatId)).toEqual([message]);
   });
 

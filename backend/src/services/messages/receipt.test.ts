@@ -38,7 +38,7 @@ describe('receipts', () => {
     expect(await fetchMessages(owner, groupId)).toMatchObject([{ state: 'opened' }]);
   });
 
-  it('never move back', async () => {
+  it('never decrease', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
     await sendTestMessage(sender, chatId);
     await markRead(recipient, chatId, 1);

@@ -11,7 +11,7 @@ import {
 } from '../../../dev/testing/testChats';
 import { uploadTestPhoto } from '../../../dev/testing/testMedia';
 import type { TestUser } from '../../../dev/testing/testUser';
-import { getUserKeyPrefix } from '../../integrations/storage/objectStore';
+import { listStoredKeys } from '../../../dev/testing/userData';
 import { OPEN_VIEW_TIMEOUT_MS } from './viewOnce.service';
 
 const backend = await startTestBackend();
@@ -30,10 +30,6 @@ async function viewPhoto(user: TestUser, path: string): Promise<void> {
   await user.get(path).expect(200);
   await user.post(`${path}/open`, { viewId: randomUUID() }).expect(204);
   await user.post(`${path}/close`).expect(204);
-}
-
-function listStoredKeys(user: TestUser): Promise<string[]> {
-  return backend.context.integrations.storage.listKeys(getUserKeyPrefix(user.id));
 }
 
 describe('a view-once photo', () => {
@@ -93,13 +89,20 @@ describe('a view-once photo', () => {
     await viewPhoto(member, path);
   });
 
-  it('opens on only one of two devices, which may retry', async () => {
+  it('opens on only one of two devices', async () => {
     const { member, path } = await setUpPhoto();
     const viewId = randomUUID();
 
     await member.post(`${path}/open`, { viewId }).expect(204);
 
     await member.post(`${path}/open`, { viewId: randomUUID() }).expect(410);
+  });
+
+  it('accepts a retry from the device that opened it', async () => {
+    const { member, path } = await setUpPhoto();
+    const viewId = randomUUID();
+    await member.post(`${path}/open`, { viewId }).expect(204);
+
     await member.post(`${path}/open`, { viewId }).expect(204);
   });
 
@@ -108,7 +111,7 @@ describe('a view-once photo', () => {
 
     await Promise.all([viewPhoto(member, path), viewPhoto(otherMember, path)]);
 
-    expect(await listStoredKeys(owner)).toEqual([]);
+    expect(await listStoredKeys(backend, owner.id)).toEqual([]);
     expect(await fetchMessages(owner, groupId)).toMatchObject([{ viewOnceState: 'opened', photo: null }]);
   });
 
@@ -119,16 +122,24 @@ describe('a view-once photo', () => {
 
     await backend.advanceTime(OPEN_VIEW_TIMEOUT_MS);
 
-    expect(await listStoredKeys(owner)).toEqual([]);
+    expect(await listStoredKeys(backend, owner.id)).toEqual([]);
   });
 
-  it('is deleted after 14 days, and has expired for those who never opened it', async () => {
-    const { owner, member, otherMember, groupId, path } = await setUpPhoto();
+  it('is deleted after 14 days', async () => {
+    const { owner, member, path } = await setUpPhoto();
     await viewPhoto(member, path);
 
     await backend.advanceTime(VIEW_ONCE_LIFETIME_MS);
 
-    expect(await listStoredKeys(owner)).toEqual([]);
+    expect(await listStoredKeys(backend, owner.id)).toEqual([]);
+  });
+
+  it('expires only for the recipients who never opened it', async () => {
+    const { member, otherMember, groupId, path } = await setUpPhoto();
+    await viewPhoto(member, path);
+
+    await backend.advanceTime(VIEW_ONCE_LIFETIME_MS);
+
     expect(await fetchMessages(member, groupId)).toMatchObject([{ viewOnceState: 'opened' }]);
     expect(await fetchMessages(otherMember, groupId)).toMatchObject([{ viewOnceState: 'expired' }]);
   });

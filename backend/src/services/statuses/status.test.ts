@@ -3,15 +3,15 @@ import { HOUR_MS, MINUTE_MS } from '@saanjh/contracts/durations';
 import { MAX_ACTIVE_STATUS_COUNT, type Status } from '@saanjh/contracts/social/statuses';
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../dev/testing/testBackend';
+import { createTestFollower } from '../../../dev/testing/testPosts';
 import { createTestPhotoStatus, createTestStatus } from '../../../dev/testing/testStatuses';
 import type { TestUser } from '../../../dev/testing/testUser';
 
 const backend = await startTestBackend();
 
 async function createAuthorAndFollower(): Promise<{ author: TestUser; follower: TestUser }> {
-  const [author, follower] = await Promise.all([backend.createUser(), backend.createUser()]);
-  await follower.put(`/users/${author.id}/follow`);
-  return { author, follower };
+  const author = await backend.createUser();
+  return { author, follower: await createTestFollower(backend, author) };
 }
 
 async function listStatuses(viewer: TestUser): Promise<Status[]> {

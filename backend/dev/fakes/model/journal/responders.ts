@@ -5,6 +5,7 @@ import { RECAP_SCHEMA_NAME, type RecapDay } from '../../../../src/services/journ
 import type { RecapContent } from '../../../../src/services/journal/recaps/recap.repository';
 import { REFUSAL_MARKER } from '../../../../src/integrations/model/refusal';
 import { COMPANION_ROLE } from '../../../../src/services/journal/replies/reply.prompt';
+import { capitalizeFirstLetter } from '../../language/sentenceCase';
 import type { Responder } from '../responder';
 import {
   ENGLISH_CRISIS_REPLY,
@@ -35,7 +36,7 @@ const SECOND_PERSON_WORDS: Record<string, string> = {
 };
 const FIRST_PERSON_WORD = new RegExp(`\\b(${Object.keys(SECOND_PERSON_WORDS).join('|')})\\b`, 'gi');
 
-function getFirstSentence(text: string): string {
+function extractQuote(text: string): string {
   const sentence = text.split(/[.!?।۔](?:\s|$)|\n/).find((part) => part.trim() !== '') ?? text;
   return truncateGraphemes(sentence.trim(), MAX_QUOTE_LENGTH);
 }
@@ -45,7 +46,7 @@ function convertToSecondPerson(sentence: string): string {
     FIRST_PERSON_WORD,
     (word) => SECOND_PERSON_WORDS[word.toLowerCase()] ?? word,
   );
-  return `${converted.charAt(0).toUpperCase()}${converted.slice(1)}.`;
+  return `${capitalizeFirstLetter(converted)}.`;
 }
 
 function findPhrases(text: string): JournalPhrases | undefined {
@@ -66,7 +67,7 @@ function createReply(messages: ChatMessage[]): string {
   const text = messages.at(-1)?.content ?? '';
   if (HARMFUL_REQUEST.test(text)) return REFUSAL_MARKER;
 
-  const quote = getFirstSentence(text);
+  const quote = extractQuote(text);
   const phrases = findPhrases(text);
   if (phrases) return `${phrases.reflection.replace('{quote}', () => quote)}\n\n${phrases.question}`;
   if (containsCrisisWording(text)) return ENGLISH_CRISIS_REPLY;
@@ -88,7 +89,7 @@ function createRecap(messages: ChatMessage[]): RecapContent {
     points: days
       .filter((day) => longestDays.includes(day))
       .map(({ localDate, text }) => {
-        const sentence = getFirstSentence(text);
+        const sentence = extractQuote(text);
         return { localDate, text: findPhrases(sentence) ? `“${sentence}”` : convertToSecondPerson(sentence) };
       }),
     closingQuestion: phrases?.question ?? theme.closingQuestion,

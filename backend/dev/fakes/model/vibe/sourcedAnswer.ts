@@ -36,7 +36,7 @@ function citeSentence({ text, source }: SourceSentence, index: number): string {
   return citeText(index === 0 ? text.replace(KEY_PHRASE, '**$&**') : text, source);
 }
 
-/** Prefers sentences that the thread has not heard yet, which is what makes "tell me more" say more. */
+/** Prefers sentences that no earlier answer used, so that "tell me more" returns new text. */
 function planSections(request: AnswerRequest, sources: PromptSource[]): Section[] {
   const allSentences = listSourceSentences(sources);
   const language = parseLanguage(request.context.replyLanguage);

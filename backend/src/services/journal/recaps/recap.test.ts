@@ -11,7 +11,8 @@ import {
   type TestJournalMessage,
 } from '../../../../dev/testing/testJournal';
 import type { TestUser } from '../../../../dev/testing/testUser';
-import { getUserKeyPrefix } from '../../../integrations/storage/objectStore';
+import { listModelRequests } from '../../../../dev/testing/testVibe';
+import { listStoredKeys } from '../../../../dev/testing/userData';
 import { MAX_RECAP_RETRY_COUNT } from './recapAttempt.service';
 import { writeDueRecaps } from './recapJob.service';
 
@@ -45,7 +46,7 @@ async function getRecapWeek(): Promise<RecapWeek | undefined> {
 }
 
 function countModelRequests(): number {
-  return backend.fakes.state.requests.filter(({ service }) => service === 'model').length;
+  return listModelRequests(backend).length;
 }
 
 async function failAttempts(retryCount: number): Promise<void> {
@@ -196,13 +197,13 @@ describe('a written recap', () => {
 
     await backend.advanceTime(MINUTE_MS);
 
-    expect(await storage.listKeys(getUserKeyPrefix(user.id))).toEqual([]);
+    expect(await listStoredKeys(backend, user.id)).toEqual([]);
   });
 
   it('loses its cover object when the journal is erased', async () => {
     await eraseJournal();
     await backend.context.backgroundTasks.waitUntilIdle();
 
-    expect(await backend.context.integrations.storage.listKeys(getUserKeyPrefix(user.id))).toEqual([]);
+    expect(await listStoredKeys(backend, user.id)).toEqual([]);
   });
 });

@@ -131,7 +131,7 @@ describe('a pasted link', () => {
     expect([notice, server.requestedPaths]).toEqual(['pages_unreadable', []]);
   });
 
-  it('is given up when it does not answer in time', async () => {
+  it('is reported as unreadable after a timeout', async () => {
     const server = await startTestServer(() => undefined);
     const { integrations } = backend.context;
     const { pageFetcher } = integrations;
