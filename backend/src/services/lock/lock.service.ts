@@ -28,11 +28,10 @@ function getRemainingDelayMs({ retryAt }: lockRepository.LockRow, now: Date): nu
 
 function addFailedAttempt(lock: lockRepository.LockRow, now: Date): lockRepository.LockRow {
   const failedAttemptCount = lock.failedAttemptCount + 1;
-  return {
-    ...lock,
-    failedAttemptCount,
-    retryAt: new Date(now.getTime() + getPinRetryDelayMs(failedAttemptCount)),
-  };
+  const delayMs = getPinRetryDelayMs(failedAttemptCount);
+  // A retryAt of `now` would refuse a concurrent attempt that read the clock slightly earlier.
+  const retryAt = delayMs > 0 ? new Date(now.getTime() + delayMs) : null;
+  return { ...lock, failedAttemptCount, retryAt };
 }
 
 export async function getLock(context: Context, userId: string): Promise<AppLock | null> {

@@ -104,6 +104,15 @@ describe('retry delay', () => {
     expect((await findLock(backend.context.db, user.id))?.failedAttemptCount).toBe(UNDELAYED_ATTEMPT_COUNT);
   });
 
+  it('does not apply after one wrong PIN to an attempt with an earlier clock reading', async () => {
+    const user = await createLockedUser(backend);
+    await submitPin(user, WRONG_PIN);
+
+    backend.clock.setCurrentTime(new Date(Date.now() - MINUTE_MS));
+
+    expect((await submitPin(user, TEST_PIN)).isAccepted).toBe(true);
+  });
+
   it('counts a wrong PIN on any route', async () => {
     const user = await createLockedUser(backend);
 
