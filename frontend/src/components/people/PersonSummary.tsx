@@ -22,7 +22,7 @@ export function PersonSummary({
         <Text weight="semibold" numberOfLines={2}>
           {person.displayName}
         </Text>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" maxScale={1.5} style={tw`max-w-full`}>
           {formatHandle(person.handle)}
         </Text>
         {children}

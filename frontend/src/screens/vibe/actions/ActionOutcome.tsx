@@ -66,7 +66,7 @@ function OutcomeRowView({
   const { tw, isLargeText } = useTheme();
 
   return (
-    <View style={isLargeText ? tw`items-end` : tw`flex-row items-center`}>
+    <View style={isLargeText ? tw`items-end` : tw`flex-row items-center gap-2.5`}>
       <View
         style={tw.style(
           'flex-row items-center gap-2.5 ps-4',

@@ -20,7 +20,7 @@ function CandidateChoice({
   recipient,
   ...actionInThread
 }: ActionInThread & { recipient: Recipient }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const selectMutation = useMutation({
     mutationFn: (selectedCandidateId: string) => editAction(actionInThread, { selectedCandidateId }),
@@ -42,10 +42,15 @@ function CandidateChoice({
             aria-checked={isSelected}
             disabled={selectMutation.isPending}
             onPress={() => selectMutation.mutate(candidate.id)}
-            style={tw`outlined flex-row items-center gap-2 rounded-tile px-3 py-2`}
+            style={tw.style(
+              'outlined flex-row items-center gap-2 rounded-tile px-3 py-2',
+              isSelected && 'border-primary',
+            )}
           >
             <PersonSummary person={candidate} />
-            <Icon icon={Circle} color={isSelected ? 'primary' : 'textSecondary'} isFilled={isSelected} />
+            {!isLargeText && (
+              <Icon icon={Circle} color={isSelected ? 'primary' : 'textSecondary'} isFilled={isSelected} />
+            )}
           </Touchable>
         );
       })}

@@ -13,12 +13,12 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
-import { RowsSkeleton } from '../../../components/states/Skeleton';
 import { isolateText } from '../../../i18n/scripts';
 import { openThread } from '../../../services/vibe/currentThread';
 import { deleteThread } from '../../../services/vibe/threadMutations';
 import { useThreadsQuery } from '../../../services/vibe/vibeQueries';
 import { askConfirmation, showMenu } from '../../../store/dialogs';
+import { CardListSkeleton } from '../CardListSkeleton';
 import { RenameThreadSheet } from './RenameThreadSheet';
 import { ThreadRow } from './ThreadRow';
 
@@ -76,7 +76,7 @@ export function HistoryScreen(): ReactNode {
         renderItem={({ item }) => (
           <ThreadRow thread={item} onOpen={resumeThread} onShowOptions={showOptions} />
         )}
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardListSkeleton hasIcons />}
         emptyState={
           <EmptyState
             icon={History}

@@ -12,7 +12,6 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SwitchRow } from '../../../components/layout/SwitchRow';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
-import { RowsSkeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/text/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { getPagedItems } from '../../../services/api/pagedQuery';
@@ -20,6 +19,7 @@ import { updateAccount } from '../../../services/session/account';
 import { clearMemories, useMemoriesQuery } from '../../../services/vibe/memories';
 import { askConfirmation } from '../../../store/dialogs';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { CardListSkeleton } from '../CardListSkeleton';
 import { MemoryRow } from './MemoryRow';
 
 function MemorySwitch(): ReactNode {
@@ -32,7 +32,7 @@ function MemorySwitch(): ReactNode {
   const isOn = switchMutation.isPending ? switchMutation.variables : memoryEnabled;
 
   return (
-    <View style={tw`gap-2`}>
+    <View style={tw`mb-4 gap-2`}>
       <ListGroup>
         <SwitchRow
           icon={Brain}
@@ -65,7 +65,7 @@ function MemoryListHeading(): ReactNode {
   }
 
   return (
-    <View style={tw`mb-1 mt-4 flex-row flex-wrap items-center justify-between`}>
+    <View style={tw`mb-1 flex-row flex-wrap items-center justify-between`}>
       <Text role="heading" variant="section" style={tw`shrink`}>
         {t('vibe.memory.listTitle')}
       </Text>
@@ -99,7 +99,7 @@ export function MemoryScreen(): ReactNode {
             {getPagedItems(memoriesQuery.data).length > 0 && <MemoryListHeading />}
           </>
         }
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             icon={Brain}
