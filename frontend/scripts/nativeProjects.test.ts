@@ -104,6 +104,12 @@ describe.each(LANGUAGE_CODES)('the iOS permission prompts in %s', (language) => 
     expect(findCaptures(strings, /= "(.+)";$/gm).filter((prompt) => !scriptPattern.test(prompt))).toEqual([]);
   });
 
+  it("spell the app's name as the locale file does", () => {
+    const { appName } = JSON.parse(readProjectFile(`src/i18n/locales/${language}.json`)).common;
+
+    expect(findCaptures(strings, /= "(.+)";$/gm).filter((prompt) => !prompt.includes(appName))).toEqual([]);
+  });
+
   it('are in the Xcode project', () => {
     expect(xcodeProject).toContain(`path = ${stringsPath};`);
   });
