@@ -1,10 +1,10 @@
+import { MAX_PHOTO_DIMENSION } from '@saanjh/contracts/media/media';
 import type { LocalPhoto, PhotoPicker } from '../../src/platform/files';
 import { createLandscapePalette } from '../../src/theme/colors';
 import { THEME_TOKENS } from '../../src/theme/themeTokens';
 import { useDeviceSettings } from './fakeDevice';
 import { saveFakeFile } from './fakeFiles';
 
-const MAX_PHOTO_SIDE = 2048;
 const THEMES = Object.values(THEME_TOKENS);
 let drawnPhotoCount = 0;
 
@@ -18,7 +18,7 @@ async function saveCanvas(canvas: OffscreenCanvas): Promise<LocalPhoto> {
 
 async function resizePhoto(file: File): Promise<LocalPhoto> {
   const bitmap = await createImageBitmap(file);
-  const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(bitmap.width, bitmap.height));
   const canvas = new OffscreenCanvas(Math.round(bitmap.width * scale), Math.round(bitmap.height * scale));
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   return saveCanvas(canvas);

@@ -3,22 +3,19 @@ import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateTimeDialog } from './controls/DateTimeDialog';
 import { ListRow } from './layout/ListRow';
 import { SwitchRow } from './layout/SwitchRow';
 import { Text } from './text/Text';
 import { formatTime } from '../i18n/dates';
-import { getPlatform } from '../platform/platformServices';
 import { useToday } from '../services/journal/localDates';
 import { updateReminder, useReminderStore } from '../services/journal/reminder';
 import { ensurePermission } from '../services/permissions';
-import { useTheme } from '../theme/ThemeProvider';
 
 export function ReminderRows(): ReactNode {
-  const { mode } = useTheme();
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { isEnabled, clockTime } = useReminderStore();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const { DateTimePicker } = getPlatform();
   const reminderTime = dayjs(`${useToday()}T${clockTime}`).toDate();
 
   async function toggleReminder(isOn: boolean): Promise<void> {
@@ -51,14 +48,10 @@ export function ReminderRows(): ReactNode {
           onPress={() => setIsPickerVisible(true)}
         />
       )}
-      <DateTimePicker
+      <DateTimeDialog
         isVisible={isPickerVisible}
         mode="time"
         value={reminderTime}
-        isDark={mode === 'dark'}
-        locale={i18n.language}
-        confirmLabel={t('common.done')}
-        cancelLabel={t('common.cancel')}
         onConfirm={confirmTime}
         onCancel={() => setIsPickerVisible(false)}
       />

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@saanjh/contracts/durations';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { getPlatform } from '../platform/platformServices';
@@ -11,6 +12,7 @@ const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 // prettier-ignore
 const MONTH_KEYS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
 const DAYS_PER_WEEK = 7;
+const SECONDS_PER_MINUTE = 60;
 
 function getCurrentDayjs(): dayjs.Dayjs {
   return dayjs(getPlatform().clock.getCurrentTime());
@@ -80,4 +82,16 @@ export function formatElapsedTime(date: DateInput): string {
   if (now.diff(date, 'day') >= DAYS_PER_WEEK) return formatDate(date, 'short');
   const unit = (['day', 'hour', 'minute'] as const).find((candidate) => now.diff(date, candidate) >= 1);
   return unit ? t(`dates.elapsed.${unit}`, { amount: now.diff(date, unit) }) : t('dates.elapsed.now');
+}
+
+/** "0:42". */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.floor(durationMs / SECOND_MS);
+  return `${Math.floor(seconds / SECONDS_PER_MINUTE)}:${String(seconds % SECONDS_PER_MINUTE).padStart(2, '0')}`;
+}
+
+export function getDayPeriod(time: Date): 'morning' | 'afternoon' | 'evening' {
+  const hour = time.getHours();
+  if (hour >= 4 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }

@@ -7,6 +7,7 @@ const SPACING_UNIT = 4;
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16];
 const MAX_TILE_RADIUS = 14;
 const MAX_FIELD_RADIUS = 24;
+const MAX_BUBBLE_TAIL_RADIUS = 6;
 
 // twrnc has no utilities for the start and end edges, which mirror in a right-to-left layout.
 const LOGICAL_PROPERTIES = {
@@ -29,7 +30,7 @@ const LOGICAL_UTILITIES = Object.fromEntries(
 export interface Theme extends ThemeTokens {
   colors: ThemeColors;
   /** `pill` is for chips and round buttons, `tile` for shapes inside a card, `field` for inputs that can grow. */
-  radii: ThemeTokens['radii'] & Record<'pill' | 'tile' | 'field' | 'sheet', number>;
+  radii: ThemeTokens['radii'] & Record<'pill' | 'tile' | 'field' | 'sheet' | 'bubbleTail', number>;
   landscape: LandscapePalette;
   tw: TailwindFn;
 }
@@ -42,6 +43,7 @@ function createTheme(tokens: ThemeTokens): Theme {
     tile: Math.min(tokens.radii.control, MAX_TILE_RADIUS),
     field: Math.min(tokens.radii.avatar, MAX_FIELD_RADIUS),
     sheet: tokens.radii.card * 1.4,
+    bubbleTail: Math.min(tokens.radii.bubble, MAX_BUBBLE_TAIL_RADIUS),
   };
   const tw = create({
     theme: {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../i18n/dates';
 import { getPlatform } from '../../platform/platformServices';
 import { getSuggestedDeliveryTime, LETTER_DELAYS } from '../../services/chat/letterTimes';
-import { useTheme } from '../../theme/ThemeProvider';
 import { ChoiceChips } from '../controls/ChoiceChips';
+import { DateTimeDialog } from '../controls/DateTimeDialog';
 import { ListGroup } from '../layout/ListGroup';
 import { ListRow } from '../layout/ListRow';
 
@@ -16,11 +16,9 @@ interface DeliveryTimeFieldProps {
 }
 
 export function DeliveryTimeField({ deliverAt, onChange }: DeliveryTimeFieldProps): ReactNode {
-  const { mode } = useTheme();
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { DateTimePicker, clock } = getPlatform();
-  const now = clock.getCurrentTime();
+  const now = getPlatform().clock.getCurrentTime();
   const { earliest, latest } = getLetterDeliveryRange(now);
   const suggestions = LETTER_DELAYS.map((delay) => ({
     value: getSuggestedDeliveryTime(now, delay),
@@ -48,16 +46,12 @@ export function DeliveryTimeField({ deliverAt, onChange }: DeliveryTimeFieldProp
         value={deliverAt}
         onChange={onChange}
       />
-      <DateTimePicker
+      <DateTimeDialog
         isVisible={isPickerOpen}
         mode="datetime"
         value={new Date(deliverAt)}
         minimumDate={earliest}
         maximumDate={latest}
-        isDark={mode === 'dark'}
-        locale={i18n.language}
-        confirmLabel={t('common.done')}
-        cancelLabel={t('common.cancel')}
         onConfirm={confirmTime}
         onCancel={() => setIsPickerOpen(false)}
       />

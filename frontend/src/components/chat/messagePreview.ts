@@ -7,8 +7,9 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mail from 'lucide-react-native/icons/mail';
 import Mic from 'lucide-react-native/icons/mic';
+import { formatDuration } from '../../i18n/dates';
 import { isolateText } from '../../i18n/scripts';
-import { formatDuration, formatFirstName, getViewOnceLabel } from './conversationText';
+import { formatFirstName, getViewOnceLabel } from './conversationText';
 
 const MAX_PREVIEW_LENGTH = 80;
 

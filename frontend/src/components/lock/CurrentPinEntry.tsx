@@ -1,17 +1,13 @@
+import { SECOND_MS } from '@saanjh/contracts/durations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../i18n/dates';
 import { PinEntry, type PinEntryProps } from './PinEntry';
 import { useRetryDelaySeconds } from './useRetryDelaySeconds';
-
-const SECONDS_PER_MINUTE = 60;
 
 interface CurrentPinEntryProps extends Pick<PinEntryProps, 'message' | 'banner' | 'extraKey' | 'footer'> {
   checkPin(pin: string): Promise<boolean>;
   onAccepted(pin: string): unknown;
-}
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / SECONDS_PER_MINUTE)}:${String(seconds % SECONDS_PER_MINUTE).padStart(2, '0')}`;
 }
 
 /** Asks for the current PIN, and shows the retry delay after too many wrong ones. */
@@ -30,7 +26,9 @@ export function CurrentPinEntry({ checkPin, onAccepted, ...entryProps }: Current
       {...entryProps}
       title={t('lock.enterPin')}
       blockingMessage={
-        delaySeconds > 0 ? t('lock.retryDelay', { time: formatCountdown(delaySeconds) }) : undefined
+        delaySeconds > 0
+          ? t('lock.retryDelay', { time: formatDuration(delaySeconds * SECOND_MS) })
+          : undefined
       }
       onSubmit={submitPin}
     />

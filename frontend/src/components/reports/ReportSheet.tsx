@@ -5,8 +5,6 @@ import {
   type ReportReason,
 } from '@saanjh/contracts/social/reports';
 import { useMutation } from '@tanstack/react-query';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -14,11 +12,10 @@ import { createId } from '../../services/ids';
 import { sendReport } from '../../services/social/reports';
 import { closeReportSheet, useReportSheetStore, type ReportSubject } from '../../store/reportSheet';
 import { showToast } from '../../store/toasts';
-import { Icon } from '../artwork/Icon';
 import { Button } from '../controls/Button';
 import { FormInput } from '../controls/FormInput';
 import { ListGroup } from '../layout/ListGroup';
-import { ListRow } from '../layout/ListRow';
+import { RadioRow } from '../layout/RadioRow';
 import { Sheet } from '../overlays/Sheet';
 import { InlineNotice } from '../states/InlineNotice';
 import { Text } from '../text/Text';
@@ -62,18 +59,10 @@ function ReportSheet({ targetType, targetId, onSubmit, onFailure }: ReportSubjec
       <Text color="textSecondary">{t('social.report.notice')}</Text>
       <ListGroup>
         {REPORT_REASONS.map((option) => (
-          <ListRow
+          <RadioRow
             key={option}
-            role="radio"
-            aria-checked={option === reason}
+            isSelected={option === reason}
             title={t(`social.report.reasons.${option}`)}
-            trailing={
-              option === reason ? (
-                <Icon icon={CircleCheck} color="primary" />
-              ) : (
-                <Icon icon={Circle} color="textSecondary" />
-              )
-            }
             onPress={() => setReason(option)}
           />
         ))}

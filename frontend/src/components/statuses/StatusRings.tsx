@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
+import { getFirstName } from '../../i18n/names';
 import { useStatusRings } from '../../services/statuses/statusQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Avatar } from '../artwork/Avatar';
@@ -20,7 +21,7 @@ function AuthorRing({ ring: { author, isViewed } }: { ring: StatusRing }): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwn = author.id === useAccount().id;
-  const [firstName = ''] = author.displayName.split(/\s+/);
+  const firstName = getFirstName(author.displayName);
   const label = t(isViewed ? 'social.status.viewedRing' : 'social.status.unviewedRing', {
     name: author.displayName,
   });

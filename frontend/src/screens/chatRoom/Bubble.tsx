@@ -5,8 +5,6 @@ import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { MenuProps } from './messageMenu';
 
-const TAIL_RADIUS = 6;
-
 export interface BubbleProps {
   row: MessageRowData;
   menuProps: MenuProps;
@@ -25,7 +23,7 @@ export function getBubbleColors(row: MessageRowData): Record<'text' | 'secondary
 
 export function Bubble({ row, menuProps, style, ...props }: BubbleProps & TouchableProps): ReactNode {
   const { tw, radii } = useTheme();
-  const tailRadius = Math.min(TAIL_RADIUS, radii.bubble);
+
   return (
     <Touchable
       role={props.onPress ? 'button' : 'article'}
@@ -37,7 +35,9 @@ export function Bubble({ row, menuProps, style, ...props }: BubbleProps & Toucha
           row.state === 'queued' && 'border-surfaceMuted bg-surfaceMuted',
           isFilledBubble(row) && 'border-primary bg-primary',
         ),
-        row.isOwn ? { borderBottomEndRadius: tailRadius } : { borderBottomStartRadius: tailRadius },
+        row.isOwn
+          ? { borderBottomEndRadius: radii.bubbleTail }
+          : { borderBottomStartRadius: radii.bubbleTail },
         style,
       ]}
     />

@@ -4,9 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { HorizontalList } from '../../components/layout/HorizontalList';
 import { DraftPhotoImage } from '../../components/posts/DraftPhotoImage';
 import { getLengthError } from '../../components/posts/lengthError';
 import { MediaLabel } from '../../components/text/MediaLabel';
@@ -23,13 +24,7 @@ export function DraftPhotoStrip(): ReactNode {
   if (photos.length === 0) return null;
   return (
     <View style={tw`gap-2`}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={tw`-mx-4`}
-        contentContainerStyle={tw`gap-2 px-4`}
-      >
+      <HorizontalList>
         {photos.map((photo, photoIndex) => (
           <View key={getDraftPhotoId(photo)}>
             <DraftPhotoImage photo={photo} style={photos.length === 1 ? tw`h-52 w-70` : tw`h-44 w-40`} />
@@ -55,7 +50,7 @@ export function DraftPhotoStrip(): ReactNode {
             />
           </View>
         ))}
-      </ScrollView>
+      </HorizontalList>
       <AltTextSheet
         {...altTextSheet}
         onClose={() => setAltTextSheet({ ...altTextSheet, isVisible: false })}

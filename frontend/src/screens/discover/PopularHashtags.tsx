@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { HorizontalList } from '../../components/layout/HorizontalList';
 import { formatHashtag } from '../../i18n/scripts';
 import { pushScreen } from '../../navigation/pushScreen';
 import { usePopularHashtags } from '../../services/search/searchQueries';
@@ -10,13 +10,7 @@ export function PopularHashtags(): ReactNode {
   const { tw } = useTheme();
   const hashtags = usePopularHashtags();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={tw`-mx-2.5`}
-      contentContainerStyle={tw`gap-2 px-4`}
-    >
+    <HorizontalList style={tw`-mx-2.5`}>
       {hashtags.map(({ name }) => (
         <Button
           key={name}
@@ -26,6 +20,6 @@ export function PopularHashtags(): ReactNode {
           onPress={() => pushScreen('Hashtag', { hashtag: name })}
         />
       ))}
-    </ScrollView>
+    </HorizontalList>
   );
 }

@@ -1,8 +1,9 @@
 import { STORY_TRADITIONS } from '@saanjh/contracts/studio/stories';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { ChoiceCard } from '../../components/controls/ChoiceCard';
+import { HorizontalList } from '../../components/layout/HorizontalList';
 import { Text } from '../../components/text/Text';
 import type { StorySceneName } from '../../theme/storyPalettes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -22,14 +23,10 @@ export const TraditionPicker = memo(function TraditionPicker({
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
+    <HorizontalList
       role="radiogroup"
       aria-label={t('studio.form.tradition')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={tw`-mx-4`}
-      contentContainerStyle={tw`gap-2.5 px-4`}
+      contentContainerStyle={tw`gap-2.5`}
     >
       {SCENE_NAMES.map((sceneName) => (
         <ChoiceCard
@@ -46,6 +43,6 @@ export const TraditionPicker = memo(function TraditionPicker({
           </Text>
         </ChoiceCard>
       ))}
-    </ScrollView>
+    </HorizontalList>
   );
 });

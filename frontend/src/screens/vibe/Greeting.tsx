@@ -10,25 +10,21 @@ import { AssistantIndicator } from '../../components/artwork/AssistantIndicator'
 import { IconTile } from '../../components/artwork/IconTile';
 import { Button } from '../../components/controls/Button';
 import { Touchable } from '../../components/controls/Touchable';
+import { HorizontalList } from '../../components/layout/HorizontalList';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Text } from '../../components/text/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { getDayPeriod } from '../../i18n/dates';
+import { getFirstName } from '../../i18n/names';
 import { isolateText } from '../../i18n/scripts';
 import { insertStarter, STARTER_NAMES, type StarterName } from '../../services/vibe/questionDraft';
 import { askQuestion } from '../../services/vibe/questions';
 import { useTimeValue } from '../../store/currentTime';
 import { useTheme } from '../../theme/ThemeProvider';
-import { HorizontalList } from './HorizontalList';
 
 const STARTER_ICONS = { lookUp: Globe, post: PencilLine, letter: Mail, story: ScrollText };
 const SUN_HEIGHT_RANGE = { minHeight: 72, maxHeight: 168 };
 const SUGGESTION_NAMES = ['sleep', 'travel', 'festival', 'running', 'money'] as const;
-
-function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
-  const hour = now.getHours();
-  if (hour >= 4 && hour < 12) return 'morning';
-  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
-}
 
 /** Takes the height that the text leaves, so that the suggestions stay on screen in a longer language. */
 function GreetingSun(): ReactNode {
@@ -70,7 +66,7 @@ export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dayPeriod = useTimeValue(getDayPeriod);
-  const [firstName = ''] = useAccount().displayName.split(/\s/);
+  const firstName = getFirstName(useAccount().displayName);
 
   function selectStarter(name: StarterName): void {
     insertStarter(name);

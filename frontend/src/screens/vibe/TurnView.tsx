@@ -8,8 +8,6 @@ import type { Turn } from '../../services/vibe/turns';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AnswerView } from './AnswerView';
 
-const BUBBLE_TAIL_RADIUS = 6;
-
 export const TurnView = memo(function TurnView({
   isLatest,
   ...turn
@@ -25,7 +23,7 @@ export const TurnView = memo(function TurnView({
         text={question.content}
         style={[
           tw`max-w-[85%] self-end rounded-bubble bg-surfaceMuted px-3.5 py-2.5`,
-          { borderBottomEndRadius: Math.min(radii.bubble, BUBBLE_TAIL_RADIUS) },
+          { borderBottomEndRadius: radii.bubbleTail },
         ]}
       />
       {answer ? (

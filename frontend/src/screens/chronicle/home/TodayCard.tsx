@@ -10,7 +10,8 @@ import { SvgBackground } from '../../../components/artwork/SvgBackground';
 import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/text/Text';
 import { useAccount } from '../../../hooks/useAccount';
-import { formatDateWithWeekday } from '../../../i18n/dates';
+import { formatDateWithWeekday, getDayPeriod } from '../../../i18n/dates';
+import { getFirstName } from '../../../i18n/names';
 import { isolateText } from '../../../i18n/scripts';
 import { CHECK_IN_DRAFT_NAME, saveMood } from '../../../services/journal/journalActions';
 import { useJournalStore } from '../../../services/journal/journalStore';
@@ -20,12 +21,6 @@ import { useTimeValue } from '../../../store/currentTime';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MoodPicker } from '../MoodPicker';
 import { PrivateLabel } from '../PrivateLabel';
-
-const MORNING_HOURS = { first: 4, last: 11 };
-
-function isMorning(time: Date): boolean {
-  return time.getHours() >= MORNING_HOURS.first && time.getHours() <= MORNING_HOURS.last;
-}
 
 /** The theme's motif and a glow in one corner, fading into the card so that text lies on a plain surface. */
 function CornerArtwork(): ReactNode {
@@ -53,11 +48,11 @@ export function TodayCard(): ReactNode {
   const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [firstName = ''] = useAccount().displayName.split(' ');
+  const firstName = getFirstName(useAccount().displayName);
   const today = useToday();
   const entry = useJournalStore((journal) => journal.entriesByDate.get(today));
   const hasDraft = useDraftStore((drafts) => drafts[CHECK_IN_DRAFT_NAME] !== undefined);
-  const greetingKey = useTimeValue(isMorning) ? 'morningGreeting' : 'greeting';
+  const greetingKey = useTimeValue(getDayPeriod) === 'morning' ? 'morningGreeting' : 'greeting';
   const hasWritten = entry !== undefined && hasMessages(entry);
 
   function openCheckIn(): void {

@@ -2,8 +2,6 @@ import { hasMessages } from '@saanjh/contracts/journal/entries';
 import { useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Braces from 'lucide-react-native/icons/braces';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -11,11 +9,10 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/artwork/Icon';
 import { IconTile } from '../../../components/artwork/IconTile';
 import { Button } from '../../../components/controls/Button';
 import { ListGroup } from '../../../components/layout/ListGroup';
-import { ListRow } from '../../../components/layout/ListRow';
+import { RadioRow } from '../../../components/layout/RadioRow';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -79,20 +76,12 @@ function ExportForm(): ReactNode {
       />
       <ListGroup title={t('journal.export.format')}>
         {FORMAT_ICONS.map(([format, icon]) => (
-          <ListRow
+          <RadioRow
             key={format}
-            role="radio"
-            aria-checked={format === selectedFormat}
+            isSelected={format === selectedFormat}
             icon={icon}
             title={t(`journal.export.${format}`)}
             subtitle={t(`journal.export.${format}Description`)}
-            trailing={
-              format === selectedFormat ? (
-                <Icon icon={CircleCheck} size={24} color="primary" />
-              ) : (
-                <Icon icon={Circle} size={24} color="textSecondary" />
-              )
-            }
             onPress={() => setSelectedFormat(format)}
           />
         ))}

@@ -2,10 +2,10 @@ import type { Source } from '@saanjh/contracts/vibe/sources';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HorizontalList } from '../../../components/layout/HorizontalList';
 import { Text } from '../../../components/text/Text';
 import { getSourceTitle } from '../../../services/vibe/sources';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { HorizontalList } from '../HorizontalList';
 import { SourceLink } from './SourceLink';
 import { SourceNumber } from './SourceNumber';
 

@@ -3,12 +3,12 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/artwork/Icon';
+import { HorizontalList } from '../../../components/layout/HorizontalList';
 import { Text } from '../../../components/text/Text';
 import { createImageSource } from '../../../services/imageSources';
 import type { MarkdownImage } from '../../../services/markdown/markdownTypes';
 import { FADE_DURATION_MS } from '../../../theme/motion';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { HorizontalList } from '../HorizontalList';
 import { AnswerSourcesContext } from './answerSourcesContext';
 import { SourceLink } from './SourceLink';
 
