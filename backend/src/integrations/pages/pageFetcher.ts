@@ -8,6 +8,8 @@ const PAGE_TYPES = ['text/html', 'application/xhtml+xml', 'text/plain'];
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 const MAX_PARSER_THREAD_COUNT = 3;
 const PARSER_HEAP_LIMIT_MB = 512;
+// Smaller than V8's default, which each thread would keep resident after one large page.
+const PARSER_YOUNG_GENERATION_MB = 12;
 
 /** A paragraph, list item or table row, with the heading above it. */
 export interface PageBlock {
@@ -49,7 +51,10 @@ function getParserPool(): Piscina<ParseRequest, Article> {
     minThreads: 1,
     maxThreads: MAX_PARSER_THREAD_COUNT,
     idleTimeout: 5 * MINUTE_MS,
-    resourceLimits: { maxOldGenerationSizeMb: PARSER_HEAP_LIMIT_MB },
+    resourceLimits: {
+      maxOldGenerationSizeMb: PARSER_HEAP_LIMIT_MB,
+      maxYoungGenerationSizeMb: PARSER_YOUNG_GENERATION_MB,
+    },
     execArgv: [],
   });
   return parserPool;

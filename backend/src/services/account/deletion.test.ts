@@ -5,6 +5,7 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { TEST_PROVIDER } from '../../../dev/fakes/startFakes';
 import { createCompleteAccount } from '../../../dev/testing/completeAccount';
 import { startTestBackend } from '../../../dev/testing/testBackend';
+import { setUpGroup } from '../../../dev/testing/testChats';
 import { createLockedUser, TEST_PIN, WRONG_PIN } from '../../../dev/testing/testLock';
 import { uploadTestPhoto } from '../../../dev/testing/testMedia';
 import { createTestPost } from '../../../dev/testing/testPosts';
@@ -45,6 +46,13 @@ it('leaves the id of a user of every feature in no table, and none of their file
   await user.delete('/me', { currentPin: TEST_PIN }).expect(204);
 
   expect(await findUserData(backend, user.id)).toEqual(NO_DATA);
+});
+
+it('lets two attempts remove the same account from a group at once', async () => {
+  const { member } = await setUpGroup(backend);
+  const prepareDeletion = () => chatModule.prepareAccountDeletion?.(backend.context, member.id);
+
+  await expect(Promise.all([prepareDeletion(), prepareDeletion()])).resolves.toBeDefined();
 });
 
 it('revokes the tokens of every session', async () => {

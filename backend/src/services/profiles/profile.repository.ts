@@ -66,7 +66,7 @@ export function listFollows(
   const query = selectProfileSummaries(db, viewerId)
     .innerJoin('follows', idColumn, 'users.id')
     .where(ownerColumn, '=', userId)
-    .where(isVisibleTo(viewerId, 'users.id'));
+    .where(isVisibleTo(viewerId, idColumn));
   return selectNewestFirst(query, { timeColumn: 'follows.createdAt', idColumn }, pageQuery);
 }
 
