@@ -92,12 +92,12 @@ test('voice notes and photos', async ({ backend, openPhone }) => {
     await waitForRecording(phone);
     await captureScreen(phone, 'chat-recording-held');
   });
-  await phone.getButton('Hold to record').click();
+  await phone.getButton('Hold to record').tap();
   await waitForRecording(phone);
   await captureScreen(phone, 'chat-recording-hands-free');
-  await phone.getButton('Stop recording').click();
+  await phone.getButton('Stop recording').tap();
   await captureScreen(phone, 'chat-voice-draft');
-  await phone.getButton('Discard').click();
+  await phone.getButton('Discard').tap();
 
   await phone.getButton('Add a photo').click();
   await captureScreen(phone, 'chat-attach-menu');
@@ -175,6 +175,8 @@ for (const [state, injectFault] of [
 
     await phone.openTab('Chats');
     await captureState('chats');
+    await phone.page.getByRole('tab', { name: 'Communities' }).click();
+    await captureState('communities');
     await phone.navigateTo('ChatRoom', { conversationId: user.id });
     await captureState('chat-room');
     await phone.navigateTo('Letters');

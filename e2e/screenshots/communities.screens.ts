@@ -48,7 +48,9 @@ test('new community', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'community-requests-empty');
 
   await phone.getButton('Back').click();
+  await captureScreen(phone, 'community-new');
   await phone.getButton('More options').click();
+  await captureScreen(phone, 'community-menu');
   await phone.getText('Delete community').click();
   await expect(phone.getButton('Delete')).toBeVisible();
   await captureScreen(phone, 'community-delete');

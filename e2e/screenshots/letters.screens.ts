@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@saanjh/contracts/durations';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -39,4 +41,23 @@ test('first letter', async ({ backend, openPhone }) => {
   await phone.getButton('Who is it for?').click();
   await expect(phone.getText('Search by name')).toBeVisible();
   await captureScreen(phone, 'letter-recipient');
+});
+
+test('undeliverable letter', async ({ backend, openPhone }) => {
+  const user = await backend.createUser();
+  const recipient = await backend.createUser({ displayName: 'Lakshminarayanan Venkatasubramanian' });
+  const delayMs = 2 * HOUR_MS;
+  await user.post('/letters', {
+    id: randomUUID(),
+    recipientId: recipient.id,
+    body: 'I hope the new city has been kind to you.',
+    deliverAt: new Date(backend.clock.getCurrentTime().getTime() + delayMs).toISOString(),
+  });
+  await user.put(`/users/${recipient.id}/block`);
+  await backend.advanceTime(delayMs);
+
+  const phone = await openPhone(user);
+  await phone.navigateTo('Letters');
+  await expect(phone.getText('new city')).toBeVisible();
+  await captureScreen(phone, 'letters-undeliverable');
 });

@@ -1,8 +1,10 @@
+import { CancelledError } from '@tanstack/react-query';
 import { createCrashReport } from '../platform/crashReporter';
 import { getPlatform } from '../platform/platformServices';
 import { RequestError } from './api/requestError';
 
-/** Sends a crash report, unless `error` is a failed request, which is expected on a phone. */
+/** Sends a crash report, unless `error` is a failed or cancelled request, which is expected on a phone. */
 export function reportUnexpectedError(error: unknown): void {
-  if (!(error instanceof RequestError)) getPlatform().crashReporter.sendReport(createCrashReport(error));
+  if (error instanceof RequestError || error instanceof CancelledError) return;
+  getPlatform().crashReporter.sendReport(createCrashReport(error));
 }

@@ -12,8 +12,10 @@ export function CommunityCounts({ community }: { community: Community }): ReactN
   const { t } = useTranslation();
   return (
     <View style={tw`max-w-full flex-row flex-wrap gap-x-3`}>
-      <IconText icon={Users}>{t('chat.memberCount', { count: community.memberCount })}</IconText>
-      <IconText icon={MessagesSquare}>
+      <IconText icon={Users} maxScale={1.4}>
+        {t('chat.memberCount', { count: community.memberCount })}
+      </IconText>
+      <IconText icon={MessagesSquare} maxScale={1.4}>
         {t('chat.communities.groupCount', { count: community.groupCount })}
       </IconText>
     </View>

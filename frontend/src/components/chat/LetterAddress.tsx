@@ -18,7 +18,7 @@ export function LetterAddress({
   recipient: UserSummary | null;
   children?: ReactNode;
 }): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const account = useAccount();
 
@@ -31,11 +31,8 @@ export function LetterAddress({
 
   return (
     <View style={tw`flex-1 flex-row items-center gap-3`}>
-      {recipient ? (
-        <Avatar name={recipient.displayName} imageUrl={recipient.avatarUrl} />
-      ) : (
-        <IconTile icon={UserPlus} size={40} />
-      )}
+      {!isLargeText && recipient && <Avatar name={recipient.displayName} imageUrl={recipient.avatarUrl} />}
+      {!isLargeText && !recipient && <IconTile icon={UserPlus} size={40} />}
       <View style={tw`flex-1`}>
         <Text variant="subheadline" maxScale={1.4}>
           {getLabel()}

@@ -7,6 +7,8 @@ import type { MessageRowData, RoomRow } from '../../services/chat/roomRows';
 import { useTimeValue } from '../../store/currentTime';
 import { useTheme } from '../../theme/ThemeProvider';
 
+const MAX_HEADING_SCALE = 1.5;
+
 function DayHeading({ createdAt }: { createdAt: string }): ReactNode {
   const { tw } = useTheme();
   const label = useTimeValue(() => formatRelativeDay(createdAt));
@@ -15,6 +17,7 @@ function DayHeading({ createdAt }: { createdAt: string }): ReactNode {
       role="heading"
       variant="caption"
       weight="semibold"
+      maxScale={MAX_HEADING_SCALE}
       color="textSecondary"
       align="center"
       style={tw`px-4 pb-1.5 pt-3.5`}
@@ -35,6 +38,7 @@ export function HeadingRow({ row }: { row: Exclude<RoomRow, MessageRowData> }): 
         <Text
           variant="caption"
           weight="semibold"
+          maxScale={MAX_HEADING_SCALE}
           color="textSecondary"
           numberOfLines={1}
           style={tw`pe-4 ps-16 pt-1.5`}
@@ -46,7 +50,13 @@ export function HeadingRow({ row }: { row: Exclude<RoomRow, MessageRowData> }): 
       return (
         <View style={tw`flex-row items-center gap-3 px-4 py-2`}>
           <View style={tw`h-px grow bg-primary opacity-30`} />
-          <Text variant="caption" weight="semibold" color="primary" style={tw`shrink`}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            maxScale={MAX_HEADING_SCALE}
+            color="primary"
+            style={tw`shrink`}
+          >
             {t('chat.room.unread')}
           </Text>
           <View style={tw`h-px grow bg-primary opacity-30`} />

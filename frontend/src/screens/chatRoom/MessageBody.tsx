@@ -1,4 +1,5 @@
 import { findTextEntities } from '@saanjh/contracts/posts/textEntities';
+import { isWithinLength } from '@saanjh/contracts/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MemberText } from '../../components/text/MemberText';
@@ -8,7 +9,10 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { getBubbleColors } from './Bubble';
 import { MessageFooter } from './MessageFooter';
 
-/** The text of a message. Its footer shares the line when there is room. */
+// A row that wraps takes the full width, so longer text gets a column, which is only as wide as the text.
+const MAX_INLINE_BODY_LENGTH = 20;
+
+/** The text of a message. A short one shares its line with the footer. */
 export function MessageBody({ row, body }: { row: MessageRowData; body: string }): ReactNode {
   const { tw } = useTheme();
   const colors = getBubbleColors(row);
@@ -19,7 +23,7 @@ export function MessageBody({ row, body }: { row: MessageRowData; body: string }
   }
 
   return (
-    <View style={tw`flex-row flex-wrap items-end gap-x-2.5`}>
+    <View style={isWithinLength(body, MAX_INLINE_BODY_LENGTH) && tw`flex-row flex-wrap items-end gap-x-2.5`}>
       <MemberText text={body} color={colors.text} renderRun={renderLinks} style={tw`shrink`} />
       <MessageFooter row={row} />
     </View>

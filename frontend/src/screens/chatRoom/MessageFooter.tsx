@@ -29,7 +29,7 @@ export function MessageFooter({
   return (
     <View style={[tw`flex-row items-center gap-1`, { marginStart: 'auto' }, style]}>
       {message.outboxItem?.errorCode ? (
-        <Text variant="caption" color="danger">
+        <Text variant="caption" color="danger" maxScale={1.4}>
           {t('chat.message.notSent')}
         </Text>
       ) : (

@@ -39,14 +39,14 @@ function MessageContent(props: BubbleProps): ReactNode {
   if (photo) return <PhotoBubble {...props} photo={photo} />;
   if (voiceNote) {
     return (
-      <Bubble {...props} accessible={false} style={tw`w-64 ps-2 pt-1.5`}>
+      <Bubble {...props} accessible={false} style={tw`w-60 ps-2 pt-1.5`}>
         <VoiceNotePlayer
           voiceNote={voiceNote}
           waveform={waveform}
           isOnPrimary={isFilledBubble(props.row)}
           menuProps={props.menuProps}
+          footer={<MessageFooter row={props.row} />}
         />
-        <MessageFooter row={props.row} style={tw`-mt-1.5`} />
       </Bubble>
     );
   }

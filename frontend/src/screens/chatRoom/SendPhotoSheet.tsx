@@ -1,5 +1,5 @@
 import type { Conversation } from '@saanjh/contracts/chat/conversations';
-import { messageBodySchema } from '@saanjh/contracts/chat/messages';
+import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@saanjh/contracts/chat/messages';
 import { Image } from 'expo-image';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
@@ -11,6 +11,7 @@ import { ListGroup } from '../../components/layout/ListGroup';
 import { SwitchRow } from '../../components/layout/SwitchRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { InlineNotice } from '../../components/states/InlineNotice';
+import { LengthCounter } from '../../components/text/LengthCounter';
 import type { LocalPhoto } from '../../platform/files';
 import { getPlatform } from '../../platform/platformServices';
 import { enqueueMessage } from '../../services/chat/messageOutbox';
@@ -42,13 +43,19 @@ export function SendPhotoSheet({ conversation, photo, onHidden }: SendPhotoSheet
     setOutcome('cancelled');
   }
 
-  const canSend = !outcome && messageBodySchema.optional().safeParse(body).success;
+  const isCaptionValid = messageBodySchema.optional().safeParse(body).success;
   return (
     <Sheet
       isVisible={!outcome}
       onClose={cancelPhoto}
       onHidden={onHidden}
-      footer={<Button label={t('common.send')} isDisabled={!canSend} onPress={sendPhoto} />}
+      footer={
+        <Button
+          label={t('common.send')}
+          isDisabled={outcome !== undefined || !isCaptionValid}
+          onPress={sendPhoto}
+        />
+      }
     >
       <Image
         source={{ uri: getPlatform().files.getUri(photo) }}
@@ -81,6 +88,7 @@ export function SendPhotoSheet({ conversation, photo, onHidden }: SendPhotoSheet
           style={tw`outlined min-h-12 rounded-tile bg-surface px-4`}
         />
       )}
+      {!isCaptionValid && <LengthCounter text={caption} maxGraphemeCount={MAX_MESSAGE_LENGTH} />}
     </Sheet>
   );
 }

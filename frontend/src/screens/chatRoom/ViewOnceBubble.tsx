@@ -11,7 +11,8 @@ import { Bubble, getBubbleColors, type BubbleProps } from './Bubble';
 import { MessageFooter } from './MessageFooter';
 import { useViewOnce } from './ViewOnceProvider';
 
-const MARK_SIZE = 28;
+const UNOPENED_MARK_SIZE = 34;
+const USED_MARK_SIZE = 20;
 
 export function ViewOnceBubble({
   viewOnceState,
@@ -23,36 +24,39 @@ export function ViewOnceBubble({
   const { message, isOwn } = props.row;
   const { text, secondary, accent } = getBubbleColors(props.row);
   const isUnopened = viewOnceState === 'unopened';
+  const markSize = isUnopened ? UNOPENED_MARK_SIZE : USED_MARK_SIZE;
 
   return (
     <Bubble
       {...props}
       onPress={isUnopened && !isOwn ? () => openPhoto(message) : undefined}
-      style={tw`flex-row flex-wrap items-center gap-x-2`}
+      style={tw`flex-row flex-wrap items-end gap-x-3`}
     >
-      <View aria-hidden style={[tw`items-center justify-center`, { width: MARK_SIZE, height: MARK_SIZE }]}>
-        {loadingMessageId === message.id ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <Icon
-            icon={CircleDashed}
-            size={isUnopened ? MARK_SIZE : 22}
-            color={isUnopened ? accent : secondary}
-          />
-        )}
-        {isUnopened && (
-          <Text variant="micro" color={accent} style={tw`absolute`}>
-            1
+      <View style={tw`shrink flex-row items-center gap-2`}>
+        <View aria-hidden style={[tw`items-center justify-center`, { width: markSize, height: markSize }]}>
+          {loadingMessageId === message.id ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : (
+            <Icon icon={CircleDashed} size={markSize} color={isUnopened ? accent : secondary} />
+          )}
+          {isUnopened && (
+            <Text variant="secondary" weight="semibold" maxScale={1} color={accent} style={tw`absolute`}>
+              1
+            </Text>
+          )}
+        </View>
+        <View style={tw`shrink`}>
+          {isUnopened && (
+            <Text weight="semibold" color={text}>
+              {t('media.photo')}
+            </Text>
+          )}
+          <Text variant={isUnopened ? 'secondary' : 'body'} color={secondary}>
+            {getViewOnceLabel(viewOnceState)}
           </Text>
-        )}
+        </View>
       </View>
-      {isUnopened && (
-        <Text weight="semibold" color={text}>
-          {t('media.photo')}
-        </Text>
-      )}
-      <Text color={secondary}>{getViewOnceLabel(viewOnceState)}</Text>
-      <MessageFooter row={props.row} style={tw`self-end ps-1`} />
+      <MessageFooter row={props.row} />
     </Bubble>
   );
 }

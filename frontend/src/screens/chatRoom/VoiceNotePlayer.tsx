@@ -21,6 +21,8 @@ interface VoiceNotePlayerProps {
   waveform: number[];
   isOnPrimary?: boolean;
   menuProps?: MenuProps;
+  /** Shares a second line with the duration, which otherwise follows the waveform. */
+  footer?: ReactNode;
 }
 
 export function VoiceNotePlayer({
@@ -28,6 +30,7 @@ export function VoiceNotePlayer({
   waveform,
   isOnPrimary,
   menuProps,
+  footer,
 }: VoiceNotePlayerProps): ReactNode {
   const { tw, isRightToLeft } = useTheme();
   const { t } = useTranslation();
@@ -52,45 +55,56 @@ export function VoiceNotePlayer({
     void seekVoiceNote(voiceNote, clamp(progress + step, 0, 1));
   }
 
+  const duration = (
+    <Text
+      variant="caption"
+      color={isOnPrimary ? 'onPrimary' : 'textSecondary'}
+      maxScale={1.3}
+      style={tw`min-w-8`}
+    >
+      {formatDuration((hasStarted ? progress : 1) * voiceNote.durationMs)}
+    </Text>
+  );
+
   return (
-    <View style={tw`flex-row items-center gap-2`}>
-      <IconButton
-        {...menuProps}
-        isFilled
-        size={36}
-        icon={isPlaying ? Pause : Play}
-        variant={isOnPrimary ? 'subtle' : 'primary'}
-        label={t(isPlaying ? 'chat.voice.pause' : 'chat.voice.play')}
-        onPress={() => toggleVoiceNote(voiceNote)}
-        style={tw`-me-1`}
-      />
-      <View
-        accessible
-        role="slider"
-        aria-label={t('chat.voice.position')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(progress * 100)}
-        accessibilityActions={SEEK_ACTIONS}
-        onAccessibilityAction={seekByStep}
-        onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderMove={(event) => setDraggedFraction(getTouchFraction(event))}
-        onResponderRelease={finishDrag}
-        onResponderTerminate={() => setDraggedFraction(undefined)}
-        style={tw`h-11 flex-1 flex-row`}
-      >
-        <Waveform levels={waveform} progress={progress} color={isOnPrimary ? 'onPrimary' : 'primary'} />
+    <>
+      <View style={tw`flex-row items-center gap-2`}>
+        <IconButton
+          {...menuProps}
+          isFilled
+          size={36}
+          icon={isPlaying ? Pause : Play}
+          variant={isOnPrimary ? 'subtle' : 'primary'}
+          label={t(isPlaying ? 'chat.voice.pause' : 'chat.voice.play')}
+          onPress={() => toggleVoiceNote(voiceNote)}
+          style={tw`-me-1`}
+        />
+        <View
+          accessible
+          role="slider"
+          aria-label={t('chat.voice.position')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(progress * 100)}
+          accessibilityActions={SEEK_ACTIONS}
+          onAccessibilityAction={seekByStep}
+          onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => true}
+          onResponderMove={(event) => setDraggedFraction(getTouchFraction(event))}
+          onResponderRelease={finishDrag}
+          onResponderTerminate={() => setDraggedFraction(undefined)}
+          style={tw`h-11 flex-1 flex-row`}
+        >
+          <Waveform levels={waveform} progress={progress} color={isOnPrimary ? 'onPrimary' : 'primary'} />
+        </View>
+        {!footer && duration}
       </View>
-      <Text
-        variant="caption"
-        color={isOnPrimary ? 'onPrimary' : 'textSecondary'}
-        align="end"
-        maxScale={1.3}
-        style={tw`min-w-8`}
-      >
-        {formatDuration((hasStarted ? progress : 1) * voiceNote.durationMs)}
-      </Text>
-    </View>
+      {footer && (
+        <View style={tw`-mt-1.5 flex-row flex-wrap items-center gap-x-2 ps-12`}>
+          {duration}
+          {footer}
+        </View>
+      )}
+    </>
   );
 }

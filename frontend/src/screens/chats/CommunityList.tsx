@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { NoMatchState } from '../../components/chat/NoMatchState';
 import { PagedList } from '../../components/layout/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
-import { RowsSkeleton } from '../../components/states/Skeleton';
+import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import { getPagedItems } from '../../services/api/pagedQuery';
 import { useCommunities } from '../../services/chat/communityQueries';
@@ -42,6 +42,14 @@ export function CommunityList({ nameFilter }: { nameFilter: string }): ReactNode
     );
   }
 
+  const skeleton = (
+    <Skeleton style={tw`gap-3 pt-3.5`}>
+      <SkeletonShape style={tw`h-4 w-2/5`} />
+      <SkeletonShape style={tw`h-34 rounded-card`} />
+      <SkeletonShape style={tw`h-34 rounded-card`} />
+      <SkeletonShape style={tw`h-34 rounded-card`} />
+    </Skeleton>
+  );
   const emptyState = (
     <EmptyState
       icon={Users}
@@ -57,7 +65,7 @@ export function CommunityList({ nameFilter }: { nameFilter: string }): ReactNode
       keyExtractor={(row) => (typeof row === 'string' ? row : `${row.id}/${row.status}`)}
       getItemType={(row) => typeof row}
       renderItem={renderRow}
-      skeleton={<RowsSkeleton />}
+      skeleton={skeleton}
       emptyState={nameFilter === '' ? emptyState : <NoMatchState />}
     />
   );

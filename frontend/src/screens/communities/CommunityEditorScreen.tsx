@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { InlineNotice } from '../../components/states/InlineNotice';
+import { IconText } from '../../components/text/IconText';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ScreenProps } from '../../navigation/routes';
@@ -83,7 +84,9 @@ export function CommunityEditorScreen({ route, navigation }: ScreenProps<'Commun
           error={form.errors.description}
           maxGraphemeCount={MAX_COMMUNITY_DESCRIPTION_LENGTH}
         />
-        <InlineNotice tone="primary" icon={Eye} message={t('chat.communities.visibility')} />
+        <IconText icon={Eye} style={tw`shrink-0 gap-2.5`}>
+          {t('chat.communities.visibility')}
+        </IconText>
       </ScrollContent>
     </Screen>
   );

@@ -16,7 +16,7 @@ interface JoinCardProps {
 }
 
 export function JoinCard({ communityId, status }: JoinCardProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const isPending = status === 'pending';
   const requestMutation = useMutation({ mutationFn: isPending ? withdrawJoinRequest : requestToJoin });
@@ -24,7 +24,7 @@ export function JoinCard({ communityId, status }: JoinCardProps): ReactNode {
   return (
     <View style={tw`card gap-4 p-4`}>
       <View style={tw`flex-row items-center gap-3`}>
-        <IconTile icon={isPending ? Hourglass : LockIcon} size={40} />
+        {!isLargeText && <IconTile icon={isPending ? Hourglass : LockIcon} size={40} />}
         <Text aria-live="polite" style={tw`flex-1`}>
           {t(`chat.communities.access.${status}`)}
         </Text>

@@ -38,7 +38,7 @@ function JoinRequestCard({
       <PersonRow
         person={request.user}
         trailing={
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxScale={1.4}>
             {formatElapsedTime(request.statusChangedAt)}
           </Text>
         }

@@ -31,7 +31,7 @@ import { RecipientField } from '../../components/chat/RecipientField';
 const EMPTY_DRAFT: LetterDraft = {};
 
 export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEditor'>): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const letter = route.params?.letter;
   const fixedRecipient = letter?.recipient ?? route.params?.recipient;
@@ -99,7 +99,7 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
         <LetterPaper style={tw`mb-1 grow`}>
           <RecipientField recipient={recipient} isEditable={!fixedRecipient} onChange={changeRecipient} />
           {/* The input scrolls inside the space that is left, which keeps the caret above the keyboard. */}
-          <View style={tw`min-h-36 grow`}>
+          <View style={tw.style('grow', isLargeText ? 'min-h-60' : 'min-h-36')}>
             <TextInput
               multiline
               variant="reading"
@@ -109,7 +109,7 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
               style={tw`absolute inset-0 h-full w-full px-4 py-3`}
             />
           </View>
-          <View style={tw`items-end px-4 pb-2.5`}>
+          <View style={tw`items-end px-4 pb-2.5 pt-1`}>
             <LengthCounter text={body} maxGraphemeCount={MAX_LETTER_LENGTH} />
           </View>
         </LetterPaper>

@@ -40,7 +40,7 @@ export function LetterReaderScreen({ route, navigation }: ScreenProps<'LetterRea
             <View style={tw`gap-5 p-6`}>
               <View style={tw`flex-row items-center justify-between gap-4`}>
                 <View style={tw`shrink`}>
-                  <Text variant="secondary" color="textSecondary">
+                  <Text variant="secondary" color="textSecondary" maxScale={1.3}>
                     {formatWeekday(writtenAt ?? createdAt)}
                   </Text>
                   <Text role="heading" variant="subheadline" maxScale={1.3}>

@@ -41,11 +41,11 @@ export function ScheduledLetterCard({ letter }: { letter: Letter }): ReactNode {
         <View style={tw`flex-row`}>
           <LetterAddress recipient={letter.recipient}>
             {letter.state === 'undeliverable' ? (
-              <IconText icon={CircleAlert} color="danger">
+              <IconText icon={CircleAlert} color="danger" maxScale={1.4}>
                 {t('chat.letters.undeliverable')}
               </IconText>
             ) : (
-              <IconText icon={CalendarClock} color="primary">
+              <IconText icon={CalendarClock} color="primary" maxScale={1.4}>
                 {t('chat.letters.arrives', { date: formatDateTime(letter.deliverAt) })}
               </IconText>
             )}
