@@ -16,7 +16,7 @@ import {
 } from '../support/journal';
 import type { Phone } from '../support/phone';
 
-async function checkInOn(phone: Phone, localDate: string): Promise<void> {
+async function writeCheckIn(phone: Phone, localDate: string): Promise<void> {
   await phone.returnAt(new Date(`${localDate}T20:00:00+05:30`));
   await openCheckIn(phone);
   await sendMessage(phone, 'I walked by the lake.');
@@ -38,10 +38,10 @@ test('acceptance 2: three days in a row show 3, and a check-in after a missed da
 }) => {
   const phone = await openPhone(await createJournalUser(backend));
 
-  for (const localDate of ['2025-01-04', '2025-01-05', '2025-01-06']) await checkInOn(phone, localDate);
+  for (const localDate of ['2025-01-04', '2025-01-05', '2025-01-06']) await writeCheckIn(phone, localDate);
   await expect(phone.getButton('Streak: 3 days')).toBeVisible();
 
-  await checkInOn(phone, '2025-01-08');
+  await writeCheckIn(phone, '2025-01-08');
   await expect(phone.getButton('Streak: 1 day')).toBeVisible();
 });
 
@@ -52,7 +52,7 @@ test('acceptance 3: a recap with a cover appears at 06:00 on Sunday, for its own
   const [user, otherUser] = await Promise.all([createJournalUser(backend), backend.createUser()]);
   backend.clock.setCurrentTime(new Date('2025-01-08T20:00:00+05:30'));
   const phone = await openPhone(user);
-  await checkInOn(phone, '2025-01-08');
+  await writeCheckIn(phone, '2025-01-08');
 
   await backend.setCurrentTime(new Date('2025-01-12T06:00:00+05:30'));
 
@@ -218,7 +218,7 @@ test('the daily reminder skips a day that is already written', async ({ backend,
   await phone.page.getByRole('switch', { name: 'Daily reminder' }).click();
   await expect.poll(getNextReminderTime).toBe('2025-01-05T15:30:00.000Z');
 
-  await checkInOn(phone, '2025-01-05');
+  await writeCheckIn(phone, '2025-01-05');
 
   await expect.poll(getNextReminderTime).toBe('2025-01-06T15:30:00.000Z');
 });

@@ -4,7 +4,7 @@ import type { PreviewControls } from '../preview/previewControls';
 
 const SHOWN_ENTRY_COUNT = 2;
 
-/** Stands in for what a phone shows outside the app: notifications, the share sheet and the microphone. */
+/** Emulates what a phone shows outside the app: notifications, the share sheet and the microphone. */
 export function DeviceOutput({ logStore, pressNotification, speakToRecognizer }: PreviewControls): ReactNode {
   const { shownNotifications, sharedFiles, listeningLanguage } = useStore(logStore);
   return (

@@ -9,7 +9,7 @@ import { SwitchRow } from './layout/SwitchRow';
 import { Text } from './text/Text';
 import { formatTime } from '../i18n/dates';
 import { useToday } from '../services/journal/localDates';
-import { updateReminder, useReminderStore } from '../services/journal/reminder';
+import { updateReminderSettings, useReminderStore } from '../services/journal/reminder';
 import { ensurePermission } from '../services/permissions';
 
 export function ReminderRows(): ReactNode {
@@ -19,12 +19,12 @@ export function ReminderRows(): ReactNode {
   const reminderTime = dayjs(`${useToday()}T${clockTime}`).toDate();
 
   async function toggleReminder(isOn: boolean): Promise<void> {
-    updateReminder({ isEnabled: isOn && (await ensurePermission('notifications')) });
+    updateReminderSettings({ isEnabled: isOn && (await ensurePermission('notifications')) });
   }
 
   function confirmTime(time: Date): void {
     setIsPickerVisible(false);
-    updateReminder({ clockTime: dayjs(time).format('HH:mm') });
+    updateReminderSettings({ clockTime: dayjs(time).format('HH:mm') });
   }
 
   return (

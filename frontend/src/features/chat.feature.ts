@@ -9,7 +9,7 @@ import { LetterEditorScreen } from '../screens/letters/LetterEditorScreen';
 import { LetterReaderScreen } from '../screens/letters/LetterReaderScreen';
 import { LettersScreen } from '../screens/letters/LettersScreen';
 import { startChatSync } from '../services/chat/chatEvents';
-import { messageOutboxKind } from '../services/chat/messageOutbox';
+import { MESSAGE_OUTBOX_KIND } from '../services/chat/messageOutbox';
 import { startPushNotifications } from '../services/push/pushNotifications';
 import { combineSubscriptions } from '../services/subscriptions';
 import { MODAL_SCREEN_OPTIONS, type AppFeature } from './appFeature';
@@ -27,6 +27,6 @@ export const chatFeature: AppFeature = {
     CommunityEditor: { component: CommunityEditorScreen, options: MODAL_SCREEN_OPTIONS },
     JoinRequests: { component: JoinRequestsScreen },
   },
-  outboxKinds: [messageOutboxKind],
+  outboxKinds: [MESSAGE_OUTBOX_KIND],
   startSession: ({ userId }) => combineSubscriptions([startChatSync(userId), startPushNotifications()]),
 };

@@ -6,7 +6,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { FADE_DURATION_MS, PULSE_DURATION_MS } from '../theme/motion';
+import { FADE_DURATION_MS, PULSE_HALF_PERIOD_MS } from '../theme/motion';
 
 /** A value that moves slowly between 0 and 1 while `isActive`, and rests at 0 otherwise. */
 export function usePulse(isActive: boolean): SharedValue<number> {
@@ -14,7 +14,7 @@ export function usePulse(isActive: boolean): SharedValue<number> {
   useEffect(() => {
     progress.set(
       isActive
-        ? withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true)
+        ? withRepeat(withTiming(1, { duration: PULSE_HALF_PERIOD_MS }), -1, true)
         : withTiming(0, { duration: FADE_DURATION_MS }),
     );
     return () => cancelAnimation(progress);

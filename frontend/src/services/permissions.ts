@@ -1,9 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import Bell from 'lucide-react-native/icons/bell';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
-import type { PermissionKind } from '../platform/permissions';
+import type { PermissionKind, PermissionStatus } from '../platform/permissions';
 import { getPlatform } from '../platform/platformServices';
 import { askConfirmation } from '../store/dialogs';
 import { queryClient } from './api/queryClient';
@@ -19,6 +20,16 @@ const PERMISSION_ICONS = {
   photos: Images,
   notifications: Bell,
 };
+
+/** Always stale, so that it is read again whenever the app returns from the system settings. */
+export function usePermissionStatus(kind: PermissionKind): PermissionStatus | undefined {
+  return useQuery({
+    queryKey: [...PERMISSIONS_KEY, kind],
+    queryFn: () => getPlatform().permissions.getStatus(kind),
+    networkMode: 'always',
+    staleTime: 0,
+  }).data;
+}
 
 /** Requests the permission. When it is denied, explains why it is needed and offers to open Settings. */
 export async function ensurePermission(kind: PermissionKind): Promise<boolean> {

@@ -3,7 +3,7 @@ import { MOODS } from '@saanjh/contracts/journal/entries';
 import tinycolor from 'tinycolor2';
 import { describe, expect, it } from 'vitest';
 import { AVATAR_TINTS, createThemeColors, mixColors, type ColorName } from './colors';
-import { getMoodColor } from './moodColors';
+import { getMoodTint } from './moodColors';
 import { STATUS_GRADIENTS } from './statusColors';
 import { THEME_TOKENS } from './themeTokens';
 
@@ -51,7 +51,7 @@ describe.each(THEME_IDS)('%s', (themeId) => {
 
   it.each(['subtle', 'medium'] as const)('keeps text at 4.5:1 on each %s mood tint', (strength) => {
     for (const mood of MOODS)
-      expectReadable(colors.text, getMoodColor(tokens, mood, strength), `mood ${mood}`);
+      expectReadable(colors.text, getMoodTint(tokens, mood, strength), `mood ${mood}`);
   });
 });
 

@@ -22,7 +22,7 @@ const DEEP_COLORS: Record<Mood, string> = {
 const MIX_PERCENTAGES = { light: { subtle: 26, medium: 58 }, dark: { subtle: 48, medium: 92 } };
 
 /** Text is readable on `subtle` and `medium`; `solid` is for shapes with no text. */
-export function getMoodColor(
+export function getMoodTint(
   { colors, mode }: ThemeTokens,
   mood: Mood,
   strength: 'subtle' | 'medium' | 'solid',

@@ -1,25 +1,11 @@
-import { handleSchema } from '@saanjh/contracts/account/users';
-import { useQuery } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatHandle } from '../../i18n/scripts';
-import { isHandleAvailable } from '../../services/session/account';
 import { FormInput } from '../controls/FormInput';
 import { getHandleRule, type IdentityValues } from './identityValidation';
-
-/** Undefined until the server has answered for exactly this `handle`. */
-function useHandleAvailability(handle: string, savedHandle: string): boolean | undefined {
-  const debouncedHandle = useDebouncedValue(handle);
-  const { data: isAvailable } = useQuery({
-    queryKey: ['handleAvailability', debouncedHandle],
-    queryFn: ({ signal }) => isHandleAvailable(debouncedHandle, signal),
-    enabled: debouncedHandle !== savedHandle && handleSchema.safeParse(debouncedHandle).success,
-  });
-  return handle === debouncedHandle ? isAvailable : undefined;
-}
+import { useHandleAvailability } from './useHandleAvailability';
 
 /** The name and handle inputs of a Formik form that validates with `validateIdentity`. */
 export function IdentityFields(): ReactNode {

@@ -13,7 +13,7 @@ function PrivateScreen({ children }: { children: ReactNode }): ReactNode {
  * Wraps a whole screen. While the app is locked, `children` are not mounted and the PIN pad takes their place. With
  * or without a lock, they are covered in the app switcher.
  */
-export function LockGate({ children }: { children: ReactNode }): ReactNode {
+function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { lock } = useAccount();
   const unlockedPinId = useLockStore((state) => state.unlockedPinId);
   if (lock && lock.pinId !== unlockedPinId) return <UnlockScreen lock={lock} />;

@@ -22,7 +22,7 @@ const CLOSE_DISTANCE = 110;
 const PAGE_GAP = 16;
 const MIN_BACKDROP_OPACITY = 0.3;
 
-export interface GalleryImage {
+interface GalleryImage {
   source: ImageSource;
   /** Shown until `source` has loaded. */
   placeholder?: ImageSource;

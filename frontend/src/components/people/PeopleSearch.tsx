@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { getPagedItems } from '../../services/api/pagedQuery';
-import { usePeopleSearch } from '../../services/search/searchQueries';
+import { usePeopleSearchQuery } from '../../services/search/searchQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from '../artwork/Icon';
 import { Button } from '../controls/Button';
@@ -50,7 +50,7 @@ export function PeopleSearch({
   const { t } = useTranslation();
   const account = useAccount();
   const [searchText, setSearchText] = useState('');
-  const query = usePeopleSearch(searchText);
+  const query = usePeopleSearchQuery(searchText);
   const people = getPagedItems(query.data).filter(({ id }) => id !== account.id && !excludedIds.includes(id));
 
   return (

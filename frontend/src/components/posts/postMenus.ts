@@ -7,7 +7,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Quote from 'lucide-react-native/icons/quote';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { isolateText } from '../../i18n/scripts';
 import { pushScreen } from '../../navigation/pushScreen';
 import { copyText } from '../../services/clipboard';
@@ -45,7 +45,7 @@ function reportPost(postId: string, onRemove?: RemovalListener): void {
 
 async function confirmPostDeletion(postId: string, onRemove?: RemovalListener): Promise<void> {
   const isConfirmed = await askConfirmation({
-    icon: Trash2,
+    icon: Trash,
     title: t('posts.menu.deleteTitle'),
     message: t('posts.menu.deleteMessage'),
     confirmLabel: t('common.delete'),
@@ -80,7 +80,7 @@ function createFeedbackItems({ id, author }: Post, onRemove?: RemovalListener): 
 export function showPostMenu(post: Post, onRemove?: RemovalListener): void {
   const isOwnPost = post.author.id === getSession().userId;
   const deleteItem = {
-    icon: Trash2,
+    icon: Trash,
     label: t('common.delete'),
     isDestructive: true,
     onSelect: () => confirmPostDeletion(post.id, onRemove).catch(showErrorToast),

@@ -11,7 +11,7 @@ import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ActivityGroup } from '../../services/activity/activityGroups';
-import { useActivityItems } from '../../services/activity/activityQueries';
+import { useActivityItemsQuery } from '../../services/activity/activityQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MemberActivityRow } from './MemberActivityRow';
 import { ModerationActivityRow } from './ModerationActivityRow';
@@ -39,7 +39,7 @@ function ActivityRow({ group, startsSection }: { group: ActivityGroup; startsSec
 
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactNode {
   const { t } = useTranslation();
-  const query = useActivityItems();
+  const query = useActivityItemsQuery();
   const groups = useActivityGroups(query);
   const emptyState = (
     <EmptyState

@@ -13,7 +13,7 @@ import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/api/requestError';
-import { useConversation } from '../../services/chat/conversationQueries';
+import { useConversationQuery } from '../../services/chat/conversationQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DirectChatDetails } from './DirectChatDetails';
 import { GroupDetails } from './GroupDetails';
@@ -40,7 +40,7 @@ function ChatInfo({ conversation }: { conversation: Conversation }): ReactNode {
 
 export function ChatInfoScreen({ route }: ScreenProps<'ChatInfo'>): ReactNode {
   const { t } = useTranslation();
-  const query = useConversation(route.params.conversationId);
+  const query = useConversationQuery(route.params.conversationId);
   return (
     <Screen>
       <ScreenHeader title={t('chat.room.info')} />

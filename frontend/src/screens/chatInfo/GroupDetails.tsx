@@ -25,7 +25,7 @@ import { Text } from '../../components/text/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { getPagedItems } from '../../services/api/pagedQuery';
 import { removeGroupMember, renameGroup, setGroupMemberRole } from '../../services/chat/conversationActions';
-import { useGroupMembers } from '../../services/chat/conversationQueries';
+import { useGroupMembersQuery } from '../../services/chat/conversationQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AddMembersSheet } from './AddMembersSheet';
 import { MuteRow } from './MuteRow';
@@ -37,7 +37,7 @@ export function GroupDetails({ conversation }: { conversation: Conversation }): 
   const account = useAccount();
   const [openSheet, setOpenSheet] = useState<'rename' | 'addMembers'>();
   const { id, name, community, canManage } = conversation;
-  const membersQuery = useGroupMembers(id);
+  const membersQuery = useGroupMembersQuery(id);
   const members = getPagedItems(membersQuery.data);
   const closeSheet = (): void => setOpenSheet(undefined);
   const leaveMutation = useMutation({

@@ -7,7 +7,7 @@ import { Button } from '../../components/controls/Button';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { IconText } from '../../components/text/IconText';
 import { getErrorCodeMessage } from '../../i18n/errorMessages';
-import { messageOutboxKind, type RoomMessage } from '../../services/chat/messageOutbox';
+import { MESSAGE_OUTBOX_KIND, type RoomMessage } from '../../services/chat/messageOutbox';
 import type { MessageRowData } from '../../services/chat/roomRows';
 import { discardItem, retryItem } from '../../services/outbox/outbox';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -66,7 +66,7 @@ function SendFailure({ item }: { item: NonNullable<RoomMessage['outboxItem']> })
         isCompact
         variant="plain"
         label={t('common.discard')}
-        onPress={() => discardItem(messageOutboxKind, item)}
+        onPress={() => discardItem(MESSAGE_OUTBOX_KIND, item)}
       />
       <Button isCompact variant="outlined" label={t('common.retry')} onPress={() => retryItem(item)} />
     </InlineNotice>

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import { getPagedItems } from '../../services/api/pagedQuery';
-import { useCommunities } from '../../services/chat/communityQueries';
+import { useCommunitiesQuery } from '../../services/chat/communityQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CommunityCard } from './CommunityCard';
 
@@ -25,8 +25,8 @@ export function CommunityList({ nameFilter }: { nameFilter: string }): ReactNode
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const joinedQuery = useCommunities('joined', nameFilter);
-  const otherQuery = useCommunities('other', nameFilter);
+  const joinedQuery = useCommunitiesQuery('joined', nameFilter);
+  const otherQuery = useCommunitiesQuery('other', nameFilter);
   const hasAllJoined = joinedQuery.data !== undefined && !joinedQuery.hasNextPage;
   const rows = [
     ...createSection(t('chat.communities.joined'), getPagedItems(joinedQuery.data)),

@@ -10,7 +10,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { getPagedItems } from '../../services/api/pagedQuery';
-import { useConversations } from '../../services/chat/conversationQueries';
+import { useConversationsQuery } from '../../services/chat/conversationQueries';
 import { useIsOnline } from '../../store/deviceStatus';
 import { ConversationRow } from './ConversationRow';
 
@@ -19,7 +19,7 @@ export function ConversationList({ nameFilter }: { nameFilter: string }): ReactN
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   // Offline, the filter applies to the phone's copy of the list.
-  const query = useConversations(isOnline ? nameFilter : '');
+  const query = useConversationsQuery(isOnline ? nameFilter : '');
   const conversations = getPagedItems(query.data).filter(
     (conversation) =>
       isOnline || getConversationTitle(conversation).toLowerCase().includes(nameFilter.toLowerCase()),

@@ -10,7 +10,7 @@ import { Text } from '../../components/text/Text';
 import { formatDateWithWeekday, formatWeekday } from '../../i18n/dates';
 import { useJournalStore } from '../../services/journal/journalStore';
 import { useToday } from '../../services/journal/localDates';
-import { getMoodColor } from '../../theme/moodColors';
+import { getMoodTint } from '../../theme/moodColors';
 import { useTheme } from '../../theme/ThemeProvider';
 
 export function WeekdayLabels({ weekStart }: { weekStart: string }): ReactNode {
@@ -63,7 +63,7 @@ function CalendarCell({ localDate }: { localDate: string }): ReactNode {
             entry && 'bg-border',
             isToday && 'border-2 border-primary',
           ),
-          entry?.mood && { backgroundColor: getMoodColor(theme, entry.mood, 'medium') },
+          entry?.mood && { backgroundColor: getMoodTint(theme, entry.mood, 'medium') },
         ]}
       >
         <Text variant="secondary" weight="semibold" color={entry ? 'text' : emptyDayColor} maxScale={1.3}>

@@ -11,7 +11,7 @@ import { Text } from '../../components/text/Text';
 import { formatDateWithWeekday } from '../../i18n/dates';
 import { createExcerpt } from '../../services/journal/journalSearch';
 import type { LocalEntry } from '../../services/journal/journalWrite';
-import { getMoodColor } from '../../theme/moodColors';
+import { getMoodTint } from '../../theme/moodColors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MOOD_ICONS } from './moodIcons';
 
@@ -48,7 +48,7 @@ export function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNod
         <View
           style={[
             tw`h-8 w-8 items-center justify-center rounded-pill bg-surfaceMuted`,
-            mood && { backgroundColor: getMoodColor(theme, mood, 'medium') },
+            mood && { backgroundColor: getMoodTint(theme, mood, 'medium') },
           ]}
         >
           <Icon icon={mood ? MOOD_ICONS[mood] : NotebookPen} size={17} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -19,7 +19,7 @@ export function FailedWriteNotice({ item }: { item: JournalOutboxItem }): ReactN
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      icon: Trash2,
+      icon: Trash,
       title: t('journal.entry.discardWriteTitle'),
       message: t('journal.entry.discardWriteMessage'),
       confirmLabel: t('common.discard'),

@@ -6,7 +6,7 @@ import { Icon } from '../../components/artwork/Icon';
 import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/text/Text';
 import { getPlatform } from '../../platform/platformServices';
-import { getMoodColor } from '../../theme/moodColors';
+import { getMoodTint } from '../../theme/moodColors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MOOD_ICONS } from './moodIcons';
 
@@ -44,7 +44,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactNode {
                 'shrink grow items-center justify-center rounded-tile py-1.5',
                 isLargeText ? 'min-h-12 min-w-[47%] flex-row gap-2 px-2' : 'min-h-16 min-w-11 gap-1',
               ),
-              { backgroundColor: getMoodColor(theme, mood, isSelected ? 'medium' : 'subtle') },
+              { backgroundColor: getMoodTint(theme, mood, isSelected ? 'medium' : 'subtle') },
             ]}
           >
             <Icon icon={MOOD_ICONS[mood]} size={22} />

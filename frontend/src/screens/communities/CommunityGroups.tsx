@@ -14,7 +14,7 @@ import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import { getPagedItems } from '../../services/api/pagedQuery';
 import { createCommunityGroup, joinCommunityGroup } from '../../services/chat/communityActions';
-import { useCommunityGroups } from '../../services/chat/communityQueries';
+import { useCommunityGroupsQuery } from '../../services/chat/communityQueries';
 import { createId } from '../../services/ids';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -46,7 +46,7 @@ export function CommunityGroups({ community }: { community: Community }): ReactN
   const { tw } = useTheme();
   const { t } = useTranslation();
   const [newGroupId, setNewGroupId] = useState<string>();
-  const query = useCommunityGroups(community.id);
+  const query = useCommunityGroupsQuery(community.id);
   const groups = getPagedItems(query.data);
   const isAdmin = community.role === 'admin';
 

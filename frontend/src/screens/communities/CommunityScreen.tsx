@@ -25,7 +25,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/api/requestError';
 import { removeCommunityMember, setCommunityRole } from '../../services/chat/communityActions';
-import { useCommunity, useCommunityMembers } from '../../services/chat/communityQueries';
+import { useCommunityQuery, useCommunityMembersQuery } from '../../services/chat/communityQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CommunityBanner } from './CommunityBanner';
 import { CommunityGroups } from './CommunityGroups';
@@ -38,7 +38,7 @@ function MemberView({ community }: { community: Community }): ReactNode {
   const account = useAccount();
   const navigation = useNavigation();
   const { id, role, pendingRequestCount } = community;
-  const membersQuery = useCommunityMembers(id, 'approved');
+  const membersQuery = useCommunityMembersQuery(id, 'approved');
 
   function renderMember({ item: member }: { item: CommunityMember }): ReactElement {
     const userId = member.user.id;
@@ -89,7 +89,7 @@ function MemberView({ community }: { community: Community }): ReactNode {
 export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const query = useCommunity(route.params.communityId);
+  const query = useCommunityQuery(route.params.communityId);
   const community = getErrorCode(query.error) === 'not_found' ? undefined : query.data;
 
   const skeleton = (

@@ -16,7 +16,7 @@ import { Text } from '../../components/text/Text';
 import { formatElapsedTime } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { decideJoinRequest } from '../../services/chat/communityActions';
-import { useCommunityMembers } from '../../services/chat/communityQueries';
+import { useCommunityMembersQuery } from '../../services/chat/communityQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 
 function JoinRequestCard({
@@ -67,7 +67,7 @@ function JoinRequestCard({
 export function JoinRequestsScreen({ route }: ScreenProps<'JoinRequests'>): ReactNode {
   const { t } = useTranslation();
   const { communityId } = route.params;
-  const query = useCommunityMembers(communityId, 'pending');
+  const query = useCommunityMembersQuery(communityId, 'pending');
 
   return (
     <Screen>

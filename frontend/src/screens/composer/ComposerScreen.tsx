@@ -1,5 +1,5 @@
 import { FormikProvider } from 'formik';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ import {
   hasDraftContent,
   isAiPhoto,
 } from '../../services/posts/postDraft';
-import { usePost } from '../../services/posts/postQueries';
+import { usePostQuery } from '../../services/posts/postQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ComposerToolbar } from './ComposerToolbar';
 import { DraftPhotoStrip } from './DraftPhotoStrip';
@@ -32,7 +32,7 @@ import { canPublishDraft } from './draftValidation';
 import { useComposerForm } from './useComposerForm';
 
 function QuotePreview({ postId }: { postId: string }): ReactNode {
-  const { data: post, isError } = usePost(postId);
+  const { data: post, isError } = usePostQuery(postId);
   return (post || isError) && <QuotedPost post={post ?? null} />;
 }
 
@@ -55,7 +55,7 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactNode {
       <FormikProvider value={form}>
         <ScreenHeader title={t('posts.composer.title')} isModal>
           {hasDraftContent(form.values) && (
-            <IconButton icon={Trash2} variant="plain" label={t('common.discard')} onPress={discardDraft} />
+            <IconButton icon={Trash} variant="plain" label={t('common.discard')} onPress={discardDraft} />
           )}
           <Button
             isCompact

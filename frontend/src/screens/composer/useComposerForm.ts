@@ -9,7 +9,7 @@ import { getPlatform } from '../../platform/platformServices';
 import {
   deleteDraftFiles,
   EMPTY_POST_DRAFT,
-  getDraftName,
+  getPostDraftName,
   hasDraftContent,
   postDraftSchema,
   type PostDraft,
@@ -26,7 +26,11 @@ export function useComposerForm({
   quotedPostId,
 }: ComposerParams): FormikProps<PostDraft> {
   const navigation = useNavigation();
-  const [savedDraft, setSavedDraft] = useDraft(getDraftName(quotedPostId), postDraftSchema, EMPTY_POST_DRAFT);
+  const [savedDraft, setSavedDraft] = useDraft(
+    getPostDraftName(quotedPostId),
+    postDraftSchema,
+    EMPTY_POST_DRAFT,
+  );
   const requestedDraft: PostDraft = {
     text: initialText,
     photos: initialPhotos.map((source) => ({ source, altText: source.altText })),

@@ -11,7 +11,7 @@ import { Text } from '../../components/text/Text';
 import { useFeedRefresh } from '../../hooks/useFeedRefresh';
 import { useListedPosts } from '../../hooks/useListedPosts';
 import { pushScreen } from '../../navigation/pushScreen';
-import { useForYouFeed } from '../../services/posts/postQueries';
+import { useForYouFeedQuery } from '../../services/posts/postQueries';
 import { refreshPopularHashtags } from '../../services/search/searchQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ForYouTile } from './ForYouTile';
@@ -44,7 +44,7 @@ function renderTile({ item }: ListRenderItemInfo<Post>): ReactElement {
 export function ForYouGrid(): ReactNode {
   const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
-  const feed = useForYouFeed();
+  const feed = useForYouFeedQuery();
   const posts = useListedPosts(feed);
   const listRef = useFeedRefresh(feed);
 

@@ -9,12 +9,12 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { formatHashtag } from '../../i18n/scripts';
 import type { ScreenProps } from '../../navigation/routes';
-import { useHashtagPosts } from '../../services/posts/postQueries';
+import { useHashtagPostsQuery } from '../../services/posts/postQueries';
 
 export function HashtagScreen({ route }: ScreenProps<'Hashtag'>): ReactNode {
   const { t } = useTranslation();
   const { hashtag } = route.params;
-  const query = useHashtagPosts(hashtag);
+  const query = useHashtagPostsQuery(hashtag);
   return (
     <Screen>
       <ScreenHeader title={formatHashtag(hashtag)} />

@@ -9,7 +9,11 @@ import { PostList } from '../../components/posts/PostList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
-import { useHashtagSearch, usePeopleSearch, usePostSearch } from '../../services/search/searchQueries';
+import {
+  useHashtagSearchQuery,
+  usePeopleSearchQuery,
+  usePostSearchQuery,
+} from '../../services/search/searchQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { HashtagRow } from './HashtagRow';
 
@@ -29,7 +33,7 @@ function NoResults(): ReactNode {
 }
 
 function PeopleResults({ searchText }: ResultsProps): ReactNode {
-  const query = usePeopleSearch(searchText);
+  const query = usePeopleSearchQuery(searchText);
   const viewerId = useAccount().id;
   return (
     <PagedList
@@ -45,12 +49,12 @@ function PeopleResults({ searchText }: ResultsProps): ReactNode {
 }
 
 function PostResults({ searchText }: ResultsProps): ReactNode {
-  const query = usePostSearch(searchText);
+  const query = usePostSearchQuery(searchText);
   return <PostList query={query} emptyState={<NoResults />} />;
 }
 
 function HashtagResults({ searchText }: ResultsProps): ReactNode {
-  const query = useHashtagSearch(searchText);
+  const query = useHashtagSearchQuery(searchText);
   return (
     <PagedList
       query={query}

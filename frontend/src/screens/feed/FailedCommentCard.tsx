@@ -6,7 +6,7 @@ import { OutboxStatus } from '../../components/posts/OutboxStatus';
 import { getPostExcerpt } from '../../components/posts/postExcerpt';
 import { PostText } from '../../components/posts/PostText';
 import { IconText } from '../../components/text/IconText';
-import { COMMENT_KIND, type PendingComment } from '../../services/posts/comments';
+import { COMMENT_OUTBOX_KIND, type PendingComment } from '../../services/posts/comments';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** Home shows a refused comment too, because its post may no longer open. */
@@ -19,7 +19,7 @@ export function FailedCommentCard({ item }: { item: PendingComment }): ReactNode
         {t('posts.home.commentFailed')}
       </IconText>
       <PostText text={getPostExcerpt(item.payload.text)} />
-      <OutboxStatus kind={COMMENT_KIND} item={item} />
+      <OutboxStatus kind={COMMENT_OUTBOX_KIND} item={item} />
     </View>
   );
 }

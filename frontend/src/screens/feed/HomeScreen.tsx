@@ -16,8 +16,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useFeedRefresh } from '../../hooks/useFeedRefresh';
 import { useOutboxItems } from '../../services/outbox/outbox';
 import { useFailedComments } from '../../services/posts/comments';
-import { POST_KIND } from '../../services/posts/postOutbox';
-import { useHomeFeed } from '../../services/posts/postQueries';
+import { POST_OUTBOX_KIND } from '../../services/posts/postOutbox';
+import { useHomeFeedQuery } from '../../services/posts/postQueries';
 import { refreshStatuses } from '../../services/statuses/statusQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FailedCommentCard } from './FailedCommentCard';
@@ -26,7 +26,7 @@ import { PendingPostCard } from './PendingPostCard';
 import { useNotificationReminder } from './useNotificationReminder';
 
 function FeedHeader(): ReactNode {
-  const pendingPosts = useOutboxItems(POST_KIND);
+  const pendingPosts = useOutboxItems(POST_OUTBOX_KIND);
   const failedComments = useFailedComments();
   return (
     <>
@@ -45,10 +45,10 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const feed = useHomeFeed();
+  const feed = useHomeFeedQuery();
   const listRef = useFeedRefresh(feed);
   const hasBanner = useNotificationReminder().isDue;
-  const newestPendingPostId = useOutboxItems(POST_KIND).at(-1)?.id;
+  const newestPendingPostId = useOutboxItems(POST_OUTBOX_KIND).at(-1)?.id;
 
   useEffect(() => {
     if (newestPendingPostId) listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -11,7 +11,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { OutboxItem } from '../../services/outbox/outboxItem';
 import { findCachedPost } from '../../services/posts/postCache';
 import { getDraftPhotoId, type PostDraft } from '../../services/posts/postDraft';
-import { POST_KIND } from '../../services/posts/postOutbox';
+import { POST_OUTBOX_KIND } from '../../services/posts/postOutbox';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useFailedPostEditing } from './useFailedPostEditing';
 
@@ -43,7 +43,7 @@ export function PendingPostCard({ item }: { item: OutboxItem<PostDraft> }): Reac
         />
       ))}
       {quotedPost && <QuotedPost post={quotedPost} />}
-      <OutboxStatus kind={POST_KIND} item={item} onEdit={editFailedPost} />
+      <OutboxStatus kind={POST_OUTBOX_KIND} item={item} onEdit={editFailedPost} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { OutboxItem } from '../../services/outbox/outboxItem';
 import {
   deleteDraftFiles,
   EMPTY_POST_DRAFT,
-  getDraftName,
+  getPostDraftName,
   hasDraftContent,
   postDraftSchema,
   type PostDraft,
@@ -15,7 +15,7 @@ import {
 /** Returns a function that reopens a failed post in the composer, without its quote if the original is unavailable. */
 export function useFailedPostEditing(item: OutboxItem<PostDraft>): () => Promise<void> {
   const quotedPostId = item.errorCode === 'post_unavailable' ? null : item.payload.quotedPostId;
-  const draftName = getDraftName(quotedPostId);
+  const draftName = getPostDraftName(quotedPostId);
   const [savedDraft] = useDraft(draftName, postDraftSchema, EMPTY_POST_DRAFT);
 
   return async function editFailedPost() {

@@ -10,14 +10,14 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
-import { useScheduledLetters } from '../../services/chat/letters';
+import { useScheduledLettersQuery } from '../../services/chat/letters';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ScheduledLetterCard } from './ScheduledLetterCard';
 
 export function LettersScreen({ navigation }: ScreenProps<'Letters'>): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const query = useScheduledLetters();
+  const query = useScheduledLettersQuery();
   const writeAction = {
     icon: PenLine,
     label: t('chat.letters.write'),

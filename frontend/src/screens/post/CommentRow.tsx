@@ -2,7 +2,7 @@ import type { Comment } from '@saanjh/contracts/posts/comments';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '../../components/states/InlineNotice';
@@ -27,7 +27,7 @@ export const CommentRow = memo(function CommentRow({
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      icon: Trash2,
+      icon: Trash,
       title: t('posts.detail.deleteTitle'),
       message: t('posts.detail.deleteMessage'),
       confirmLabel: t('common.delete'),
@@ -56,7 +56,7 @@ export const CommentRow = memo(function CommentRow({
           onSelect: reportComment,
         },
         (isOwnComment || postAuthorId === viewerId) && {
-          icon: Trash2,
+          icon: Trash,
           label: t('common.delete'),
           isDestructive: true,
           onSelect: confirmDeletion,

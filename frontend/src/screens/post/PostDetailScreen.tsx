@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { PostRoutes } from '../../navigation/routes/posts';
 import { getErrorCode } from '../../services/api/requestError';
 import { setPostRemoved } from '../../services/posts/postCache';
-import { usePost } from '../../services/posts/postQueries';
+import { usePostQuery } from '../../services/posts/postQueries';
 import { isPostRemoved } from '../../services/posts/postUpdates';
 import { recordPostView } from '../../services/posts/postViews';
 import { CommentInput } from './CommentInput';
@@ -21,7 +21,7 @@ import { PostThread } from './PostThread';
 
 function PostDetailBody({ postId, shouldFocusInput }: PostRoutes['PostDetail']): ReactNode {
   const { t } = useTranslation();
-  const postQuery = usePost(postId);
+  const postQuery = usePostQuery(postId);
   const inputRef = useRef<TextInput>(null);
   const post = postQuery.data && getOriginalPost(postQuery.data);
   const isUnavailable = getErrorCode(postQuery.error) === 'post_unavailable';

@@ -14,7 +14,7 @@ import { CenteredMessage } from '../../components/states/CenteredMessage';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import { useAccount } from '../../hooks/useAccount';
-import { COMMENT_KIND, useComments, usePendingComments } from '../../services/posts/comments';
+import { COMMENT_OUTBOX_KIND, useCommentsQuery, usePendingComments } from '../../services/posts/comments';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CommentLayout } from './CommentLayout';
 import { CommentRow } from './CommentRow';
@@ -28,7 +28,7 @@ export function PostThread({ post, onComment }: { post: Post; onComment(): void 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const comments = useComments(post.id);
+  const comments = useCommentsQuery(post.id);
   const pendingComments = usePendingComments(post.id);
   const newestPendingCommentId = pendingComments.at(-1)?.id;
   const listRef = useRef<FlashListRef<Comment>>(null);
@@ -63,7 +63,7 @@ export function PostThread({ post, onComment }: { post: Post; onComment(): void 
       {pendingComments
         .map((item) => (
           <CommentLayout key={item.id} author={account} text={item.payload.text} createdAt={item.createdAt}>
-            <OutboxStatus kind={COMMENT_KIND} item={item} />
+            <OutboxStatus kind={COMMENT_OUTBOX_KIND} item={item} />
           </CommentLayout>
         ))
         .reverse()}

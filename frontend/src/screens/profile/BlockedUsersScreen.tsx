@@ -8,12 +8,12 @@ import { PersonRow } from '../../components/people/PersonRow';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { RowsSkeleton } from '../../components/states/Skeleton';
-import { useBlockedUsers } from '../../services/social/profileQueries';
+import { useBlockedUsersQuery } from '../../services/social/profileQueries';
 import { UnblockButton } from './UnblockButton';
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useBlockedUsers();
+  const query = useBlockedUsersQuery();
   return (
     <Screen>
       <ScreenHeader title={t('social.block.listTitle')} />

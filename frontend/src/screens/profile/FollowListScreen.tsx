@@ -13,7 +13,7 @@ import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
-import { useFollowList } from '../../services/social/profileQueries';
+import { useFollowListQuery } from '../../services/social/profileQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 
 export function FollowListScreen({ route, navigation }: ScreenProps<'FollowList'>): ReactNode {
@@ -21,7 +21,7 @@ export function FollowListScreen({ route, navigation }: ScreenProps<'FollowList'
   const { tw } = useTheme();
   const { t } = useTranslation();
   const account = useAccount();
-  const query = useFollowList(userId, kind);
+  const query = useFollowListQuery(userId, kind);
   const emptyState = (
     <EmptyState
       icon={Users}

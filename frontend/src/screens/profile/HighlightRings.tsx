@@ -12,7 +12,7 @@ import { StatusRetryButton } from '../../components/statuses/StatusRetryButton';
 import { RingButton } from '../../components/statuses/RingButton';
 import { formatDate } from '../../i18n/dates';
 import { getPagedItems } from '../../services/api/pagedQuery';
-import { useHighlights } from '../../services/statuses/statusQueries';
+import { useHighlightsQuery } from '../../services/statuses/statusQueries';
 import { STATUS_GRADIENTS } from '../../theme/statusColors';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -42,7 +42,7 @@ function HighlightRing({ highlight }: { highlight: Status }): ReactNode {
 
 export function HighlightRings({ userId }: { userId: string }): ReactNode {
   const { tw } = useTheme();
-  const query = useHighlights(userId);
+  const query = useHighlightsQuery(userId);
   const highlights = getPagedItems(query.data);
   if (highlights.length === 0 && !query.isError) return null;
 

@@ -12,7 +12,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { IconText } from '../../components/text/IconText';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useProfilePosts, type ProfileListName } from '../../services/posts/postQueries';
+import { useProfilePostsQuery, type ProfileListName } from '../../services/posts/postQueries';
 import { refreshProfiles } from '../../services/social/profileQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -32,7 +32,7 @@ export function ProfilePosts({ userId, onScroll, children }: ProfilePostsProps):
   const navigation = useNavigation();
   const isOwn = userId === useAccount().id;
   const [listName, setListName] = useState<ProfileListName>('posts');
-  const query = useProfilePosts(userId, listName);
+  const query = useProfilePostsQuery(userId, listName);
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch({ throwOnError: true }), refreshProfiles()]),
   );

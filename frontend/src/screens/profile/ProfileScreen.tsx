@@ -8,7 +8,7 @@ import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { isolateText } from '../../i18n/scripts';
 import type { ScreenProps } from '../../navigation/routes';
-import { isProfileUnavailable, useProfile } from '../../services/social/profileQueries';
+import { isProfileUnavailable, useProfileQuery } from '../../services/social/profileQueries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FollowCounts } from './FollowCounts';
 import { HighlightRings } from './HighlightRings';
@@ -51,7 +51,7 @@ function LoadedProfile({ profile, hasCounts }: { profile: Profile; hasCounts: bo
 }
 
 export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
-  const query = useProfile(route.params.userId);
+  const query = useProfileQuery(route.params.userId);
   const profile = query.data;
   if (!profile || isProfileUnavailable(query.error)) return <ProfileFallback query={query} />;
 

@@ -22,8 +22,7 @@ import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
-import { getPlatform } from '../../platform/platformServices';
-import { ensurePermission, PERMISSIONS_KEY } from '../../services/permissions';
+import { ensurePermission, usePermissionStatus } from '../../services/permissions';
 import { PUSH_SETTINGS_QUERY, usePushSettingsEditor } from '../../services/settings/pushSettings';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -38,12 +37,7 @@ const KIND_ICONS = {
 function PermissionSummary(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { data: status } = useQuery({
-    queryKey: [...PERMISSIONS_KEY, 'notifications'],
-    queryFn: () => getPlatform().permissions.getStatus('notifications'),
-    networkMode: 'always',
-    staleTime: 0,
-  });
+  const status = usePermissionStatus('notifications');
   if (!status) return null;
   const isGranted = status === 'granted';
   return (

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/controls/IconButton';
@@ -22,7 +22,7 @@ export function SavedStoryScreen({ navigation, route }: ScreenProps<'SavedStory'
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      icon: Trash2,
+      icon: Trash,
       title: t('studio.story.deleteTitle'),
       message: t('studio.story.lossMessage'),
       confirmLabel: t('common.delete'),
@@ -39,7 +39,7 @@ export function SavedStoryScreen({ navigation, route }: ScreenProps<'SavedStory'
           label: t('common.report'),
           onSelect: () => showReportSheet({ targetType: 'story', targetId: id }),
         },
-        { icon: Trash2, label: t('common.delete'), isDestructive: true, onSelect: confirmDeletion },
+        { icon: Trash, label: t('common.delete'), isDestructive: true, onSelect: confirmDeletion },
       ],
     });
   }

@@ -16,7 +16,7 @@ import { MemberText } from '../../components/text/MemberText';
 import { Text } from '../../components/text/Text';
 import { formatRelativeDay } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSavedStories } from '../../services/studio/stories';
+import { useSavedStoriesQuery } from '../../services/studio/stories';
 import { useTheme } from '../../theme/ThemeProvider';
 import { StoryArtwork } from './StoryArtwork';
 
@@ -70,7 +70,7 @@ function LibrarySkeleton(): ReactNode {
 
 export function StoryLibraryScreen({ navigation }: ScreenProps<'StoryLibrary'>): ReactNode {
   const { t } = useTranslation();
-  const storiesQuery = useSavedStories();
+  const storiesQuery = useSavedStoriesQuery();
   return (
     <Screen>
       <ScreenHeader title={t('studio.library.title')} />

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { StoryPrompt } from '@saanjh/contracts/studio/stories';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { saveStory } from '../../services/studio/stories';
 import { useStoryStream, type StoryStream } from '../../services/studio/storyStream';
 import { askConfirmation } from '../../store/dialogs';
@@ -26,7 +26,7 @@ export interface NewStoryState extends StoryStream {
 
 function confirmDiscard(): Promise<boolean> {
   return askConfirmation({
-    icon: Trash2,
+    icon: Trash,
     title: t('studio.story.discardTitle'),
     message: t('studio.story.lossMessage'),
     confirmLabel: t('common.discard'),

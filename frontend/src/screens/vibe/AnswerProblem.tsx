@@ -18,7 +18,7 @@ interface AnswerProblemProps {
   onRetry?(): void;
 }
 
-/** Why an answer is missing, has no sources, or should be doubted. Renders nothing when all is well. */
+/** Why an answer is missing, has no sources, or has an unsupported citation. Otherwise it renders nothing. */
 export function AnswerProblem({ turn, onRetry }: AnswerProblemProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

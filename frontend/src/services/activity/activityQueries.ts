@@ -26,7 +26,7 @@ export function useUnreadActivityCount(): number {
   return useQuery(UNREAD_QUERY).data?.unreadCount ?? 0;
 }
 
-export function useActivityItems(): PagedQuery<ActivityItem> {
+export function useActivityItemsQuery(): PagedQuery<ActivityItem> {
   return usePagedQuery({
     queryKey: ITEMS_KEY,
     url: '/activity',
@@ -37,7 +37,7 @@ export function useActivityItems(): PagedQuery<ActivityItem> {
   });
 }
 
-export function refreshActivity(): Promise<void> {
+function refreshActivity(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ACTIVITY_KEY });
 }
 

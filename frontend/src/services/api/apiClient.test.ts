@@ -33,17 +33,17 @@ beforeEach(() => {
   activateCredentials({ userId: USER_ID, accessToken: 'expired', refreshToken: 'r1' }, onRefreshRejected);
 });
 
-const getGreeting = () => callApi({ url: '/greeting' }, z.object({ text: z.string() }));
+const fetchGreeting = () => callApi({ url: '/greeting' }, z.object({ text: z.string() }));
 
 it('shares one refresh among five concurrent 401 responses', async () => {
-  const results = await Promise.all(Array.from({ length: 5 }, getGreeting));
+  const results = await Promise.all(Array.from({ length: 5 }, fetchGreeting));
 
   expect(results).toEqual(Array(5).fill({ text: 'hello' }));
   expect(handleRefresh).toHaveBeenCalledOnce();
 });
 
 it('stores the rotated tokens in the keychain', async () => {
-  await getGreeting();
+  await fetchGreeting();
 
   expect(await loadCredentials()).toEqual({ userId: USER_ID, accessToken: 'valid', refreshToken: 'r2' });
 });
@@ -53,22 +53,22 @@ it.each([
   ['is a 503', (_request, response) => response.sendStatus(503)],
 ])('stays signed in when the refresh response %s', async (_description, failRefresh) => {
   handleRefresh.mockImplementationOnce(failRefresh);
-  await expect(getGreeting()).rejects.toThrow();
+  await expect(fetchGreeting()).rejects.toThrow();
 
-  expect(await getGreeting()).toEqual({ text: 'hello' });
+  expect(await fetchGreeting()).toEqual({ text: 'hello' });
   expect(onRefreshRejected).not.toHaveBeenCalled();
 });
 
 it('ends the session when the server rejects the refresh token', async () => {
   handleRefresh.mockImplementation((_request, response) => response.sendStatus(401));
 
-  await expect(getGreeting()).rejects.toMatchObject({ status: 401 });
+  await expect(fetchGreeting()).rejects.toMatchObject({ status: 401 });
 
   expect(onRefreshRejected).toHaveBeenCalledOnce();
 });
 
 it('never repeats a request of one account with the token of the next', async () => {
-  const request = getGreeting();
+  const request = fetchGreeting();
   activateCredentials({ userId: 'other', accessToken: 'other', refreshToken: 'other' }, vi.fn());
 
   await expect(request).rejects.toMatchObject({ code: 'unauthorized' });

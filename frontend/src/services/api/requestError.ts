@@ -2,7 +2,7 @@ import { errorResponseSchema, type ErrorCode } from '@saanjh/contracts/errors';
 
 export type AppErrorCode = ErrorCode | 'offline' | 'unreachable' | 'timeout' | 'invalid_response';
 
-const TRANSIENT_STATUSES = [408, 429, 502, 503, 504];
+const RETRYABLE_HTTP_STATUSES = [408, 429, 502, 503, 504];
 
 export class RequestError extends Error {
   /** `status` is undefined when no response arrived. */
@@ -30,6 +30,7 @@ export function getErrorCode(error: unknown): AppErrorCode {
 /** True when the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
   return (
-    error instanceof RequestError && (error.status === undefined || TRANSIENT_STATUSES.includes(error.status))
+    error instanceof RequestError &&
+    (error.status === undefined || RETRYABLE_HTTP_STATUSES.includes(error.status))
   );
 }

@@ -11,7 +11,7 @@ import { refreshQueries } from './refreshQueries';
 
 /** Resolves once the open screens show the change, so that a busy button never returns to its old label. */
 async function changeCommunities(
-  method: 'POST' | 'PUT' | 'DELETE',
+  method: 'post' | 'put' | 'delete',
   path: string,
   data?: object,
 ): Promise<void> {
@@ -21,42 +21,42 @@ async function changeCommunities(
 }
 
 export function createCommunity(community: NewCommunity): Promise<void> {
-  return changeCommunities('POST', '', community);
+  return changeCommunities('post', '', community);
 }
 
 export function editCommunity({ id, ...details }: NewCommunity): Promise<void> {
-  return changeCommunities('PUT', `/${id}`, details);
+  return changeCommunities('put', `/${id}`, details);
 }
 
 export function deleteCommunity(id: string): Promise<void> {
-  return changeCommunities('DELETE', `/${id}`);
+  return changeCommunities('delete', `/${id}`);
 }
 
 export function requestToJoin(id: string): Promise<void> {
-  return changeCommunities('PUT', `/${id}/join-request`);
+  return changeCommunities('put', `/${id}/join-request`);
 }
 
 export function withdrawJoinRequest(id: string): Promise<void> {
-  return changeCommunities('DELETE', `/${id}/join-request`);
+  return changeCommunities('delete', `/${id}/join-request`);
 }
 
 export function decideJoinRequest(id: string, userId: string, status: JoinDecision): Promise<void> {
-  return changeCommunities('PUT', `/${id}/members/${userId}/status`, { status });
+  return changeCommunities('put', `/${id}/members/${userId}/status`, { status });
 }
 
 export function setCommunityRole(id: string, userId: string, role: CommunityRole): Promise<void> {
-  return changeCommunities('PUT', `/${id}/members/${userId}/role`, { role });
+  return changeCommunities('put', `/${id}/members/${userId}/role`, { role });
 }
 
 /** A member who names themselves leaves the community. */
 export function removeCommunityMember(id: string, userId: string): Promise<void> {
-  return changeCommunities('DELETE', `/${id}/members/${userId}`);
+  return changeCommunities('delete', `/${id}/members/${userId}`);
 }
 
 export function createCommunityGroup(id: string, group: NewCommunityGroup): Promise<void> {
-  return changeCommunities('POST', `/${id}/groups`, group);
+  return changeCommunities('post', `/${id}/groups`, group);
 }
 
 export function joinCommunityGroup(id: string, groupId: string): Promise<void> {
-  return changeCommunities('PUT', `/${id}/groups/${groupId}/membership`);
+  return changeCommunities('put', `/${id}/groups/${groupId}/membership`);
 }

@@ -13,7 +13,7 @@ import { callApi } from '../api/apiClient';
 import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 import { CHAT_KEYS } from './chatKeys';
 
-export function useCommunities(scope: CommunityQuery['scope'], query: string): PagedQuery<Community> {
+export function useCommunitiesQuery(scope: CommunityQuery['scope'], query: string): PagedQuery<Community> {
   return usePagedQuery({
     queryKey: [...CHAT_KEYS.communities, scope, query],
     url: '/communities',
@@ -23,7 +23,7 @@ export function useCommunities(scope: CommunityQuery['scope'], query: string): P
   });
 }
 
-export function useCommunity(id: string): UseQueryResult<Community> {
+export function useCommunityQuery(id: string): UseQueryResult<Community> {
   return useQuery({
     queryKey: [...CHAT_KEYS.communities, id],
     queryFn: () => callApi({ url: `/communities/${id}` }, communitySchema),
@@ -32,7 +32,7 @@ export function useCommunity(id: string): UseQueryResult<Community> {
   });
 }
 
-export function useCommunityGroups(id: string): PagedQuery<CommunityGroup> {
+export function useCommunityGroupsQuery(id: string): PagedQuery<CommunityGroup> {
   return usePagedQuery({
     queryKey: [...CHAT_KEYS.communities, id, 'groups'],
     url: `/communities/${id}/groups`,
@@ -42,7 +42,7 @@ export function useCommunityGroups(id: string): PagedQuery<CommunityGroup> {
   });
 }
 
-export function useCommunityMembers(
+export function useCommunityMembersQuery(
   id: string,
   status: CommunityMemberQuery['status'],
 ): PagedQuery<CommunityMember> {

@@ -12,11 +12,16 @@ import { discardItem } from '../outbox/outbox';
 import { CHAT_KEYS } from './chatKeys';
 import { cacheReadPosition, updateConversation } from './conversationCache';
 import { getListedConversations } from './conversationQueries';
-import { discardQueuedMessages, isMessageQueued, messageOutboxKind, type RoomMessage } from './messageOutbox';
+import {
+  discardQueuedMessages,
+  isMessageQueued,
+  MESSAGE_OUTBOX_KIND,
+  type RoomMessage,
+} from './messageOutbox';
 import { refreshQueries } from './refreshQueries';
 
 async function createConversation(data: NewConversation): Promise<Conversation> {
-  const conversation = await callApi({ method: 'POST', url: '/conversations', data }, conversationSchema);
+  const conversation = await callApi({ method: 'post', url: '/conversations', data }, conversationSchema);
   queryClient.setQueryData(CHAT_KEYS.conversation(conversation.id), conversation);
   return conversation;
 }
@@ -44,19 +49,19 @@ export function refreshConversation(id: string): void {
 }
 
 export async function setConversationMuted(id: string, isMuted: boolean): Promise<void> {
-  await callApi({ method: 'PUT', url: `/conversations/${id}/mute`, data: { isMuted } });
+  await callApi({ method: 'put', url: `/conversations/${id}/mute`, data: { isMuted } });
   updateConversation(id, () => ({ isMuted }));
 }
 
 export async function renameGroup(id: string, name: string): Promise<void> {
-  await callApi({ method: 'PATCH', url: `/conversations/${id}`, data: { name } });
+  await callApi({ method: 'patch', url: `/conversations/${id}`, data: { name } });
   updateConversation(id, () => ({ name }));
   refreshQueries(CHAT_KEYS.communities);
 }
 
 export async function addGroupMembers(id: string, people: UserSummary[]): Promise<void> {
   await callApi({
-    method: 'POST',
+    method: 'post',
     url: `/conversations/${id}/members`,
     data: { memberIds: people.map((person) => person.id) },
   });
@@ -68,24 +73,24 @@ export async function setGroupMemberRole(
   userId: string,
   role: AssignableMemberRole,
 ): Promise<void> {
-  await callApi({ method: 'PUT', url: `/conversations/${id}/members/${userId}/role`, data: { role } });
+  await callApi({ method: 'put', url: `/conversations/${id}/members/${userId}/role`, data: { role } });
   refreshConversation(id);
 }
 
 /** A member who names themselves leaves the group. */
 export async function removeGroupMember(id: string, userId: string): Promise<void> {
-  await callApi({ method: 'DELETE', url: `/conversations/${id}/members/${userId}` });
+  await callApi({ method: 'delete', url: `/conversations/${id}/members/${userId}` });
   refreshQueries(CHAT_KEYS.members(id), CHAT_KEYS.lists, CHAT_KEYS.communities);
 }
 
 export async function markConversationRead(id: string, sequenceNumber: number): Promise<void> {
-  await callApi({ method: 'PUT', url: `/conversations/${id}/read-position`, data: { sequenceNumber } });
+  await callApi({ method: 'put', url: `/conversations/${id}/read-position`, data: { sequenceNumber } });
   cacheReadPosition(id, sequenceNumber);
 }
 
 export async function deleteMessage({ id, conversationId, outboxItem }: RoomMessage): Promise<void> {
-  if (outboxItem && isMessageQueued(id)) return discardItem(messageOutboxKind, outboxItem);
-  await callApi({ method: 'DELETE', url: `/messages/${id}` });
+  if (outboxItem && isMessageQueued(id)) return discardItem(MESSAGE_OUTBOX_KIND, outboxItem);
+  await callApi({ method: 'delete', url: `/messages/${id}` });
   refreshConversation(conversationId);
 }
 

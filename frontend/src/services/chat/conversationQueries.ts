@@ -28,7 +28,7 @@ function createListQuery(query: string) {
   });
 }
 
-export function useConversations(query: string): PagedQuery<Conversation> {
+export function useConversationsQuery(query: string): PagedQuery<Conversation> {
   return useInfiniteQuery(createListQuery(query));
 }
 
@@ -45,7 +45,7 @@ export function findListedConversation(id: string): Conversation | undefined {
   return getListedConversations().find((conversation) => conversation.id === id);
 }
 
-export function useConversation(id: string): UseQueryResult<Conversation> {
+export function useConversationQuery(id: string): UseQueryResult<Conversation> {
   return useQuery({
     queryKey: CHAT_KEYS.conversation(id),
     queryFn: () => callApi({ url: `/conversations/${id}` }, conversationSchema),
@@ -64,7 +64,7 @@ export function useUnreadConversationCount(): number {
   return data?.conversationCount ?? 0;
 }
 
-export function useGroupMembers(id: string): PagedQuery<ConversationMember> {
+export function useGroupMembersQuery(id: string): PagedQuery<ConversationMember> {
   return usePagedQuery({
     queryKey: CHAT_KEYS.members(id),
     url: `/conversations/${id}/members`,

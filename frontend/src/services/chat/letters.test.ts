@@ -12,7 +12,7 @@ it('saves text that was edited after a request whose response was lost', async (
   await scheduleLetter({ ...firstAttempt, body: 'Edited' });
 
   expect(callApi).toHaveBeenLastCalledWith({
-    method: 'PUT',
+    method: 'put',
     url: '/letters/letter',
     data: { body: 'Edited', deliverAt },
   });

@@ -10,7 +10,7 @@ export function getLetterDraftName(subjectId = 'new'): string {
   return `letter/${subjectId}`;
 }
 
-export function useScheduledLetters(): PagedQuery<Letter> {
+export function useScheduledLettersQuery(): PagedQuery<Letter> {
   return usePagedQuery({
     queryKey: CHAT_KEYS.letters,
     url: '/letters',
@@ -21,19 +21,19 @@ export function useScheduledLetters(): PagedQuery<Letter> {
 }
 
 export async function editLetter({ id, body, deliverAt }: NewLetter): Promise<void> {
-  await callApi({ method: 'PUT', url: `/letters/${id}`, data: { body, deliverAt } });
+  await callApi({ method: 'put', url: `/letters/${id}`, data: { body, deliverAt } });
   refreshQueries(CHAT_KEYS.letters);
 }
 
 export async function scheduleLetter(data: NewLetter): Promise<void> {
-  const letter = await callApi({ method: 'POST', url: '/letters', data }, letterSchema);
+  const letter = await callApi({ method: 'post', url: '/letters', data }, letterSchema);
   refreshQueries(CHAT_KEYS.letters);
   // After a lost response the server returns the first attempt, which lacks the edits that were made since.
   if (letter.body !== data.body.trim() || letter.deliverAt !== data.deliverAt) await editLetter(data);
 }
 
 export async function cancelLetter(id: string): Promise<void> {
-  await callApi({ method: 'DELETE', url: `/letters/${id}` });
+  await callApi({ method: 'delete', url: `/letters/${id}` });
   saveDraft(getLetterDraftName(id), undefined);
   refreshQueries(CHAT_KEYS.letters);
 }

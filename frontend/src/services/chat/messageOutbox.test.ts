@@ -4,7 +4,7 @@ import { callApi } from '../api/apiClient';
 import { uploadFile } from '../media/uploads';
 import { useOutboxStore } from '../outbox/outboxItem';
 import { unloadOutbox } from '../outbox/outboxStorage';
-import { messageOutboxKind, type RoomMessage } from './messageOutbox';
+import { MESSAGE_OUTBOX_KIND, type RoomMessage } from './messageOutbox';
 
 vi.mock('../api/apiClient');
 vi.mock('../media/uploads');
@@ -31,7 +31,7 @@ it('does not send a photo that was deleted during its upload', async () => {
     return 'media-key';
   });
 
-  await messageOutboxKind.sendItem(PHOTO_ITEM, vi.fn());
+  await MESSAGE_OUTBOX_KIND.sendItem(PHOTO_ITEM, vi.fn());
 
   expect(callApi).not.toHaveBeenCalled();
 });
@@ -39,9 +39,9 @@ it('does not send a photo that was deleted during its upload', async () => {
 it('deletes from the server a message that was deleted during its request', async () => {
   vi.mocked(callApi).mockImplementationOnce(async () => deleteQueuedMessages());
 
-  await messageOutboxKind.sendItem(PHOTO_ITEM, vi.fn());
+  await MESSAGE_OUTBOX_KIND.sendItem(PHOTO_ITEM, vi.fn());
 
-  expect(callApi).toHaveBeenLastCalledWith({ method: 'DELETE', url: '/messages/message' });
+  expect(callApi).toHaveBeenLastCalledWith({ method: 'delete', url: '/messages/message' });
 });
 
 it('keeps a message when the session ends during its request', async () => {
@@ -50,10 +50,10 @@ it('keeps a message when the session ends during its request', async () => {
     unloadOutbox();
   });
 
-  await messageOutboxKind.sendItem(PHOTO_ITEM, vi.fn());
+  await MESSAGE_OUTBOX_KIND.sendItem(PHOTO_ITEM, vi.fn());
 
   expect(callApi).toHaveBeenCalledExactlyOnceWith(
-    expect.objectContaining({ method: 'POST' }),
+    expect.objectContaining({ method: 'post' }),
     expect.anything(),
   );
 });

@@ -69,17 +69,17 @@ function wasDeletedDuringSend(id: string): boolean {
   return useSessionStore.getState().session !== null && !isMessageQueued(id);
 }
 
-export const messageOutboxKind: OutboxKind<OutgoingMessage> = {
+export const MESSAGE_OUTBOX_KIND: OutboxKind<OutgoingMessage> = {
   name: 'chat.message',
   payloadSchema,
   async sendItem({ id, payload: { conversationId, content } }) {
     const data = await createRequestBody(id, content);
     if (wasDeletedDuringSend(id)) return;
     const message = await callApi(
-      { method: 'POST', url: `/conversations/${conversationId}/messages`, data },
+      { method: 'post', url: `/conversations/${conversationId}/messages`, data },
       messageSchema,
     );
-    if (wasDeletedDuringSend(id)) await callApi({ method: 'DELETE', url: `/messages/${id}` });
+    if (wasDeletedDuringSend(id)) await callApi({ method: 'delete', url: `/messages/${id}` });
     else cacheMessage(message, { isUnread: false });
   },
   async releasePayload({ content }) {
@@ -93,7 +93,7 @@ function getQueueName(conversationId: string): string {
 }
 
 export function enqueueMessage(conversationId: string, content: OutgoingContent): void {
-  enqueueItem(messageOutboxKind, {
+  enqueueItem(MESSAGE_OUTBOX_KIND, {
     id: createId(),
     queueName: getQueueName(conversationId),
     payload: { conversationId, content },
@@ -102,8 +102,8 @@ export function enqueueMessage(conversationId: string, content: OutgoingContent)
 
 export function discardQueuedMessages(conversationId: string): void {
   for (const item of getOutboxItems()) {
-    if (isItemOfKind(item, messageOutboxKind) && item.payload.conversationId === conversationId)
-      discardItem(messageOutboxKind, item);
+    if (isItemOfKind(item, MESSAGE_OUTBOX_KIND) && item.payload.conversationId === conversationId)
+      discardItem(MESSAGE_OUTBOX_KIND, item);
   }
 }
 
@@ -146,6 +146,6 @@ function createQueuedMessage(outboxItem: OutboxItem<OutgoingMessage>, sender: Us
 /** The member's unsent messages in a conversation, oldest first. */
 export function useQueuedMessages(conversationId: string): RoomMessage[] {
   const account = useAccount();
-  const items = useOutboxItems(messageOutboxKind, getQueueName(conversationId));
+  const items = useOutboxItems(MESSAGE_OUTBOX_KIND, getQueueName(conversationId));
   return useMemo(() => items.map((item) => createQueuedMessage(item, account)), [items, account]);
 }

@@ -31,7 +31,7 @@ export function createTimeline({ items, nextCursor, revision }: MessagePage, loa
   };
 }
 
-/** Stands in, on screen only, for a timeline that cannot be loaded. */
+/** The fallback for a timeline that cannot be loaded. It is rendered, and never cached. */
 export function createPlaceholderTimeline(lastMessage: Message | null): Timeline {
   const messages = lastMessage ? [lastMessage] : [];
   return {

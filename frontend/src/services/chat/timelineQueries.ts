@@ -66,7 +66,7 @@ function createTimelineQuery(conversationId: string) {
   });
 }
 
-export function useTimeline(conversationId: string): UseQueryResult<Timeline> {
+export function useTimelineQuery(conversationId: string): UseQueryResult<Timeline> {
   return useQuery(createTimelineQuery(conversationId));
 }
 

@@ -42,11 +42,11 @@ export async function downloadViewOncePhoto(message: Message): Promise<ViewOnceP
 
 /** Uses the member's one view. The photo may be shown only after this resolves. */
 export async function claimView({ message: { id, conversationId }, viewId }: ViewOncePhoto): Promise<void> {
-  await callApi({ method: 'POST', url: `/messages/${id}/view-once/open`, data: { viewId } });
+  await callApi({ method: 'post', url: `/messages/${id}/view-once/open`, data: { viewId } });
   refreshConversation(conversationId);
 }
 
 /** If this request fails, the server closes the view after a timeout. */
 export function closeView({ message }: ViewOncePhoto): void {
-  callApi({ method: 'POST', url: `/messages/${message.id}/view-once/close` }).catch(reportUnexpectedError);
+  callApi({ method: 'post', url: `/messages/${message.id}/view-once/close` }).catch(reportUnexpectedError);
 }

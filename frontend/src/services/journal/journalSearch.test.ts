@@ -2,26 +2,26 @@ import type { JournalMessage } from '@saanjh/contracts/journal/entries';
 import { describe, expect, it } from 'vitest';
 import { createExcerpt, searchEntries } from './journalSearch';
 
-function isFound(query: string, text: string, role: JournalMessage['role'] = 'member'): boolean {
+function isSearchMatch(query: string, text: string, role: JournalMessage['role'] = 'member'): boolean {
   const message = { id: 'message', role, text, writtenAt: '', timeZone: 'UTC', editedAt: null };
   return searchEntries([{ localDate: '2025-01-05', mood: null, messages: [message] }], query).length > 0;
 }
 
 describe('searchEntries', () => {
   it('matches words in any order and case', () => {
-    expect(isFound('LAKE walk', 'I walked by the lake.')).toBe(true);
+    expect(isSearchMatch('LAKE walk', 'I walked by the lake.')).toBe(true);
   });
 
   it('requires every word', () => {
-    expect(isFound('lake run', 'I walked by the lake.')).toBe(false);
+    expect(isSearchMatch('lake run', 'I walked by the lake.')).toBe(false);
   });
 
   it('distinguishes vowel signs', () => {
-    expect(isFound('दिल', 'दाल बनी')).toBe(false);
+    expect(isSearchMatch('दिल', 'दाल बनी')).toBe(false);
   });
 
   it('ignores companion replies', () => {
-    expect(isFound('lake', 'You walked by the lake.', 'companion')).toBe(false);
+    expect(isSearchMatch('lake', 'You walked by the lake.', 'companion')).toBe(false);
   });
 });
 

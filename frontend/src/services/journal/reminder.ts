@@ -18,13 +18,13 @@ const ITEM_NAME = 'journal/reminder';
 // A repeating notification cannot skip a day, so each day has its own. iOS keeps at most 64 per app.
 const NOTIFICATION_IDS = Array.from({ length: 14 }, (_, dayOffset) => `journal-reminder-${dayOffset}`);
 
-const reminderSchema = z.object({ isEnabled: z.boolean(), clockTime: z.iso.time({ precision: -1 }) });
-type Reminder = z.infer<typeof reminderSchema>;
+const reminderSettingsSchema = z.object({ isEnabled: z.boolean(), clockTime: z.iso.time({ precision: -1 }) });
+type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
 /** A setting of this phone, not of the account. `clockTime` is `HH:mm`. */
-export const useReminderStore = create<Reminder>(() => ({ isEnabled: false, clockTime: '21:00' }));
+export const useReminderStore = create<ReminderSettings>(() => ({ isEnabled: false, clockTime: '21:00' }));
 
-export function updateReminder(changes: Partial<Reminder>): void {
+export function updateReminderSettings(changes: Partial<ReminderSettings>): void {
   useReminderStore.setState(changes);
   getSession().store.setItem(ITEM_NAME, useReminderStore.getState()).catch(reportUnexpectedError);
 }
@@ -61,7 +61,7 @@ export function startReminders(store: EncryptedStore): Unsubscribe {
   let lastUpdate = store
     .getItem(ITEM_NAME)
     .then(
-      (value) => useReminderStore.setState(reminderSchema.safeParse(value).data ?? {}),
+      (value) => useReminderStore.setState(reminderSettingsSchema.safeParse(value).data ?? {}),
       reportUnexpectedError,
     );
   function queueUpdate(): void {

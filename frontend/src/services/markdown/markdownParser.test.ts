@@ -10,7 +10,7 @@ const REFERENCES = {
   images: [{ reference: 'image:1' }, { reference: 'image:2' }],
 };
 
-function parseComplete(markdown: string): Block[] {
+function parseCompleteText(markdown: string): Block[] {
   return createMarkdownParser(REFERENCES)(markdown, false);
 }
 
@@ -31,7 +31,7 @@ function getCitedIndexes(blocks: Block[]): number[] {
 
 describe('citation markers', () => {
   it('links a marker to its source, at the offset that the server checked', () => {
-    expect(getParagraphSpans(parseComplete('Pongal is in January [1].'))).toContainEqual({
+    expect(getParagraphSpans(parseCompleteText('Pongal is in January [1].'))).toContainEqual({
       type: 'citation',
       sourceIndex: 1,
       markerOffset: 21,
@@ -39,7 +39,7 @@ describe('citation markers', () => {
   });
 
   it('leaves a marker with no source as plain text', () => {
-    expect(getParagraphSpans(parseComplete('It rains [7].'))).toEqual([
+    expect(getParagraphSpans(parseCompleteText('It rains [7].'))).toEqual([
       { type: 'text', text: 'It rains [7].' },
     ]);
   });
@@ -54,7 +54,7 @@ describe('citation markers', () => {
     ['    marks[1]', 'marks[1]', []],
     ['Forged {\uE0000,1}', 'Forged { 0,1}', []],
   ])('shows %j as %j with links to %j', (markdown, expectedText, expectedIndexes) => {
-    const blocks = parseComplete(markdown);
+    const blocks = parseCompleteText(markdown);
 
     expect([getPlainText(blocks), getCitedIndexes(blocks)]).toEqual([expectedText, expectedIndexes]);
   });
@@ -66,7 +66,9 @@ describe('citation markers', () => {
 
 describe('images and links', () => {
   it('drops an image that retrieval did not return', () => {
-    expect(parseComplete('![Secret](https://tracker.example/pixel.png) ![Invented](image:9)')).toEqual([]);
+    expect(parseCompleteText('![Secret](https://tracker.example/pixel.png) ![Invented](image:9)')).toEqual(
+      [],
+    );
   });
 
   it.each([
@@ -79,11 +81,13 @@ describe('images and links', () => {
       { reference: 'image:2', caption: 'River' },
     ];
 
-    expect(parseComplete(markdown)).toEqual([{ type: 'images', images }]);
+    expect(parseCompleteText(markdown)).toEqual([{ type: 'images', images }]);
   });
 
   it('keeps the label of a link and drops its URL', () => {
-    expect(getPlainText(parseComplete('See [the guide](https://invented.example).'))).toBe('See the guide.');
+    expect(getPlainText(parseCompleteText('See [the guide](https://invented.example).'))).toBe(
+      'See the guide.',
+    );
   });
 });
 
@@ -91,7 +95,7 @@ describe('text that resembles syntax', () => {
   it.each(['List<String> is a type', '2 * 3 * 4', 'about ~5 km to ~8 km', 'snake_case_name', '$5 or $$'])(
     'shows %j unchanged',
     (text) => {
-      expect(getPlainText(parseComplete(text))).toBe(text);
+      expect(getPlainText(parseCompleteText(text))).toBe(text);
     },
   );
 });
@@ -159,7 +163,7 @@ describe('a growing text', { timeout: 60_000 }, () => {
 
   it('ends as the blocks of a one-pass parse', () => {
     assertForEveryDocument((markdown) => {
-      expect(parseEveryPrefix(markdown).at(-1)).toEqual(parseComplete(markdown));
+      expect(parseEveryPrefix(markdown).at(-1)).toEqual(parseCompleteText(markdown));
     });
   });
 

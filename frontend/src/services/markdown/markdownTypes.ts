@@ -5,7 +5,7 @@ export interface SpanStyle {
   isCode?: boolean;
 }
 
-export interface TextSpan extends SpanStyle {
+interface TextSpan extends SpanStyle {
   type: 'text';
   text: string;
 }

@@ -18,12 +18,12 @@ function getQueueName(postId: string): string {
   return `comments/${postId}`;
 }
 
-export const COMMENT_KIND: OutboxKind<CommentPayload> = {
+export const COMMENT_OUTBOX_KIND: OutboxKind<CommentPayload> = {
   name: 'comment',
   payloadSchema: commentPayloadSchema,
   async sendItem({ id, payload: { postId, text } }) {
     const comment = await callApi(
-      { method: 'POST', url: `/posts/${postId}/comments`, data: { id, text } },
+      { method: 'post', url: `/posts/${postId}/comments`, data: { id, text } },
       commentSchema,
     );
     prependCachedItem(POST_KEYS.comments(postId), comment);
@@ -32,7 +32,11 @@ export const COMMENT_KIND: OutboxKind<CommentPayload> = {
 };
 
 export function enqueueComment(postId: string, text: string): void {
-  enqueueItem(COMMENT_KIND, { id: createId(), queueName: getQueueName(postId), payload: { postId, text } });
+  enqueueItem(COMMENT_OUTBOX_KIND, {
+    id: createId(),
+    queueName: getQueueName(postId),
+    payload: { postId, text },
+  });
 }
 
 export function removeCachedComment({ id, postId }: Comment): void {
@@ -46,12 +50,12 @@ export function refreshComments(postId: string): void {
 }
 
 export async function deleteComment(comment: Comment): Promise<void> {
-  await callApi({ method: 'DELETE', url: `/comments/${comment.id}` });
+  await callApi({ method: 'delete', url: `/comments/${comment.id}` });
   removeCachedComment(comment);
   refreshPostTotals(comment.postId);
 }
 
-export function useComments(postId: string): PagedQuery<Comment> {
+export function useCommentsQuery(postId: string): PagedQuery<Comment> {
   return usePagedQuery({
     queryKey: POST_KEYS.comments(postId),
     url: `/posts/${postId}/comments`,
@@ -62,9 +66,9 @@ export function useComments(postId: string): PagedQuery<Comment> {
 
 /** The refused comments on every post. */
 export function useFailedComments(): PendingComment[] {
-  return useOutboxItems(COMMENT_KIND).filter((item) => item.errorCode !== null);
+  return useOutboxItems(COMMENT_OUTBOX_KIND).filter((item) => item.errorCode !== null);
 }
 
 export function usePendingComments(postId: string): PendingComment[] {
-  return useOutboxItems(COMMENT_KIND, getQueueName(postId));
+  return useOutboxItems(COMMENT_OUTBOX_KIND, getQueueName(postId));
 }

@@ -4,13 +4,13 @@ import { reportUnexpectedError } from '../errorReports';
 import { setPostRemoved, updatePost } from './postCache';
 
 export async function deletePost(postId: string): Promise<void> {
-  await callApi({ method: 'DELETE', url: `/posts/${postId}` });
+  await callApi({ method: 'delete', url: `/posts/${postId}` });
   setPostRemoved(postId, true);
 }
 
 export async function castVote(postId: string, optionIndex: number): Promise<void> {
   const { poll } = await callApi(
-    { method: 'PUT', url: `/posts/${postId}/vote`, data: { optionIndex } },
+    { method: 'put', url: `/posts/${postId}/vote`, data: { optionIndex } },
     postSchema,
   );
   updatePost(postId, (post) => ({ ...post, poll }));

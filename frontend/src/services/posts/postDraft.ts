@@ -28,7 +28,7 @@ export const EMPTY_POST_DRAFT: PostDraft = {
 };
 
 /** There is one draft for new posts, and one for each quoted post. */
-export function getDraftName(quotedPostId: string | null | undefined): string {
+export function getPostDraftName(quotedPostId: string | null | undefined): string {
   return quotedPostId ? `quote/${quotedPostId}` : 'post';
 }
 

@@ -19,13 +19,13 @@ async function uploadPhotos(photos: DraftPhoto[]): Promise<PhotoAttachment[]> {
   return attachments;
 }
 
-export const POST_KIND: OutboxKind<PostDraft> = {
+export const POST_OUTBOX_KIND: OutboxKind<PostDraft> = {
   name: 'post',
   payloadSchema: postDraftSchema,
   async sendItem({ id, payload }) {
     const content = { ...payload, photos: await uploadPhotos(payload.photos) };
     const newPost: NewPost = { ...content, id, kind: getPostKind(content) };
-    const post = await callApi({ method: 'POST', url: '/posts', data: newPost }, postSchema);
+    const post = await callApi({ method: 'post', url: '/posts', data: newPost }, postSchema);
 
     prependCachedItem(POST_KEYS.home, post);
     prependCachedItem(POST_KEYS.author(post.author.id, 'posts'), post);
@@ -39,7 +39,7 @@ export const POST_KIND: OutboxKind<PostDraft> = {
 };
 
 export function enqueuePost(draft: PostDraft): void {
-  enqueueItem(POST_KIND, {
+  enqueueItem(POST_OUTBOX_KIND, {
     id: createId(),
     queueName: 'posts',
     payload: trimDraft(draft),

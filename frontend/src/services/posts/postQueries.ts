@@ -9,18 +9,18 @@ const PERSISTED_LIST_OPTIONS = { itemSchema: postSchema, meta: { isPersisted: tr
 // Each fetch ranks the feed again, so it never becomes stale by itself: rows must not move under the reader.
 const RANKED_LIST_OPTIONS = { ...PERSISTED_LIST_OPTIONS, staleTime: Infinity };
 
-export function useHomeFeed(): PagedQuery<Post> {
+export function useHomeFeedQuery(): PagedQuery<Post> {
   return usePagedQuery({ ...RANKED_LIST_OPTIONS, queryKey: POST_KEYS.home, url: '/feed' });
 }
 
-export function useForYouFeed(): PagedQuery<Post> {
+export function useForYouFeedQuery(): PagedQuery<Post> {
   return usePagedQuery({ ...RANKED_LIST_OPTIONS, queryKey: POST_KEYS.forYou, url: '/feed/for-you' });
 }
 
 export type ProfileListName = AuthorListName | 'bookmarks';
 
 /** `bookmarks` are always the signed-in member's own. */
-export function useProfilePosts(userId: string, listName: ProfileListName): PagedQuery<Post> {
+export function useProfilePostsQuery(userId: string, listName: ProfileListName): PagedQuery<Post> {
   const source =
     listName === 'bookmarks'
       ? { queryKey: POST_KEYS.bookmarks, url: '/bookmarks' }
@@ -28,7 +28,7 @@ export function useProfilePosts(userId: string, listName: ProfileListName): Page
   return usePagedQuery({ ...PERSISTED_LIST_OPTIONS, ...source });
 }
 
-export function useHashtagPosts(hashtag: string): PagedQuery<Post> {
+export function useHashtagPostsQuery(hashtag: string): PagedQuery<Post> {
   return usePagedQuery({
     queryKey: POST_KEYS.hashtag(hashtag),
     url: `/hashtags/${encodeURIComponent(hashtag)}/posts`,
@@ -37,7 +37,7 @@ export function useHashtagPosts(hashtag: string): PagedQuery<Post> {
 }
 
 /** Starts from a list's copy of the post, when there is one, so that it opens at once and offline. */
-export function usePost(postId: string): UseQueryResult<Post> {
+export function usePostQuery(postId: string): UseQueryResult<Post> {
   return useQuery({
     queryKey: POST_KEYS.detail(postId),
     queryFn: ({ signal }) => callApi({ url: `/posts/${postId}`, signal }, postSchema),

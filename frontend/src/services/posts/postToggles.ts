@@ -32,7 +32,7 @@ function applyToggle({ postId, type, isActive }: PostToggle): void {
 
 async function sendToggle({ postId, type, isActive }: PostToggle): Promise<void> {
   const { userId } = getSession();
-  const method = isActive ? 'PUT' : 'DELETE';
+  const method = isActive ? 'put' : 'delete';
   if (isDismissal(type)) await callApi({ method, url: `/posts/${postId}/dismissal`, data: { type } });
   else await callApi({ method, url: `/posts/${postId}/${type}` });
 
@@ -47,7 +47,7 @@ function isLastInQueue({ queueName, sequenceNumber }: OutboxItem): boolean {
   );
 }
 
-export const POST_TOGGLE_KIND: OutboxKind<PostToggle> = {
+export const POST_TOGGLE_OUTBOX_KIND: OutboxKind<PostToggle> = {
   name: 'postToggle',
   payloadSchema: postToggleSchema,
   async sendItem(item) {
@@ -70,5 +70,5 @@ export const POST_TOGGLE_KIND: OutboxKind<PostToggle> = {
 export function togglePost(toggle: PostToggle): void {
   applyToggle(toggle);
   const queueName = `postToggle/${toggle.postId}/${isDismissal(toggle.type) ? 'dismissal' : toggle.type}`;
-  enqueueItem(POST_TOGGLE_KIND, { id: createId(), queueName, payload: toggle });
+  enqueueItem(POST_TOGGLE_OUTBOX_KIND, { id: createId(), queueName, payload: toggle });
 }

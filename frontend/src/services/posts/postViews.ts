@@ -16,7 +16,7 @@ export function recordPostView(postId: string): void {
 async function sendViews(): Promise<void> {
   const postIds = [...unsentPostIds].slice(0, MAX_VIEW_BATCH_SIZE);
   if (postIds.length === 0 || !isOnline()) return;
-  await callApi({ method: 'POST', url: '/posts/views', data: { postIds } });
+  await callApi({ method: 'post', url: '/posts/views', data: { postIds } });
   for (const postId of postIds) unsentPostIds.delete(postId);
 }
 

@@ -31,7 +31,7 @@ async function showPush({ kind, targetId, sourceName, communityEvent }: PushMess
 
 async function registerDevice(): Promise<void> {
   const token = await getPlatform().pushService.register();
-  await callApi({ method: 'PUT', url: '/push/device', data: { token } });
+  await callApi({ method: 'put', url: '/push/device', data: { token } });
 }
 
 export function dismissConversationNotifications(targetId: string): void {

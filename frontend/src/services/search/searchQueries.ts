@@ -15,13 +15,13 @@ import { POST_KEYS } from '../posts/postCache';
 export const PEOPLE_SEARCH_KEY = ['search', 'people'];
 const POPULAR_HASHTAGS_KEY = ['search', 'popularHashtags'];
 
-function useDebouncedQuery(text: string): string {
+function useDebouncedSearchText(text: string): string {
   return useDebouncedValue(truncateGraphemes(text.trim(), MAX_SEARCH_QUERY_LENGTH));
 }
 
 /** Empty `text` lists the people whom the member follows. */
-export function usePeopleSearch(text: string): PagedQuery<PersonResult> {
-  const query = useDebouncedQuery(text);
+export function usePeopleSearchQuery(text: string): PagedQuery<PersonResult> {
+  const query = useDebouncedSearchText(text);
   return usePagedQuery({
     queryKey: [...PEOPLE_SEARCH_KEY, query],
     url: '/search/people',
@@ -31,8 +31,8 @@ export function usePeopleSearch(text: string): PagedQuery<PersonResult> {
   });
 }
 
-export function usePostSearch(text: string): PagedQuery<Post> {
-  const query = useDebouncedQuery(text);
+export function usePostSearchQuery(text: string): PagedQuery<Post> {
+  const query = useDebouncedSearchText(text);
   return usePagedQuery({
     queryKey: POST_KEYS.search(query),
     url: '/search/posts',
@@ -41,8 +41,8 @@ export function usePostSearch(text: string): PagedQuery<Post> {
   });
 }
 
-export function useHashtagSearch(text: string): PagedQuery<Hashtag> {
-  const query = useDebouncedQuery(text);
+export function useHashtagSearchQuery(text: string): PagedQuery<Hashtag> {
+  const query = useDebouncedSearchText(text);
   return usePagedQuery({
     queryKey: ['search', 'hashtags', query],
     url: '/search/hashtags',

@@ -26,7 +26,7 @@ const NO_RELATIONSHIP = {
   followingCount: 0,
 };
 
-export function useProfile(userId: string): UseQueryResult<Profile> {
+export function useProfileQuery(userId: string): UseQueryResult<Profile> {
   const account = useAccount();
   const isOwn = userId === account.id;
   return useQuery({
@@ -45,7 +45,7 @@ export function isProfileUnavailable(error: Error | null): boolean {
   return ['not_found', 'user_blocked'].includes(getErrorCode(error));
 }
 
-export function useFollowList(userId: string, kind: FollowListKind): PagedQuery<ProfileSummary> {
+export function useFollowListQuery(userId: string, kind: FollowListKind): PagedQuery<ProfileSummary> {
   return usePagedQuery({
     queryKey: [...FOLLOW_LISTS_KEY, userId, kind],
     url: `/users/${userId}/${kind}`,
@@ -53,7 +53,7 @@ export function useFollowList(userId: string, kind: FollowListKind): PagedQuery<
   });
 }
 
-export function useBlockedUsers(): PagedQuery<UserSummary> {
+export function useBlockedUsersQuery(): PagedQuery<UserSummary> {
   return usePagedQuery({ queryKey: ['blockedUsers'], url: '/me/blocks', itemSchema: userSummarySchema });
 }
 

@@ -40,7 +40,7 @@ export function useStatusRings(): { rings: StatusRing[]; isLoading: boolean; isL
   };
 }
 
-export function useHighlights(authorId: string): PagedQuery<Status> {
+export function useHighlightsQuery(authorId: string): PagedQuery<Status> {
   return usePagedQuery({
     queryKey: [...HIGHLIGHTS_KEY, authorId],
     url: `/users/${authorId}/highlights`,

@@ -6,17 +6,17 @@ import { storyDraftSchema } from '../../screens/studio/storyDraft';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { queryClient } from '../api/queryClient';
 import { letterDraftSchema } from '../chat/letterDraft';
-import { messageOutboxKind, voiceDraftSchema } from '../chat/messageOutbox';
+import { MESSAGE_OUTBOX_KIND, voiceDraftSchema } from '../chat/messageOutbox';
 import { loadCopy } from '../journal/journalCopy';
 import { exportJournal } from '../journal/journalExport';
 import { JOURNAL_OUTBOX_KIND } from '../journal/journalOutbox';
 import { startJournalView } from '../journal/journalStore';
 import { useJournalSyncStore } from '../journal/journalSync';
 import { getOutboxItems, loadOutbox, unloadOutbox } from '../outbox/outboxStorage';
-import { COMMENT_KIND } from '../posts/comments';
+import { COMMENT_OUTBOX_KIND } from '../posts/comments';
 import { postDraftSchema } from '../posts/postDraft';
-import { POST_KIND } from '../posts/postOutbox';
-import { POST_TOGGLE_KIND } from '../posts/postToggles';
+import { POST_OUTBOX_KIND } from '../posts/postOutbox';
+import { POST_TOGGLE_OUTBOX_KIND } from '../posts/postToggles';
 import { statusDraftSchema } from '../statuses/statusDraft';
 import { actionFormSchema } from '../vibe/actionForm';
 import { loadDrafts, useDraftStore } from './drafts';
@@ -45,17 +45,20 @@ describe('items stored by version 1', () => {
     unloadOutbox();
   });
 
-  it.each([JOURNAL_OUTBOX_KIND, messageOutboxKind, POST_KIND, COMMENT_KIND, POST_TOGGLE_KIND])(
-    'open as outbox items of kind $name',
-    async ({ name, payloadSchema }) => {
-      await loadOutbox(store);
+  it.each([
+    JOURNAL_OUTBOX_KIND,
+    MESSAGE_OUTBOX_KIND,
+    POST_OUTBOX_KIND,
+    COMMENT_OUTBOX_KIND,
+    POST_TOGGLE_OUTBOX_KIND,
+  ])('open as outbox items of kind $name', async ({ name, payloadSchema }) => {
+    await loadOutbox(store);
 
-      const payloads = getOutboxItems()
-        .filter(({ kindName }) => kindName === name)
-        .map(({ payload }) => payload);
-      expect(payloadSchema.array().min(1).parse(payloads)).toEqual(payloads);
-    },
-  );
+    const payloads = getOutboxItems()
+      .filter(({ kindName }) => kindName === name)
+      .map(({ payload }) => payload);
+    expect(payloadSchema.array().min(1).parse(payloads)).toEqual(payloads);
+  });
 
   it.each([
     ['post', postDraftSchema],

@@ -5,7 +5,7 @@ import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 
 const STORIES_KEY = ['stories'];
 
-export function useSavedStories(): PagedQuery<Story> {
+export function useSavedStoriesQuery(): PagedQuery<Story> {
   return usePagedQuery({
     queryKey: STORIES_KEY,
     url: '/stories',

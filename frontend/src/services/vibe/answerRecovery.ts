@@ -79,7 +79,7 @@ export function followStoredTurn({ question, answer }: Turn): void {
   void fetchStoredAnswer(getAnswerAddress(answer));
 }
 
-/** Keeps live turns and cached threads in step with the server, over the socket and after each gap in it. */
+/** Keeps live turns and cached threads synchronized with the server, over the socket and after each reconnect. */
 export function startAnswerRecovery(): Unsubscribe {
   const pollTimer = setInterval(() => {
     for (const { answer, transport } of listLiveTurns()) {

@@ -88,7 +88,7 @@ function createUnsentQuestion(text: string): VibeQuestion {
 }
 
 function sendQuestion(question: VibeQuestion, speechOptions?: SpeechOptions): AnswerAddress {
-  // A stopped turn stays live until the server confirms the stop, and must not vanish in the meantime.
+  // A stopped turn stays live until the server confirms the stop, and must stay visible until then.
   const previousTurn = useLiveTurns.getState()[question.threadId];
   if (previousTurn && previousTurn.transport !== 'none') cacheLatestTurn(previousTurn);
   return startTurn(question, createId(), speechOptions);

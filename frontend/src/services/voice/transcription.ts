@@ -4,7 +4,7 @@ import { getPlatform } from '../../platform/platformServices';
 import { callApi } from '../api/apiClient';
 import { reportUnexpectedError } from '../errorReports';
 
-/** Uploads `audio` and deletes it. Null when the server fails or hears nothing: the phone's transcript then stands. */
+/** Uploads `audio` and deletes it. Null when the server fails or returns no text. */
 export async function transcribeAudio(audio: LocalFile, signal: AbortSignal): Promise<Transcription | null> {
   const { files } = getPlatform();
   try {

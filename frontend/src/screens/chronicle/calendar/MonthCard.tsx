@@ -23,7 +23,7 @@ import { useJournalStore } from '../../../services/journal/journalStore';
 import type { LocalEntry } from '../../../services/journal/journalWrite';
 import { useToday } from '../../../services/journal/localDates';
 import { showMenu } from '../../../store/dialogs';
-import { getMoodColor } from '../../../theme/moodColors';
+import { getMoodTint } from '../../../theme/moodColors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CalendarCard } from '../CalendarCard';
 import { CalendarRow, WeekdayLabels } from '../CalendarRow';
@@ -105,9 +105,7 @@ function MoodLegend(): ReactNode {
     >
       {MOODS.map((mood) => (
         <View key={mood} style={tw`min-w-11 items-center gap-1`}>
-          <View
-            style={[tw`h-2 w-7 rounded-pill`, { backgroundColor: getMoodColor(theme, mood, 'medium') }]}
-          />
+          <View style={[tw`h-2 w-7 rounded-pill`, { backgroundColor: getMoodTint(theme, mood, 'medium') }]} />
           <Text variant="caption" color="textSecondary" maxScale={1.3}>
             {t(`journal.moods.${MOOD_NAMES[mood]}`)}
           </Text>

@@ -9,7 +9,7 @@ import { Text } from '../../../components/text/Text';
 import { formatDateWithWeekday } from '../../../i18n/dates';
 import { saveMood } from '../../../services/journal/journalActions';
 import type { LocalEntry } from '../../../services/journal/journalWrite';
-import { getMoodColor } from '../../../theme/moodColors';
+import { getMoodTint } from '../../../theme/moodColors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MOOD_ICONS } from '../moodIcons';
 import { MoodPicker } from '../MoodPicker';
@@ -41,7 +41,7 @@ export function EntryMood({ entry }: { entry: LocalEntry }): ReactNode {
             <View
               style={[
                 tw`min-h-8 flex-row items-center gap-1.5 rounded-pill bg-surfaceMuted px-3`,
-                mood && { backgroundColor: getMoodColor(theme, mood, 'medium') },
+                mood && { backgroundColor: getMoodTint(theme, mood, 'medium') },
               ]}
             >
               <Icon icon={mood ? MOOD_ICONS[mood] : Plus} size={16} />

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lock from 'lucide-react-native/icons/lock';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -35,7 +35,7 @@ function EntryMenuButton({ entry }: { entry: LocalEntry }): ReactNode {
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      icon: Trash2,
+      icon: Trash,
       title: t('journal.entry.deleteEntryTitle', { date: formatDate(entry.localDate) }),
       message: t('journal.entry.deleteEntryMessage'),
       confirmLabel: t('common.delete'),
@@ -48,7 +48,7 @@ function EntryMenuButton({ entry }: { entry: LocalEntry }): ReactNode {
 
   const items = [
     { icon: HeartHandshake, label: t('journal.getHelp'), onSelect: () => navigation.navigate('GetHelp') },
-    { icon: Trash2, label: t('journal.entry.deleteEntry'), isDestructive: true, onSelect: confirmDeletion },
+    { icon: Trash, label: t('journal.entry.deleteEntry'), isDestructive: true, onSelect: confirmDeletion },
   ];
   return (
     <IconButton

@@ -6,7 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,7 +57,7 @@ export function MemberMessage({ localDate, message }: MemberMessageProps): React
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      icon: Trash2,
+      icon: Trash,
       title: t('journal.entry.deleteMessageTitle'),
       message: t('journal.entry.deleteMessageMessage'),
       confirmLabel: t('common.delete'),
@@ -73,7 +73,7 @@ export function MemberMessage({ localDate, message }: MemberMessageProps): React
       onSelect: () => navigation.navigate('JournalMessageEdit', { localDate, messageId: message.id }),
     },
     { icon: Copy, label: t('common.copy'), onSelect: () => copyText(message.text) },
-    { icon: Trash2, label: t('common.delete'), isDestructive: true, onSelect: confirmDeletion },
+    { icon: Trash, label: t('common.delete'), isDestructive: true, onSelect: confirmDeletion },
   ];
 
   return (

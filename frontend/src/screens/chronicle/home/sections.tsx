@@ -4,11 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { InlineNotice } from '../../../components/states/InlineNotice';
 import { Text } from '../../../components/text/Text';
-import { formatDate } from '../../../i18n/dates';
 import { useJournalStore } from '../../../services/journal/journalStore';
-import { getWriteDate } from '../../../services/journal/journalWrite';
 import { useToday } from '../../../services/journal/localDates';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CalendarCard } from '../CalendarCard';
@@ -66,28 +63,5 @@ export function RecentEntries(): ReactNode {
         ))}
       </View>
     </View>
-  );
-}
-
-/** Leads to the first day with a write that the server refused. */
-export function FailedDayNotice(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const localDate = useJournalStore(({ outboxItems }) =>
-    outboxItems
-      .filter((item) => item.errorCode !== null)
-      .map((item) => getWriteDate(item.payload))
-      .find(Boolean),
-  );
-  if (!localDate) return null;
-  return (
-    <InlineNotice message={t('journal.home.unsavedChange', { date: formatDate(localDate) })}>
-      <Button
-        isCompact
-        variant="outlined"
-        label={t('journal.home.review')}
-        onPress={() => navigation.navigate('JournalEntry', { localDate })}
-      />
-    </InlineNotice>
   );
 }

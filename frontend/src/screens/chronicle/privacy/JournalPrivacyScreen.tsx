@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -33,7 +33,7 @@ function EraseRow(): ReactNode {
 
   async function confirmErasure(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      icon: Trash2,
+      icon: Trash,
       title: t('journal.privacy.eraseTitle'),
       message: t('journal.privacy.eraseMessage'),
       confirmLabel: t('journal.privacy.eraseConfirm'),
@@ -45,7 +45,7 @@ function EraseRow(): ReactNode {
   return (
     <ListRow
       isDestructive
-      icon={Trash2}
+      icon={Trash}
       title={t('journal.privacy.erase')}
       subtitle={t(isOnline ? 'journal.privacy.eraseDescription' : 'common.needsInternet')}
       isDisabled={!isOnline || eraseMutation.isPending}

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/artwork/Icon';
 import { Text } from '../../../components/text/Text';
 import { formatWeekday } from '../../../i18n/dates';
 import { useJournalStore } from '../../../services/journal/journalStore';
-import { getMoodColor } from '../../../theme/moodColors';
+import { getMoodTint } from '../../../theme/moodColors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { WeekdayLabels } from '../CalendarRow';
 import { MOOD_ICONS } from '../moodIcons';
@@ -40,7 +40,7 @@ function MoodBar({ localDate }: { localDate: string }): ReactNode {
           {
             height: mood * BAR_HEIGHT_PER_MOOD,
             borderRadius: theme.radii.tile * 0.7,
-            backgroundColor: getMoodColor(theme, mood, 'solid'),
+            backgroundColor: getMoodTint(theme, mood, 'solid'),
           },
         ]}
       />

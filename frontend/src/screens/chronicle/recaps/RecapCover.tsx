@@ -16,7 +16,7 @@ interface RecapCoverProps {
   labelStyle: StyleProp<ViewStyle>;
 }
 
-/** The theme's landscape stands in while the cover loads, and when there is none. */
+/** The theme's landscape is the placeholder while the cover loads, and when there is none. */
 export function RecapCover({ recap, style, labelStyle }: RecapCoverProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();

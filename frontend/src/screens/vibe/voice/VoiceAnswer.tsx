@@ -10,7 +10,7 @@ import { AnswerProblem } from '../AnswerProblem';
 import { AnswerText } from '../AnswerText';
 import { SourceChips } from '../sources/SourceChips';
 
-/** The parts of the latest spoken answer that need eyes or a tap: a draft is never confirmed by voice. */
+/** The parts of the latest spoken answer that must be read or tapped: a draft is never confirmed by voice. */
 export function VoiceAnswer({ threadId }: { threadId: string }): ReactNode {
   const answerId = useVoiceState((state) => state.answerId);
   const isUnspoken = useVoiceState((state) => state.isAnswerUnspoken);
