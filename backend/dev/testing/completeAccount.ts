@@ -54,7 +54,13 @@ async function addSocialData(user: TestUser, friend: TestUser): Promise<void> {
   });
   await user.put(`/posts/${poll.id}/vote`, { optionIndex: 0 });
   for (const reaction of ['like', 'repost', 'bookmark']) await user.put(`/posts/${poll.id}/${reaction}`);
-  await createTestComment(user, poll);
+  const comment = await createTestComment(user, poll);
+  await friend.post('/reports', {
+    id: randomUUID(),
+    targetType: 'comment',
+    targetId: comment.id,
+    reason: 'spam',
+  });
   await user.put(`/statuses/${(await createTestPhotoStatus(friend)).id}/view`);
   await user.post('/reports', { id: randomUUID(), targetType: 'user', targetId: friend.id, reason: 'spam' });
   await user.get('/feed?limit=1');
