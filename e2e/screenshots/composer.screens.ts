@@ -44,7 +44,7 @@ test('a poll, a quote and a long text', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'home-draft-saved');
 
   await getPostCard(phone, 'Three days in the hills').getByRole('button', { name: 'Repost' }).click();
-  await phone.page.getByRole('menuitem', { name: 'Quote' }).click();
+  await phone.selectMenuItem('Quote');
   await getComposerInput(phone).fill('Who is free in March?');
   await captureScreen(phone, 'composer-quote');
 

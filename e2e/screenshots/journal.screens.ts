@@ -10,7 +10,7 @@ import {
   getReplies,
   openCheckIn,
   selectMessageOption,
-  sendMessage,
+  sendCheckInMessage,
 } from '../support/journal';
 
 test('Chronicle with history', async ({ backend, openPhone }) => {
@@ -105,7 +105,7 @@ test('first check-in', async ({ backend, openPhone }) => {
   await phone.page.getByRole('radio', { name: 'Good' }).click();
   backend.fakes.state.nextModelResponse =
     'You walked in braced for the review, yet the call is what you wrote about first. An unhurried hour seems to have mattered more.\n\nWhat would make room for another hour like that?';
-  await sendMessage(
+  await sendCheckInMessage(
     phone,
     'Amma called during lunch and we talked for an hour about nothing. I had forgotten how much I like that. The review went better than I feared, too.',
   );
@@ -113,7 +113,7 @@ test('first check-in', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'journal-check-in', { isMainScreen: true });
 
   await phone.setDevice({ isOnline: false });
-  await sendMessage(phone, 'Maybe Sunday mornings, before the house wakes up.');
+  await sendCheckInMessage(phone, 'Maybe Sunday mornings, before the house wakes up.');
   await captureScreen(phone, 'journal-check-in-offline');
 
   await selectMessageOption(phone, 'Delete');
@@ -133,12 +133,12 @@ test('check-in with no reply', async ({ backend, openPhone }) => {
   const phone = await openPhone(await createJournalUser(backend));
   await openCheckIn(phone);
   backend.fakes.state.nextModelResponse = 'I cannot help with that.';
-  await sendMessage(phone, 'The bus was late, and so was I.');
+  await sendCheckInMessage(phone, 'The bus was late, and so was I.');
   await expect(phone.getText("Can't create that")).toBeVisible();
   await captureScreen(phone, 'journal-reply-blocked');
 
   backend.fakes.state.faults.model = 'unavailable';
-  await sendMessage(phone, 'आज शाम छत पर बैठकर चाय पी।\nشام بہت خوبصورت تھی۔');
+  await sendCheckInMessage(phone, 'आज शाम छत पर बैठकर चाय पी।\nشام بہت خوبصورت تھی۔');
   await expect(phone.getText('couldn’t reply')).toBeVisible();
   await captureScreen(phone, 'journal-reply-failed');
 
@@ -147,7 +147,7 @@ test('check-in with no reply', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'journal-reply-thinking');
 
   await phone.returnAt(new Date(Date.now() + 30 * DAY_MS));
-  await sendMessage(phone, 'Finished the last chapter on the train.');
+  await sendCheckInMessage(phone, 'Finished the last chapter on the train.');
   await expect(phone.getText('Not saved')).toBeVisible();
   await captureScreen(phone, 'journal-message-failed');
 });
@@ -155,7 +155,7 @@ test('check-in with no reply', async ({ backend, openPhone }) => {
 test('helpline', async ({ backend, openPhone }) => {
   const phone = await openPhone(await createJournalUser(backend));
   await openCheckIn(phone);
-  await sendMessage(phone, 'I don’t want to live anymore');
+  await sendCheckInMessage(phone, 'I don’t want to live anymore');
   await expect(getReplies(phone)).toBeVisible();
   await captureScreen(phone, 'journal-helpline');
   await phone.navigateTo('GetHelp');

@@ -24,7 +24,7 @@ test('own profile', async ({ backend, openPhone }) => {
   await phone.getButton('Edit profile').click();
   await captureScreen(phone, 'profile-edit');
   await phone.getButton('Add a photo').click();
-  await phone.page.getByRole('menuitem', { name: 'Choose a photo' }).click();
+  await phone.selectMenuItem('Choose a photo');
   await expect(phone.getButton('Change photo')).toBeVisible();
   await phone.getButton('Back').click();
   await captureScreen(phone, 'profile-edit-discard');
@@ -50,7 +50,7 @@ test('another profile', async ({ backend, openPhone }) => {
   await phone.getButton('Close').click();
 
   await phone.getButton('More options').first().click();
-  await phone.page.getByRole('menuitem', { name: 'Report' }).click();
+  await phone.selectMenuItem('Report');
   await phone.page.getByRole('radio', { name: 'Spam or scam' }).click();
   await captureScreen(phone, 'report-sheet');
   await failRequests(phone.page, /^\/reports/);
@@ -59,7 +59,7 @@ test('another profile', async ({ backend, openPhone }) => {
   await phone.getButton('Close').click();
 
   await phone.getButton('More options').first().click();
-  await phone.page.getByRole('menuitem', { name: 'Block' }).click();
+  await phone.selectMenuItem('Block');
   await captureScreen(phone, 'profile-block-confirmation');
   await phone.getButton('Block').click();
   await expect(phone.getButton('Unblock')).toBeVisible();

@@ -43,7 +43,7 @@ test('status creator', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'status-creator-no-photo');
   await phone.getButton('Choose a photo').click();
   await captureScreen(phone, 'status-creator-photos-denied');
-  await phone.page.getByRole('menuitem', { name: 'Take a photo' }).click();
+  await phone.selectMenuItem('Take a photo');
   await phone.page.getByLabel('Add a caption').fill('The long way home.');
   await phone.page.getByRole('switch').click();
   await phone.page.getByLabel('Title (optional)').fill('Evenings');

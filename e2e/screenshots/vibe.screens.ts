@@ -144,13 +144,13 @@ test('Vibe history', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'vibe-history');
 
   await phone.getButton('Options for I had a long day').click();
-  await phone.page.getByRole('menuitem', { name: 'Rename' }).click();
+  await phone.selectMenuItem('Rename');
   await expect(phone.getButton('Save')).toBeVisible();
   await captureScreen(phone, 'vibe-history-rename');
   await phone.getButton('Close').click();
 
   await phone.getButton('Options for I had a long day').click();
-  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.selectMenuItem('Delete');
   await expect(phone.getButton('Delete')).toBeVisible();
   await captureScreen(phone, 'vibe-history-delete');
   await phone.getButton('Cancel').click();

@@ -15,12 +15,12 @@ export async function openCheckIn(phone: Phone): Promise<void> {
   await phone.getButton(/^(Begin writing|(Start|Continue) today’s check-in)$/).click();
 }
 
-export function getComposer(phone: Phone): Locator {
+export function getCheckInInput(phone: Phone): Locator {
   return phone.page.getByPlaceholder(/Write here|Keep writing/);
 }
 
-export async function sendMessage(phone: Phone, text: string): Promise<void> {
-  await getComposer(phone).fill(text);
+export async function sendCheckInMessage(phone: Phone, text: string): Promise<void> {
+  await getCheckInInput(phone).fill(text);
   await phone.getButton('Send').click();
 }
 
@@ -34,5 +34,5 @@ export async function selectMessageOption(phone: Phone, name: 'Edit' | 'Delete')
     .getButton(/^Options for the message/)
     .first()
     .click();
-  await phone.page.getByRole('menuitem', { name }).click();
+  await phone.selectMenuItem(name);
 }

@@ -42,6 +42,10 @@ export class Phone {
     return this.page.getByRole('tablist').last().getByRole('tab', { name }).click();
   }
 
+  selectMenuItem(name: string): Promise<void> {
+    return this.page.getByRole('menuitem', { name }).click();
+  }
+
   async navigateTo(routeName: string, params?: object): Promise<void> {
     await this.page.waitForFunction(() => window.preview.navigationRef.isReady());
     await this.page.evaluate(
@@ -59,6 +63,10 @@ export class Phone {
       ...window.preview.settingsStore.getState(),
       ...window.preview.logStore.getState(),
     }));
+  }
+
+  readStorage(): Promise<string> {
+    return this.page.evaluate(() => window.preview.readStorage());
   }
 
   /** Sends the app to the background, sets the phone's clock, and brings the app back. */

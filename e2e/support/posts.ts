@@ -14,9 +14,9 @@ export async function writePost(phone: Phone, text: string): Promise<void> {
   await getComposerInput(phone).fill(text);
 }
 
-export async function choosePostMenuItem(phone: Phone, postText: string, name: string): Promise<void> {
+export async function selectPostMenuItem(phone: Phone, postText: string, name: string): Promise<void> {
   await getPostCard(phone, postText).getByRole('button', { name: 'More options' }).click();
-  await phone.page.getByRole('menuitem', { name }).click();
+  await phone.selectMenuItem(name);
 }
 
 /** Answers `POST /posts` with 400, until `page.unrouteAll()`. */

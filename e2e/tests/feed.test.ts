@@ -13,7 +13,7 @@ import {
 import type { TestUser } from '../../backend/dev/testing/testUser';
 import { stallRequests } from '../support/apiFaults';
 import { expect, test } from '../support/fixtures';
-import { choosePostMenuItem, getPostCard } from '../support/posts';
+import { selectPostMenuItem, getPostCard } from '../support/posts';
 
 let author: TestUser;
 let viewer: TestUser;
@@ -37,7 +37,7 @@ test('acceptance 6: a post marked Not interested disappears and does not return'
   await createTestPost(author, { text: 'Cricket scores' });
   const phone = await openPhone(viewer);
 
-  await choosePostMenuItem(phone, 'Cricket scores', 'Not interested');
+  await selectPostMenuItem(phone, 'Cricket scores', 'Not interested');
   await expect(phone.getText('Cricket scores')).toBeHidden();
 
   await expect.poll(() => fetchPostIds(viewer, '/feed')).toEqual([]);
@@ -52,7 +52,7 @@ test('Undo restores a post that was hidden offline', async ({ openPhone }) => {
   const phone = await openPhone(viewer);
   await expect(phone.getText('Cricket scores')).toBeVisible();
   await phone.setDevice({ isOnline: false });
-  await choosePostMenuItem(phone, 'Cricket scores', 'Hide');
+  await selectPostMenuItem(phone, 'Cricket scores', 'Hide');
   await expect(phone.getText('Cricket scores')).toBeHidden();
 
   await phone.getButton('Undo').click();
@@ -67,7 +67,7 @@ test('deleting an open post returns to the list', async ({ openPhone }) => {
   await expect(phone.getText('No comments yet')).toBeVisible();
 
   await phone.getButton('More options').click();
-  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.selectMenuItem('Delete');
   await phone.getButton('Delete').click();
 
   await expect(phone.getButton('Explore For You')).toBeVisible();
@@ -77,7 +77,7 @@ test('a reported post disappears before the server answers', async ({ openPhone 
   await createTestPost(author, { text: 'Cheap tickets' });
   const phone = await openPhone(viewer);
   await stallRequests(phone.page, /^\/reports/);
-  await choosePostMenuItem(phone, 'Cheap tickets', 'Report');
+  await selectPostMenuItem(phone, 'Cheap tickets', 'Report');
 
   await phone.page.getByRole('radio', { name: 'Spam' }).click();
   await phone.getButton(/^Send/).click();

@@ -8,18 +8,18 @@ import {
 import { expect, test } from '../support/fixtures';
 import {
   createJournalUser,
-  getComposer,
+  getCheckInInput,
   getReplies,
   openCheckIn,
   selectMessageOption,
-  sendMessage,
+  sendCheckInMessage,
 } from '../support/journal';
 import type { Phone } from '../support/phone';
 
 async function writeCheckIn(phone: Phone, localDate: string): Promise<void> {
   await phone.returnAt(new Date(`${localDate}T20:00:00+05:30`));
   await openCheckIn(phone);
-  await sendMessage(phone, 'I walked by the lake.');
+  await sendCheckInMessage(phone, 'I walked by the lake.');
   await expect(getReplies(phone)).toHaveCount(1);
   await phone.getButton('Done').click();
 }
@@ -72,7 +72,7 @@ test('offline text survives a killed app, and gets one reply on reconnect', asyn
   const phone = await openPhone(user);
   await openCheckIn(phone);
   await phone.setDevice({ isOnline: false });
-  for (const text of ['One.', 'Two.']) await sendMessage(phone, text);
+  for (const text of ['One.', 'Two.']) await sendCheckInMessage(phone, text);
   await expect(phone.getText('Pending')).toHaveCount(2);
 
   await phone.launchApp();
@@ -86,13 +86,13 @@ test('offline text survives a killed app, and gets one reply on reconnect', asyn
 test('a draft survives a killed app', async ({ backend, openPhone }) => {
   const phone = await openPhone(await createJournalUser(backend));
   await openCheckIn(phone);
-  await getComposer(phone).fill('Half a thought');
-  await expect.poll(() => phone.page.evaluate(() => window.preview.readStorage())).toContain('draft/journal');
+  await getCheckInInput(phone).fill('Half a thought');
+  await expect.poll(() => phone.readStorage()).toContain('draft/journal');
 
   await phone.launchApp();
   await openCheckIn(phone);
 
-  await expect(getComposer(phone)).toHaveValue('Half a thought');
+  await expect(getCheckInInput(phone)).toHaveValue('Half a thought');
 });
 
 test('typing through midnight and a refetch keeps the text and the cursor', async ({
@@ -103,7 +103,7 @@ test('typing through midnight and a refetch keeps the text and the cursor', asyn
   const phone = await openPhone(user);
   await phone.returnAt(new Date('2025-01-05T23:58:00+05:30'));
   await openCheckIn(phone);
-  await getComposer(phone).fill('A day.');
+  await getCheckInInput(phone).fill('A day.');
   await phone.page.keyboard.press('ArrowLeft');
 
   await phone.returnAt(new Date('2025-01-06T00:01:00+05:30'));
@@ -111,7 +111,7 @@ test('typing through midnight and a refetch keeps the text and the cursor', asyn
   await expect(phone.getButton('Options for the message at 11:00 pm')).toBeVisible();
   await phone.page.keyboard.type(' to keep');
 
-  await expect(getComposer(phone)).toHaveValue('A day to keep.');
+  await expect(getCheckInInput(phone)).toHaveValue('A day to keep.');
 });
 
 test('an entry keeps its date and time when viewed in Los Angeles', async ({ backend, openPhone }) => {
@@ -133,8 +133,8 @@ test('two phones that add to one day, one of them offline, both show each messag
   const phones = [await openPhone(user), await openPhone(user)] as const;
   for (const phone of phones) await openCheckIn(phone);
   await phones[0].setDevice({ isOnline: false });
-  await sendMessage(phones[0], 'Written offline.');
-  await sendMessage(phones[1], 'Written online.');
+  await sendCheckInMessage(phones[0], 'Written offline.');
+  await sendCheckInMessage(phones[1], 'Written online.');
 
   await phones[0].setDevice({ isOnline: true });
 
@@ -150,7 +150,7 @@ test('a deleted message stays deleted when another phone retries its save', asyn
   // The save reaches the server, but its response is lost.
   await retryingPhone.page.route('**/journal/messages/*', (route) => route.fetch().then(() => route.abort()));
   await openCheckIn(retryingPhone);
-  await sendMessage(retryingPhone, 'Better unsaid.');
+  await sendCheckInMessage(retryingPhone, 'Better unsaid.');
   await expect.poll(async () => (await getJournalChanges(user)).entries).toHaveLength(1);
   await openCheckIn(deletingPhone);
   await selectMessageOption(deletingPhone, 'Delete');
@@ -188,7 +188,7 @@ test('crisis wording brings a helpline that can be called offline', async ({ bac
   await openCheckIn(phone);
   await phone.setDevice({ isOnline: false });
 
-  await sendMessage(phone, 'mujhe ab jeena nahi hai');
+  await sendCheckInMessage(phone, 'mujhe ab jeena nahi hai');
   await phone.getButton('Call Tele-MANAS 14416').click();
 
   expect((await phone.readDevice()).openedUrls).toEqual(['tel:14416']);
@@ -232,7 +232,7 @@ test('Retry moves a message that a wrong clock dated in the future to today', as
   const phone = await openPhone(user);
   await phone.returnAt(new Date(now.getTime() + 30 * DAY_MS));
   await openCheckIn(phone);
-  await sendMessage(phone, 'I saw pelicans.');
+  await sendCheckInMessage(phone, 'I saw pelicans.');
   await expect(phone.getText('This is dated in the future')).toBeVisible();
   await phone.returnAt(now);
   await phone.launchApp();
@@ -256,7 +256,7 @@ test('the year menu of the calendar opens the last written month of a year', asy
   await phone.navigateTo('JournalCalendar');
 
   await phone.getButton('January 2025').click();
-  await phone.page.getByRole('menuitem', { name: '2023' }).click();
+  await phone.selectMenuItem('2023');
 
   await expect(phone.getButton('March 2023')).toBeVisible();
 });

@@ -1,14 +1,15 @@
 import { DAY_MS } from '@saanjh/contracts/durations';
 import { saveJournalMessage } from '../../backend/dev/testing/testJournal';
 import { expect, test } from '../support/fixtures';
-import { createJournalUser, getComposer, getReplies, openCheckIn, sendMessage } from '../support/journal';
-import type { Phone } from '../support/phone';
+import {
+  createJournalUser,
+  getCheckInInput,
+  getReplies,
+  openCheckIn,
+  sendCheckInMessage,
+} from '../support/journal';
 
 const MARKER = 'saffron heron';
-
-function readStorage(phone: Phone): Promise<string> {
-  return phone.page.evaluate(() => window.preview.readStorage());
-}
 
 /** Also decodes base64, so that a value which is encoded but not encrypted is found. */
 function containsMarker(content: string): boolean {
@@ -27,16 +28,16 @@ test('the marker search finds plain and base64 text', () => {
 test('journal text is in no stored value, notification or crash report', async ({ backend, openPhone }) => {
   const phone = await openPhone(await createJournalUser(backend));
   await openCheckIn(phone);
-  await sendMessage(phone, `I saw a ${MARKER}.`);
+  await sendCheckInMessage(phone, `I saw a ${MARKER}.`);
   await expect(getReplies(phone)).toHaveCount(1);
   await backend.advanceTime(8 * DAY_MS);
-  await expect.poll(() => readStorage(phone)).toContain('journal/copy/cover/');
+  await expect.poll(() => phone.readStorage()).toContain('journal/copy/cover/');
   await phone.setDevice({ isOnline: false });
-  await sendMessage(phone, `A queued ${MARKER}.`);
-  await getComposer(phone).fill(`A drafted ${MARKER}.`);
-  await expect.poll(() => readStorage(phone)).toMatch(/draft\/journal.*journal\/copy\/month\/.*outbox\//);
+  await sendCheckInMessage(phone, `A queued ${MARKER}.`);
+  await getCheckInInput(phone).fill(`A drafted ${MARKER}.`);
+  await expect.poll(() => phone.readStorage()).toMatch(/draft\/journal.*journal\/copy\/month\/.*outbox\//);
 
-  const content = (await readStorage(phone)) + JSON.stringify(await phone.readDevice());
+  const content = (await phone.readStorage()) + JSON.stringify(await phone.readDevice());
 
   expect(containsMarker(content)).toBe(false);
 });
@@ -50,7 +51,7 @@ test('turning the AI off in the first sheet keeps the entry from the model', asy
   await phone.page.getByRole('switch', { name: 'Replies and recaps' }).click();
   await phone.getButton('Start writing').click();
 
-  await sendMessage(phone, `I told nobody about the ${MARKER}.`);
+  await sendCheckInMessage(phone, `I told nobody about the ${MARKER}.`);
   await expect(phone.getText(/^Saved$/)).toBeVisible();
   await backend.advanceTime(8 * DAY_MS);
 
@@ -83,14 +84,14 @@ test('erasing the journal removes its entries, recaps and covers from the phone'
   await backend.advanceTime(8 * DAY_MS);
   const phone = await openPhone(user);
   await phone.openTab('Chronicle');
-  await expect.poll(() => readStorage(phone)).toContain('journal/copy/cover/');
+  await expect.poll(() => phone.readStorage()).toContain('journal/copy/cover/');
 
   await phone.getButton(/^Journal privacy/).click();
   await phone.getButton(/^Erase my journal/).click();
   await phone.getButton('Erase everything').click();
 
   await expect(phone.getText('Your journal has been erased.')).toBeVisible();
-  expect(await readStorage(phone)).not.toMatch(/journal\/copy\/(month|cover)/);
+  expect(await phone.readStorage()).not.toMatch(/journal\/copy\/(month|cover)/);
 });
 
 test('letting Vibe use the journal offers to turn memory on too', async ({ backend, openPhone }) => {
@@ -113,7 +114,7 @@ test('a refused choice in the first sheet can be retried from the check-in', asy
   await phone.page.route('**/journal/settings', (route) => route.fulfill({ status: 500 }), { times: 1 });
   await openCheckIn(phone);
   await phone.getButton('Start writing').click();
-  await sendMessage(phone, 'I walked by the lake.');
+  await sendCheckInMessage(phone, 'I walked by the lake.');
 
   await phone.getButton('Retry').click();
 

@@ -57,7 +57,7 @@ test('a block hides the posts of a profile until it is removed', async ({ backen
   await expect(phone.getText('A recipe for rasam')).toBeVisible();
 
   await phone.getButton('More options').first().click();
-  await phone.page.getByRole('menuitem', { name: 'Block' }).click();
+  await phone.selectMenuItem('Block');
   await phone.getButton('Block').click();
   await expect(phone.getText('A recipe for rasam')).toBeHidden();
 
@@ -99,7 +99,7 @@ test('profile setup saves an avatar', async ({ openPhone }) => {
   await phone.page.getByLabel('Handle').fill('nila_with_avatar');
 
   await phone.getButton('Add a photo').click();
-  await phone.page.getByRole('menuitem', { name: 'Choose a photo' }).click();
+  await phone.selectMenuItem('Choose a photo');
   await expect(phone.getButton('Change photo')).toBeVisible();
   await phone.getButton('Continue').click();
 
@@ -112,7 +112,7 @@ test('the outcome of a report arrives on the bell and in Activity', async ({ bac
   const phone = await openPhone(await backend.createUser());
   await phone.navigateTo('Profile', { userId: reportedUser.id });
   await phone.getButton('More options').click();
-  await phone.page.getByRole('menuitem', { name: 'Report' }).click();
+  await phone.selectMenuItem('Report');
   await phone.page.getByRole('radio', { name: 'Spam or scam' }).click();
   await phone.getButton('Send report').click();
   await phone.getButton('Back').click();

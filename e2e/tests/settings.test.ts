@@ -3,7 +3,7 @@ import { createLockedUser, TEST_PIN } from '../../backend/dev/testing/testLock';
 import { findUserData } from '../../backend/dev/testing/userData';
 import { failRequests } from '../support/apiFaults';
 import { expect, test } from '../support/fixtures';
-import { createJournalUser, openCheckIn, sendMessage } from '../support/journal';
+import { createJournalUser, openCheckIn, sendCheckInMessage } from '../support/journal';
 import { enterPin } from '../support/lock';
 import type { Phone } from '../support/phone';
 import { signInAs } from '../support/signIn';
@@ -22,10 +22,6 @@ async function selectOption(phone: Phone, name: string): Promise<void> {
 async function confirmDeletion(phone: Phone): Promise<void> {
   await phone.getButton('Delete account').click();
   await phone.getButton('Delete for good').click();
-}
-
-function readStorage(phone: Phone): Promise<string> {
-  return phone.page.evaluate(() => window.preview.readStorage());
 }
 
 function countLocalFiles(phone: Phone): Promise<number> {
@@ -123,12 +119,12 @@ test('queued text is erased at sign-out after a warning, and never reaches the n
   const phone = await openPhone(firstUser);
   await openCheckIn(phone);
   await phone.setDevice({ isOnline: false });
-  await sendMessage(phone, 'A thought that was never sent');
+  await sendCheckInMessage(phone, 'A thought that was never sent');
 
   await openSetting(phone, 'Sign out');
   await expect(phone.getText('1 draft or unsent item')).toBeVisible();
   await phone.getButton('Erase and sign out').click();
-  await expect.poll(() => readStorage(phone)).not.toContain(firstUser.id);
+  await expect.poll(() => phone.readStorage()).not.toContain(firstUser.id);
   await phone.setDevice({ isOnline: true });
   await signInAs(phone, secondUser.handle);
   await phone.openTab('Chronicle');
@@ -161,7 +157,7 @@ test('deleting the account erases it from both of the member’s phones', async 
 
   for (const signedOutPhone of [phone, otherPhone]) {
     await expect(signedOutPhone.getButton('Continue with Test ID')).toBeVisible();
-    await expect.poll(() => readStorage(signedOutPhone)).not.toContain(user.id);
+    await expect.poll(() => signedOutPhone.readStorage()).not.toContain(user.id);
   }
 });
 

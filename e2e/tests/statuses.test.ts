@@ -113,7 +113,7 @@ test('with photos denied, the picker explains why and falls back to the camera',
 
   await phone.getButton('Choose a photo').click();
   await expect(phone.getText('Saanjh needs your photos')).toBeVisible();
-  await phone.page.getByRole('menuitem', { name: 'Take a photo' }).click();
+  await phone.selectMenuItem('Take a photo');
   await phone.getButton('Share').click();
 
   await expect(phone.getButton('Your status')).toBeVisible();

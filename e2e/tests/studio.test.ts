@@ -180,7 +180,7 @@ test('an unsaved story can be reported', async ({ backend, openPhone }) => {
   await writeStory(phone);
 
   await phone.getButton('More options').click();
-  await phone.page.getByRole('menuitem', { name: 'Report' }).click();
+  await phone.selectMenuItem('Report');
 
   await sendReport(phone);
 });
@@ -193,7 +193,7 @@ test('a deleted story leaves the library', async ({ backend, openPhone }) => {
   await phone.getButton(/The Long Road/).click();
 
   await phone.getButton('More options').click();
-  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.selectMenuItem('Delete');
   await phone.getButton('Delete').click();
 
   await expect(phone.getText('No stories yet')).toBeVisible();

@@ -150,11 +150,11 @@ test('a thread can be renamed and then deleted', async ({ backend, openPhone }) 
   await phone.navigateTo('VibeHistory');
 
   await phone.getButton('Options for Hello').click();
-  await phone.page.getByRole('menuitem', { name: 'Rename' }).click();
+  await phone.selectMenuItem('Rename');
   await phone.page.getByRole('textbox', { name: 'Name' }).fill('Greetings');
   await phone.getButton('Save').click();
   await phone.getButton('Options for Greetings').click();
-  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.selectMenuItem('Delete');
   await phone.getButton('Delete').click();
 
   await expect(phone.getText('No conversations yet')).toBeVisible();
@@ -197,7 +197,7 @@ test('an answer leaves the screen when its journal text is deleted', async ({ ba
 
 test('a question sent offline is in the composer after a restart', async ({ backend, openPhone }) => {
   const phone = await openPhone(await backend.createUser());
-  await expect.poll(() => phone.page.evaluate(() => window.preview.readStorage())).toContain('query/');
+  await expect.poll(() => phone.readStorage()).toContain('query/');
   await phone.setDevice({ isOnline: false });
   await sendToVibe(phone, 'Will it rain?');
   await expect(phone.getButton('Retry')).toBeVisible();

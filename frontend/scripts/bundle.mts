@@ -43,9 +43,13 @@ function runMetro(platform: string, bundlePath: string): string[] {
 function compileBytecode(bundlePath: string): number {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) throw new Error(`hermes-compiler has no binary for platform ${process.platform}`);
+  // The compiler is React Native's own dependency, so it matches the runtime's bytecode version.
+  const compilerManifestPath = createRequire(require.resolve('react-native/package.json')).resolve(
+    'hermes-compiler/package.json',
+  );
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
-    path.resolve(require.resolve('hermes-compiler/package.json'), '../hermesc', hermescPath),
+    path.resolve(compilerManifestPath, '../hermesc', hermescPath),
     ['-emit-binary', '-w', ...HERMES_FLAGS, '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );

@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@saanjh/contracts/durations';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { FREE_ATTEMPT_COUNT, TEST_PIN, WRONG_PIN } from '../../../../backend/dev/testing/testLock';
+import { UNDELAYED_ATTEMPT_COUNT, TEST_PIN, WRONG_PIN } from '../../../../backend/dev/testing/testLock';
 import { installTestPlatform } from '../../../dev/testing/testPlatform';
 import { getPlatform } from '../../platform/platformServices';
 import { useSessionStore } from '../../store/session';
@@ -47,7 +47,7 @@ it('accepts the PIN after a restart', async () => {
 });
 
 it('accepts the PIN once a retry delay has passed', async () => {
-  await failAttempts(FREE_ATTEMPT_COUNT);
+  await failAttempts(UNDELAYED_ATTEMPT_COUNT);
 
   vi.advanceTimersByTime(FIRST_DELAY_MS);
 
@@ -55,7 +55,7 @@ it('accepts the PIN once a retry delay has passed', async () => {
 });
 
 it('keeps a retry delay when the clock is set forward', async () => {
-  await failAttempts(FREE_ATTEMPT_COUNT);
+  await failAttempts(UNDELAYED_ATTEMPT_COUNT);
 
   vi.setSystemTime(Date.now() + HOUR_MS);
 
@@ -63,7 +63,7 @@ it('keeps a retry delay when the clock is set forward', async () => {
 });
 
 it('keeps a retry delay across a restart', async () => {
-  await failAttempts(FREE_ATTEMPT_COUNT);
+  await failAttempts(UNDELAYED_ATTEMPT_COUNT);
 
   await restartApp();
 
