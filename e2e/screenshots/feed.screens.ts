@@ -35,12 +35,30 @@ test('every kind of post', async ({ backend, openPhone }) => {
   }
 });
 
+test('a long name, bio and post', async ({ backend, openPhone }) => {
+  const user = await backend.createUser({
+    handle: 'lakshminarayanan_vs',
+    displayName: 'Lakshminarayanan Venkata Subramanian',
+  });
+  await user.patch('/me', { bio: 'Railway timetables, temple tanks and filter coffee. '.repeat(3) });
+  const post = await createTestPost(user, {
+    text: 'The night train stops at every small station. '.repeat(20),
+  });
+  const phone = await openPhone(user);
+  await expect(phone.getText('Show more')).toBeVisible();
+  await captureScreen(phone, 'home-long-content');
+
+  await phone.getButton('Your profile').click();
+  await expect(phone.getText('0 followers')).toBeVisible();
+  await captureScreen(phone, 'profile-long-content');
+  await user.delete(`/posts/${post.id}`);
+});
+
 test('Home without posts', async ({ backend, openPhone }) => {
   const user = await backend.createUser({ displayName: 'Nila Thomas' });
   const phone = await openPhone(user, { preparePage: (page) => stallRequests(page, /^\/(feed|statuses)/) });
   await captureScreen(phone, 'home-loading');
 
-  await phone.page.unrouteAll();
   await failRequests(phone.page, /^\/(feed|statuses)/);
   await phone.launchApp();
   await expect(phone.getButton('Load statuses again')).toBeVisible();

@@ -28,7 +28,7 @@ test('status viewer', async ({ backend, openPhone }) => {
 });
 
 test('status creator', async ({ backend, openPhone }) => {
-  const phone = await openPhone(await backend.createUser(), {
+  const phone = await openPhone(await backend.createUser({ displayName: 'Nila Thomas' }), {
     device: { permissions: { photos: 'denied' } },
   });
   await phone.getButton('New status').click();

@@ -46,6 +46,7 @@ export function StatusText({ status: { kind, text, attribution } }: { status: St
         <MemberText
           text={text}
           variant="reading"
+          maxScale={1.5}
           color="onMedia"
           align="center"
           style={tw`rounded-tile bg-scrim px-4 py-2`}

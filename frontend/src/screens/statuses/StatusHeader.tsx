@@ -11,7 +11,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/text/Text';
 import { formatElapsedTime } from '../../i18n/dates';
-import { isolateText } from '../../i18n/scripts';
+import { forceTextDirection, isolateText } from '../../i18n/scripts';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface StatusHeaderProps {
@@ -25,7 +25,7 @@ export function StatusHeader({
   isPaused,
   onTogglePause,
 }: StatusHeaderProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isRightToLeft } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const details = [highlightTitle, formatElapsedTime(createdAt)].filter(Boolean).map(isolateText).join(' · ');
@@ -42,7 +42,7 @@ export function StatusHeader({
             {author.displayName}
           </Text>
           <Text variant="caption" color="onMedia" numberOfLines={1} maxScale={1.4} style={tw`opacity-75`}>
-            {details}
+            {forceTextDirection(details, isRightToLeft)}
           </Text>
         </View>
       </Touchable>
