@@ -25,7 +25,7 @@ export function MessageFooter({
   const { t } = useTranslation();
   const { message, state } = row;
 
-  // Not `grow`: on a phone, a child that grows stretches its bubble to the full width.
+  // Not `grow`: on a phone, a child that grows stretches a view-once bubble to the full width.
   return (
     <View style={[tw`flex-row items-center gap-1`, { marginStart: 'auto' }, style]}>
       {message.outboxItem?.errorCode ? (
