@@ -62,6 +62,13 @@ async function addSocialData(user: TestUser, friend: TestUser): Promise<void> {
     reason: 'spam',
   });
   await user.put(`/statuses/${(await createTestPhotoStatus(friend)).id}/view`);
+  const friendComment = await createTestComment(friend, poll);
+  await user.post('/reports', {
+    id: randomUUID(),
+    targetType: 'comment',
+    targetId: friendComment.id,
+    reason: 'spam',
+  });
   await user.post('/reports', { id: randomUUID(), targetType: 'user', targetId: friend.id, reason: 'spam' });
   await user.get('/feed?limit=1');
 }

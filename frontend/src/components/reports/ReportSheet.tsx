@@ -7,6 +7,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTextDraft } from '../../hooks/useDraft';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { createId } from '../../services/ids';
 import { sendReport } from '../../services/social/reports';
@@ -25,13 +26,14 @@ function ReportSheet({ targetType, targetId, onSubmit, onFailure }: ReportSubjec
   const [id] = useState(createId);
   const [isVisible, setIsVisible] = useState(true);
   const [reason, setReason] = useState<ReportReason>();
-  const [note, setNote] = useState('');
+  const [note, setNote] = useTextDraft(`report/${targetId}`);
   const report = reportRequestSchema.safeParse({ id, targetType, targetId, reason, note }).data;
   const sendMutation = useMutation({
     mutationFn: sendReport,
     onMutate: () => onSubmit?.(),
     onError: () => onFailure?.(),
     onSuccess() {
+      setNote('');
       setIsVisible(false);
       showToast(t('social.report.sent'));
     },
