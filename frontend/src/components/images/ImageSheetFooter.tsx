@@ -86,7 +86,7 @@ export function ImageSheetFooter({
           readOnly={generation.isGenerating}
           value={request.prompt}
           onChangeText={onChangePrompt}
-          style={tw.style('shrink grow basis-3/4 py-3', !isLargeText && 'max-h-28')}
+          style={tw.style('py-3', isLargeText ? 'w-full' : 'max-h-28 shrink grow basis-3/4')}
         />
         <LengthCounter text={request.prompt} maxGraphemeCount={MAX_IMAGE_PROMPT_LENGTH} />
       </View>
