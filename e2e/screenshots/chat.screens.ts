@@ -121,6 +121,8 @@ test('voice notes and photos', async ({ backend, openPhone }) => {
   });
   backend.clock.setCurrentTime(new Date(Date.now() + VIEW_ONCE_LIFETIME_MS));
   await deleteFinishedPhotos(backend.context, unopenedMessage.id);
+  // Later scenarios share this backend.
+  backend.clock.setCurrentTime(new Date());
   await expect(phone.getText('Expired')).toBeVisible();
   (await peer.openSocket()).sendEvent({ type: 'typing', conversationId: chatId });
   await expect(phone.getText('typing…')).toBeVisible();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@saanjh/contracts/durations';
+import { deliverDueLetters } from '../../backend/src/services/letters/letterDelivery.service';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -46,18 +47,21 @@ test('first letter', async ({ backend, openPhone }) => {
 test('undeliverable letter', async ({ backend, openPhone }) => {
   const user = await backend.createUser();
   const recipient = await backend.createUser({ displayName: 'Lakshminarayanan Venkatasubramanian' });
-  const delayMs = 2 * HOUR_MS;
+  const deliverAt = new Date(backend.clock.getCurrentTime().getTime() + 2 * HOUR_MS);
   await user.post('/letters', {
     id: randomUUID(),
     recipientId: recipient.id,
     body: 'I hope the new city has been kind to you.',
-    deliverAt: new Date(backend.clock.getCurrentTime().getTime() + delayMs).toISOString(),
+    deliverAt: deliverAt.toISOString(),
   });
   await user.put(`/users/${recipient.id}/block`);
-  await backend.advanceTime(delayMs);
+  backend.clock.setCurrentTime(deliverAt);
+  await deliverDueLetters(backend.context);
+  // Later scenarios share this backend.
+  backend.clock.setCurrentTime(new Date());
 
   const phone = await openPhone(user);
   await phone.navigateTo('Letters');
-  await expect(phone.getText('new city')).toBeVisible();
+  await expect(phone.getText('Couldn’t be delivered')).toBeVisible();
   await captureScreen(phone, 'letters-undeliverable');
 });

@@ -34,7 +34,7 @@ export function LetterAddress({
       {!isLargeText && recipient && <Avatar name={recipient.displayName} imageUrl={recipient.avatarUrl} />}
       {!isLargeText && !recipient && <IconTile icon={UserPlus} size={40} />}
       <View style={tw`flex-1`}>
-        <Text variant="subheadline" maxScale={1.4}>
+        <Text variant="subheadline" maxScale={1.3}>
           {getLabel()}
         </Text>
         {children}

@@ -25,7 +25,7 @@ interface SendPhotoSheetProps {
 }
 
 export function SendPhotoSheet({ conversation, photo, onHidden }: SendPhotoSheetProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState<'sent' | 'cancelled'>();
   const [caption, setCaption] = useState('');
@@ -63,7 +63,7 @@ export function SendPhotoSheet({ conversation, photo, onHidden }: SendPhotoSheet
         contentFit="contain"
         accessibilityLabel={t('media.photo')}
         style={[
-          tw`max-h-72 w-full rounded-card bg-surfaceMuted`,
+          tw.style('w-full rounded-card bg-surfaceMuted', isLargeText ? 'max-h-32' : 'max-h-72'),
           { aspectRatio: Math.max(photo.width / photo.height, 4 / 3) },
         ]}
       />
