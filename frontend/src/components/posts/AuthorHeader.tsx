@@ -10,6 +10,9 @@ import { Avatar } from '../artwork/Avatar';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../text/Text';
 
+// Above this scale, a long name or handle breaks mid-word on a 320-wide phone.
+const MAX_TEXT_SCALE = 1.5;
+
 interface AuthorHeaderProps {
   author: UserSummary;
   createdAt: string;
@@ -29,9 +32,11 @@ export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps)
         {/* At a large text size, a long name needs the avatar's width to wrap between words. */}
         {!isLargeText && <Avatar name={author.displayName} imageUrl={author.avatarUrl} />}
         <View style={tw`shrink`}>
-          <Text weight="semibold">{author.displayName}</Text>
+          <Text weight="semibold" maxScale={MAX_TEXT_SCALE}>
+            {author.displayName}
+          </Text>
           <View style={tw.style('flex-row flex-wrap', isLargeText ? 'gap-x-4' : 'gap-x-1')}>
-            <Text variant="secondary" color="textSecondary" style={tw`shrink`}>
+            <Text variant="secondary" color="textSecondary" maxScale={MAX_TEXT_SCALE} style={tw`max-w-full`}>
               {formatHandle(author.handle)}
             </Text>
             {!isLargeText && (
@@ -39,7 +44,7 @@ export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps)
                 ·
               </Text>
             )}
-            <Text variant="secondary" color="textSecondary">
+            <Text variant="secondary" color="textSecondary" maxScale={MAX_TEXT_SCALE}>
               {elapsedTime}
             </Text>
           </View>

@@ -46,11 +46,11 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         {!isLargeText && <ProfileActions profile={profile} />}
       </ProfileBanner>
       <View style={tw`items-start px-4 pt-1`}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" maxScale={1.4} style={tw`max-w-full`}>
           {displayName}
         </Text>
-        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-          <Text variant="secondary" color="textSecondary">
+        <View style={tw`max-w-full flex-row flex-wrap items-center gap-x-2`}>
+          <Text variant="secondary" color="textSecondary" style={tw`max-w-full`}>
             {formatHandle(handle)}
           </Text>
           {isFollower && (
