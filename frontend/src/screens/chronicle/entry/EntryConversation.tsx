@@ -16,6 +16,7 @@ import { CompanionQuestion, CompanionReply } from './CompanionReply';
 import { EntryMood } from './EntryMood';
 import { MemberMessage } from './MemberMessage';
 import { PendingReply } from './PendingReply';
+import { useReplyAnnouncement } from './useReplyAnnouncement';
 
 function isCrisisMessage({ role, text }: JournalMessage): boolean {
   return role === 'member' && containsCrisisWording(text);
@@ -55,6 +56,7 @@ export function EntryConversation({
     lastCrisisMessage === messages.filter(({ role }) => role === 'member').at(-1);
 
   // Covers an edited message, and an app that was killed between a save and its reply.
+  useReplyAnnouncement(entry.localDate);
   useEffect(() => {
     if (isCheckIn) requestReply(localDate);
   }, [isCheckIn, localDate, messages]);
