@@ -1,5 +1,6 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { createMarkdownParser } from '../../services/markdown/markdownParser';
 import type { Block, MarkdownReferences } from '../../services/markdown/markdownTypes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -35,6 +36,20 @@ function splitIntoSections(blocks: Block[], hasCards: boolean): Section[] {
   return sections;
 }
 
+const MarkdownSection = memo(
+  function MarkdownSection({ blocks, classNames }: { blocks: Block[]; classNames: string }): ReactNode {
+    const { tw } = useTheme();
+    return (
+      <View style={tw.style(classNames)}>
+        {blocks.map((block, index) => (
+          <MarkdownBlock key={index} block={block} />
+        ))}
+      </View>
+    );
+  },
+  (previous, next) => previous.classNames === next.classNames && shallow(previous.blocks, next.blocks),
+);
+
 /** Markdown that an AI wrote. As `text` grows, only its last block renders again. */
 export const Markdown = memo(function Markdown({
   text,
@@ -55,21 +70,13 @@ export const Markdown = memo(function Markdown({
   return (
     <MarkdownContext value={options}>
       <View style={tw`gap-2.5`}>
-        {splitIntoSections(parseMarkdown(text, isPartial), hasCards).map(
-          ({ isCard, blocks }, sectionIndex) => (
-            <View
-              key={sectionIndex}
-              style={tw.style(
-                variant === 'reading' ? 'gap-4' : 'gap-2',
-                isCard && 'card overflow-hidden p-4',
-              )}
-            >
-              {blocks.map((block, index) => (
-                <MarkdownBlock key={index} block={block} />
-              ))}
-            </View>
-          ),
-        )}
+        {splitIntoSections(parseMarkdown(text, isPartial), hasCards).map(({ isCard, blocks }, index) => (
+          <MarkdownSection
+            key={index}
+            blocks={blocks}
+            classNames={`${variant === 'reading' ? 'gap-4' : 'gap-2'} ${isCard ? 'card overflow-hidden p-4' : ''}`}
+          />
+        ))}
       </View>
     </MarkdownContext>
   );

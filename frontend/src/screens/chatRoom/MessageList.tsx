@@ -93,7 +93,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         onStartReached={requestOlderPage}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           timeline.hasOlderMessages ? (

@@ -58,7 +58,7 @@ export function ThreadView({ threadId, emptyState }: { threadId: string; emptySt
     <View style={tw`flex-1 border-t border-border`}>
       <ScrollContent
         {...scrollProps}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         contentContainerStyle={tw`gap-0 pb-0 pt-3`}
       >

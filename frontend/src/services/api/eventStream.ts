@@ -7,6 +7,8 @@ import { createResponseError, RequestError } from './requestError';
 
 // The server sends a keep-alive comment every 10 seconds.
 const IDLE_TIMEOUT_MS = 30_000;
+// Tokens that arrive within this interval share one render, so a fast model cannot saturate a slow phone.
+const PARSE_INTERVAL_MS = 70;
 
 export interface EventStreamRequest<Event> {
   url: string;
@@ -37,10 +39,12 @@ function sendStreamRequest<Event>(
     });
     const unsubscribeFromNetwork = subscribeToOnlineChange(() => endStream(new RequestError('offline')));
     let idleTimer: ReturnType<typeof setTimeout> | undefined;
+    let parseTimer: ReturnType<typeof setTimeout> | undefined;
     let parsedLength = 0;
 
     function endStream(error?: RequestError): void {
       clearTimeout(idleTimer);
+      clearTimeout(parseTimer);
       unsubscribeFromNetwork();
       request.abort();
       if (error) reject(error);
@@ -53,7 +57,7 @@ function sendStreamRequest<Event>(
     }
 
     function parseNewText(): void {
-      restartIdleTimer();
+      parseTimer = undefined;
       const newText = request.responseText.slice(parsedLength);
       parsedLength += newText.length;
       parser.feed(newText);
@@ -62,7 +66,10 @@ function sendStreamRequest<Event>(
     request.open('POST', getPlatform().apiUrl + url);
     request.setRequestHeader('Authorization', `Bearer ${accessToken}`);
     request.setRequestHeader('Content-Type', 'application/json');
-    request.onprogress = parseNewText;
+    request.onprogress = () => {
+      restartIdleTimer();
+      parseTimer ??= setTimeout(parseNewText, PARSE_INTERVAL_MS);
+    };
     request.onerror = () => endStream(new RequestError('unreachable'));
     request.onload = () => {
       if (request.status !== 200) return endStream(createStreamError(request));
