@@ -7,6 +7,8 @@ import { createPhone, type Phone, type PhoneOptions } from './phone';
 export { expect };
 
 interface TestFixtures {
+  /** Deletes the members of earlier tests, whom a search by name would otherwise find. */
+  deleteEarlierData: undefined;
   /** Launches the app as `user`, or signed out. A console error on any phone fails the test. */
   openPhone(user: TestUser | null, options?: PhoneOptions): Promise<Phone>;
 }
@@ -24,6 +26,15 @@ export const test = baseTest.extend<TestFixtures, { backend: TemporaryBackend }>
       await backend.stop();
     },
     { scope: 'worker', timeout: 180_000 },
+  ],
+
+  deleteEarlierData: [
+    async ({ backend }, provide, { project }) => {
+      if (project.name === 'tests')
+        await backend.context.pool.query('delete from communities; delete from users');
+      await provide(undefined);
+    },
+    { auto: true },
   ],
 
   async openPhone({ browser, backend }, provide) {

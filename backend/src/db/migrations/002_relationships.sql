@@ -17,3 +17,7 @@ create table blocks (
 );
 create index on blocks (blocker_id, created_at, blocked_id);
 create index on blocks (blocked_id, blocker_id);
+
+-- A block works in both directions.
+create view blocked_pairs (user_id, other_user_id) as
+  select blocker_id, blocked_id from blocks union all select blocked_id, blocker_id from blocks;

@@ -19,8 +19,7 @@ const APPEND_MESSAGE_SQL = `
     select user_id as "userId", is_muted as "isMuted"
     from conversation_members join conversations on conversations.id = conversation_id
     where conversation_id = $2 and (user_id <> $3 or first_user_id = second_user_id)
-      and not exists (select from blocks where blocker_id = user_id and blocked_id = $3)
-      and not exists (select from blocks where blocker_id = $3 and blocked_id = user_id)
+      and user_id not in (select other_user_id from blocked_pairs where blocked_pairs.user_id = $3)
   ), conversation as (
     update conversations set last_sequence_number = last_sequence_number + 1, last_activity_at = $10
     where id = $2

@@ -7,11 +7,7 @@ import { ForbiddenError, NotFoundError } from '../../errors';
  * Every query that returns another member's content or identity filters by it.
  */
 export function isVisibleTo(viewerId: string, userIdColumn: string): RawBuilder<SqlBool> {
-  return sql<SqlBool>`${sql.ref(userIdColumn)} not in (
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all
-    select blocker_id from blocks where blocked_id = ${viewerId}
-  )`;
+  return sql<SqlBool>`${sql.ref(userIdColumn)} not in (select other_user_id from blocked_pairs where blocked_pairs.user_id = ${viewerId})`;
 }
 
 /** Throws 404 when one of `userIds` is not a member, and 403 when a block exists with one, in either direction. */
