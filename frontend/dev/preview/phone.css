@@ -51,13 +51,12 @@ body > [style*='safe-area-inset'] {
   position: fixed;
   z-index: 99999;
   pointer-events: none;
-  mix-blend-mode: difference;
   bottom: 8px;
   left: calc(50% - 67px);
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: #ddd;
+  background: #8a848f;
 }
 
 .system-overlay {

@@ -4,6 +4,7 @@ import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import type { JournalWriteScope } from '../journalScope';
 
+type MessageRow = Omit<Tables['journalMessages'], 'userId'>;
 type MessageContent = Pick<JournalMessage, 'text' | 'timeZone'>;
 
 export interface StoredMessage extends JournalMessage {
@@ -22,7 +23,7 @@ function encryptContent(
   return cipher.encryptJson(getRecordLabel(messageId), { text, timeZone });
 }
 
-function decryptMessage({ cipher }: UserScope, row: Tables['journalMessages']): StoredMessage {
+function decryptMessage({ cipher }: UserScope, row: MessageRow): StoredMessage {
   return {
     id: row.id,
     entryId: row.entryId,
@@ -45,12 +46,10 @@ export async function findMessage(scope: UserScope, messageId: string): Promise<
 /** In written order, with each reply directly after the message that it answers. */
 export async function listMessages(scope: UserScope, entryIds: string[]): Promise<StoredMessage[]> {
   if (entryIds.length === 0) return [];
-  const rows = await scope.db
-    .selectFrom('journalMessages')
-    .selectAll()
-    .where('entryId', '=', sql<string>`any(${entryIds})`)
-    .orderBy(sql`written_at, coalesce(reply_to_id, id), reply_to_id nulls first`)
-    .execute();
+  const { rows } = await sql<MessageRow>`
+    select id, entry_id, reply_to_id, ciphertext, written_at, edited_at from journal_messages
+    where entry_id = any(${entryIds})
+    order by written_at, coalesce(reply_to_id, id), reply_to_id nulls first`.execute(scope.db);
   return rows.map((row) => decryptMessage(scope, row));
 }
 

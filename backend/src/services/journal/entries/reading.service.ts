@@ -24,10 +24,11 @@ export async function listEntries(
   { cursor, limit }: PageQuery,
 ): Promise<Page<JournalEntry>> {
   const lastDate = cursor === undefined ? undefined : addDays(decodeCursor(cursor, localDateSchema), -1);
-  const entries = await runInUserScope(context, userId, (scope) =>
-    entryRepository.listEntries(scope, { lastDate, limit: limit + 1 }),
-  );
-  return createPage(entries, limit, (entry) => entry.localDate);
+  return runInUserScope(context, userId, async (scope) => {
+    const headers = await entryRepository.listEntryHeaders(scope, { lastDate, limit: limit + 1 });
+    const { items, nextCursor } = createPage(headers, limit, (header) => header.localDate);
+    return { items: await entryRepository.loadEntries(scope, items), nextCursor };
+  });
 }
 
 export async function listMonthDays(
