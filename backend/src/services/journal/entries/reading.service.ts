@@ -11,10 +11,11 @@ import * as entryRepository from './entry.repository';
 
 export function getEntry(context: Context, userId: string, entryId: string): Promise<JournalEntry> {
   return runInUserScope(context, userId, async (scope) => {
-    await assertOwner(scope, 'journalEntries', entryId);
     const [entry] = await entryRepository.listEntries(scope, { entryId });
-    if (!entry) throw new NotFoundError('journal entry', entryId);
-    return entry;
+    if (entry) return entry;
+    // The query above reads only the caller's entries, so the owner matters only for choosing 403 or 404.
+    await assertOwner(scope, 'journalEntries', entryId);
+    throw new NotFoundError('journal entry', entryId);
   });
 }
 
