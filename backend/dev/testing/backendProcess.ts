@@ -1,8 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import getPort from 'get-port';
 import packageJson from '../../package.json';
+import { findFreePort } from './freePort';
 
 type Command = [program: string, ...programArguments: string[]];
 
@@ -49,7 +49,7 @@ export async function startBackendProcess(
   environment: NodeJS.ProcessEnv,
   command = SOURCE_COMMAND,
 ): Promise<BackendProcess> {
-  const port = await getPort({ host: HOST });
+  const port = await findFreePort(HOST);
   const apiUrl = `http://${HOST}:${port}`;
   const variables = { LOG_LEVEL: 'error', ...environment, HOST, API_PORT: String(port), PUBLIC_URL: apiUrl };
   let child = await spawnBackend(command, variables, apiUrl);

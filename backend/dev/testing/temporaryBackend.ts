@@ -1,12 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import { createLogger } from '../../src/logger';
 import { createTemporaryDatabase, dropDatabase } from '../databases';
 import { createFakeState } from '../fakes/fakeState';
 import { startDevBackend, type DevBackend, type DevBackendOptions } from '../startDevBackend';
 import type { TestLogin } from '../testLogins';
+import { findFreePort } from './freePort';
 import { createTestUser, type TestUser } from './testUser';
 
 /** An `environment` for benchmarks and tests that would otherwise reach a rate limit. */
@@ -49,7 +49,7 @@ export async function startTemporaryBackend(
     databaseUrl,
     storageDirectory,
     host,
-    apiPort: await getPort({ host }),
+    apiPort: await findFreePort(host),
     controlPort: 0,
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
     environment: {},

@@ -1,0 +1,14 @@
+import getPort, { portNumbers } from 'get-port';
+
+const LOWEST_PORT = 20_000;
+const RANGE_COUNT = 101;
+const PORTS_PER_RANGE = 100;
+
+/**
+ * Finds a port for a server that will listen a few seconds later. Each process has a range of its own, below the
+ * system's ephemeral ports, so that no other socket takes the port in between.
+ */
+export function findFreePort(host: string): Promise<number> {
+  const firstPort = LOWEST_PORT + (process.pid % RANGE_COUNT) * PORTS_PER_RANGE;
+  return getPort({ host, port: portNumbers(firstPort, firstPort + PORTS_PER_RANGE - 1) });
+}
