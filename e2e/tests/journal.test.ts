@@ -242,7 +242,7 @@ test('Retry moves a message that a wrong clock dated in the future to today', as
   await phone.getButton('Retry').click();
 
   await expect(phone.getText(/^Saved$/)).toBeVisible();
-  expect((await getJournalChanges(user)).entries[0]?.messages[0]?.text).toBe('I saw pelicans.');
+  expect((await user.get('/journal/entries')).body.items[0].messages[0].text).toBe('I saw pelicans.');
 });
 
 test('the year menu of the calendar opens the last written month of a year', async ({
