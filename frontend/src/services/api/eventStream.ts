@@ -7,7 +7,7 @@ import { createResponseError, RequestError } from './requestError';
 
 // The server sends a keep-alive comment every 10 seconds.
 const IDLE_TIMEOUT_MS = 30_000;
-// Tokens that arrive within this interval share one render, so a fast model cannot saturate a slow phone.
+// Tokens that arrive within this interval share one render, which limits the render rate for a fast model.
 const PARSE_INTERVAL_MS = 100;
 
 export interface EventStreamRequest<Event> {
