@@ -38,7 +38,6 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20.19',
-  keepNames: true,
   sourcemap: true,
   metafile: true,
 });

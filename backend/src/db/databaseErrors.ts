@@ -3,6 +3,7 @@ import pg from 'pg';
 // SQLSTATE codes and classes: https://www.postgresql.org/docs/current/errcodes-appendix.html
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
+const FEATURE_NOT_SUPPORTED = '0A000';
 const DATA_EXCEPTION_CLASS = '22';
 const TRANSIENT_CLASSES = ['08', '40', '53', '57'];
 
@@ -28,8 +29,14 @@ export function isDataException(error: unknown): boolean {
   return hasSqlState(error, DATA_EXCEPTION_CLASS);
 }
 
-/** A lost connection, deadlock, timeout or shutdown: the same request may succeed later. */
+/** "cached plan must not change result type". The message is localised, so this checks the routine. */
+export function isOutdatedStatement(error: unknown): boolean {
+  return hasSqlState(error, FEATURE_NOT_SUPPORTED) && error.routine === 'RevalidateCachedQuery';
+}
+
+/** A lost connection, deadlock, timeout, shutdown or schema change: the same request may succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
+  if (isOutdatedStatement(error)) return true;
   if (TRANSIENT_CLASSES.some((errorClass) => hasSqlState(error, errorClass))) return true;
   if (!(error instanceof Error)) return false;
   const { code = '', message } = error as NodeJS.ErrnoException;

@@ -1,12 +1,16 @@
+import { MINUTE_MS } from '@saanjh/contracts/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { CONNECTION_TIMEOUT_MS, runWithConnection } from './connect';
 import { migrateDatabase } from './migrate';
+import { withPreparedStatements } from './preparedStatements';
 import { assertRowSecurityActive, prepareOwnerRole } from './rowSecurity';
 import type { Database, Tables } from './schema';
 
 const MAX_CONNECTION_COUNT = 16;
+// A new connection has to read the catalogue and plan each statement again, so idle ones stay open.
+const IDLE_TIMEOUT_MS = 4 * MINUTE_MS;
 const STATEMENT_TIMEOUT_MS = 15_000;
 // JIT compilation, or starting a parallel worker, takes longer than any of these short queries.
 // The default random_page_cost suits spinning disks, and scans all users to join a few hundred of them.
@@ -27,6 +31,7 @@ export async function openDatabase(
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     options: ownerRole ? `${PLANNER_OPTIONS} -c role=${ownerRole}` : PLANNER_OPTIONS,
   });
@@ -36,7 +41,10 @@ export async function openDatabase(
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
   try {
     await migrateDatabase(db);
     await assertRowSecurityActive(db);

@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import { sql } from 'kysely';
 import type { Database, Tables } from '../../db/schema';
 
 export interface RefreshTokenRow {
@@ -12,17 +12,13 @@ export async function insertSession(db: Database, session: Tables['sessions']): 
   await db.insertInto('sessions').values(session).execute();
 }
 
-/** Runs on every request, so it is a prepared statement. */
 export async function findSessionUser(
-  pool: Pool,
+  db: Database,
   sessionId: string,
 ): Promise<{ userId: string; hasProfile: boolean } | undefined> {
-  const { rows } = await pool.query<{ userId: string; hasProfile: boolean }>({
-    name: 'find_session_user',
-    text: `select users.id as "userId", users.handle is not null as "hasProfile"
-           from sessions join users on users.id = sessions.user_id where sessions.id = $1`,
-    values: [sessionId],
-  });
+  const { rows } = await sql<{ userId: string; hasProfile: boolean }>`
+    select user_id, handle is not null as has_profile
+    from sessions join users on users.id = user_id where sessions.id = ${sessionId}`.execute(db);
   return rows[0];
 }
 

@@ -55,7 +55,7 @@ export function createSession(context: Context, userId: string): Promise<TokenPa
 /** Reads the session row as well as the token, so that signing out takes effect at once on every process. */
 export async function authenticateAccessToken(context: Context, accessToken: string): Promise<ActiveSession> {
   const sessionId = await context.accessTokens.readSessionId(accessToken);
-  const user = await sessionRepository.findSessionUser(context.pool, sessionId);
+  const user = await sessionRepository.findSessionUser(context.db, sessionId);
   if (!user) throw new UnauthorizedError('session has ended');
   return { ...user, sessionId };
 }

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 import type { UserSummaryRow } from '../users/userSummaries';
@@ -42,7 +43,7 @@ export function listPublishedCommentTexts(
   return db
     .selectFrom('comments')
     .select(['id', 'text'])
-    .where('id', '=', sql<string>`any(${commentIds}::uuid[])`)
+    .where('id', '=', matchAnyId(commentIds))
     .where('state', '=', 'published')
     .execute();
 }

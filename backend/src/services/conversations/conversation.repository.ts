@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import type { Database, Tables } from '../../db/schema';
 
 export type ConversationRow = Selectable<Tables['conversations']>;
@@ -76,7 +77,7 @@ export async function resetRevisions(db: Database, ids: string[]): Promise<void>
   await db
     .updateTable('conversations')
     .set({ revision: nextRevision, resetRevision: nextRevision })
-    .where('id', '=', sql<string>`any(${ids}::uuid[])`)
+    .where('id', '=', matchAnyId(ids))
     .execute();
 }
 

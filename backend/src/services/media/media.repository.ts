@@ -1,15 +1,12 @@
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import type { Database, Tables } from '../../db/schema';
 
 export type MediaRow = Selectable<Tables['media']>;
 
 export async function listMedia(db: Database, keys: string[]): Promise<MediaRow[]> {
   if (keys.length === 0) return [];
-  return db
-    .selectFrom('media')
-    .selectAll()
-    .where('key', '=', sql<string>`any(${keys}::uuid[])`)
-    .execute();
+  return db.selectFrom('media').selectAll().where('key', '=', matchAnyId(keys)).execute();
 }
 
 export function findMedia(db: Database, key: string): Promise<MediaRow | undefined> {
@@ -32,11 +29,7 @@ export async function updateMedia(
   changes: Updateable<Tables['media']>,
 ): Promise<void> {
   if (keys.length === 0) return;
-  await db
-    .updateTable('media')
-    .set(changes)
-    .where('key', '=', sql<string>`any(${keys}::uuid[])`)
-    .execute();
+  await db.updateTable('media').set(changes).where('key', '=', matchAnyId(keys)).execute();
 }
 
 export async function countUnattachedMedia(db: Database, ownerId: string): Promise<number> {
@@ -85,10 +78,7 @@ export function lockDueMedia(transaction: Database, now: Date, limit: number): P
 }
 
 export async function deleteMediaRows(db: Database, keys: string[]): Promise<void> {
-  await db
-    .deleteFrom('media')
-    .where('key', '=', sql<string>`any(${keys}::uuid[])`)
-    .execute();
+  await db.deleteFrom('media').where('key', '=', matchAnyId(keys)).execute();
 }
 
 export async function hasUnprocessedMedia(db: Database, ownerId: string): Promise<boolean> {

@@ -1,5 +1,6 @@
 import type { MessageState } from '@saanjh/contracts/chat/messages';
 import { sql, type Selectable, type Updateable } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import type { Database, Tables } from '../../db/schema';
 import type { MemberKey } from '../conversations/membership.service';
 import { isVisibleTo } from '../users/visibility';
@@ -47,9 +48,7 @@ export function listMessagesById(
   viewerId: string,
   messageIds: string[],
 ): Promise<ViewedMessageRow[]> {
-  return selectVisibleMessages(db, viewerId)
-    .where('id', '=', sql<string>`any(${messageIds}::uuid[])`)
-    .execute();
+  return selectVisibleMessages(db, viewerId).where('id', '=', matchAnyId(messageIds)).execute();
 }
 
 /** Both bounds are exclusive. */

@@ -13,12 +13,7 @@ import { attachMedia, prepareMedia } from '../media/media.service';
 import { sendPush } from '../push/notification.service';
 import { createUserSummary } from '../users/userSummaries';
 import * as messageRepository from './message.repository';
-import {
-  appendMessage,
-  appendMessagePrepared,
-  type AppendedMessage,
-  type NewMessageRow,
-} from './messageAppend.repository';
+import { appendMessage, type AppendedMessage, type NewMessageRow } from './messageAppend.repository';
 import { getMessage } from './messageHistory.service';
 import { createMessageResponse, getMessageMedia } from './messageResponses';
 import { grantViews } from './viewOnce.service';
@@ -50,7 +45,7 @@ function createMessageRow(
 
 async function storeMessage(context: Context, row: NewMessageRow): Promise<AppendedMessage | undefined> {
   const { id, senderId, mediaKey } = row;
-  if (mediaKey === null) return appendMessagePrepared(context.pool, row);
+  if (mediaKey === null) return appendMessage(context.db, row);
 
   // A retry can arrive after the message's file was deleted, when prepareMedia would reject its key.
   if (await messageRepository.findMessage(context.db, id)) return undefined;

@@ -15,14 +15,14 @@ async function publishReceipts(
 
   // A group's positions are read after the update has committed. Within the update, two members who acknowledge at
   // once would each see the other's old position, and the sender would miss the change.
-  for (const { userId, ...receipts } of await listReceiptPositions(context.pool, conversationId, senderIds)) {
+  for (const { userId, ...receipts } of await listReceiptPositions(context.db, conversationId, senderIds)) {
     sendReceipts([userId], receipts);
   }
 }
 
 /** Ignores a non-member, because a member can be removed while their event is in flight. */
 export async function markDelivered(context: Context, key: MemberKey, sequenceNumber: number): Promise<void> {
-  const positions = await advancePositions(context.pool, key, {
+  const positions = await advancePositions(context.db, key, {
     deliveredSequenceNumber: sequenceNumber,
     openedSequenceNumber: 0,
   });
@@ -31,7 +31,7 @@ export async function markDelivered(context: Context, key: MemberKey, sequenceNu
 
 export async function markRead(context: Context, key: MemberKey, sequenceNumber: number): Promise<void> {
   const { conversationId, userId } = await requireMembership(context.db, key);
-  const positions = await advancePositions(context.pool, key, {
+  const positions = await advancePositions(context.db, key, {
     deliveredSequenceNumber: sequenceNumber,
     openedSequenceNumber: sequenceNumber,
   });

@@ -1,4 +1,5 @@
 import type { Insertable, Selectable } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import type { Database, Tables } from '../../db/schema';
 import { createSearchVector } from '../../db/textSearch';
 import { isPostReadable } from './postVisibility';
@@ -25,7 +26,7 @@ export function listReadablePosts(db: Database, viewerId: string, postIds: strin
   return db
     .selectFrom('posts')
     .select(POST_COLUMNS)
-    .where('id', 'in', postIds)
+    .where('id', '=', matchAnyId(postIds))
     .where(isPostReadable(viewerId))
     .execute();
 }

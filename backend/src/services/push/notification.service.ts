@@ -28,7 +28,7 @@ export async function updatePushSettings(
 export function sendPush(context: Context, userIds: string[], message: PushMessage): void {
   if (userIds.length === 0) return;
   context.backgroundTasks.startTask('send_push', async () => {
-    const devices = await pushRepository.listSubscribedDevices(context.pool, userIds, message.kind);
+    const devices = await pushRepository.listSubscribedDevices(context.db, userIds, message.kind);
     await context.pushService.sendMessage(devices, message);
   });
 }

@@ -1,5 +1,6 @@
 import type { PushKind } from '@saanjh/contracts/push';
-import type { Pool } from 'pg';
+import { sql } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import type { Database, Tables } from '../../db/schema';
 import type { PushDevice } from './pushService';
 
@@ -11,21 +12,14 @@ export async function upsertDevice(db: Database, device: Tables['devices']): Pro
     .execute();
 }
 
-/**
- * A prepared statement, because it runs for every chat message. The subquery hides the length of `userIds` from the
- * planner, which would otherwise plan the statement again on each call.
- */
 export async function listSubscribedDevices(
-  pool: Pool,
+  db: Database,
   userIds: string[],
   kind: PushKind,
 ): Promise<PushDevice[]> {
-  const { rows } = await pool.query<PushDevice>({
-    name: 'list_subscribed_devices',
-    text: `select user_id as "userId", token from devices join users on users.id = user_id
-           where user_id = any((select $1::uuid[])::uuid[]) and $2 <> all(disabled_push_kinds)`,
-    values: [userIds, kind],
-  });
+  const { rows } = await sql<PushDevice>`
+    select user_id, token from devices join users on users.id = user_id
+    where user_id = ${matchAnyId(userIds)} and ${kind} <> all(disabled_push_kinds)`.execute(db);
   return rows;
 }
 

@@ -28,8 +28,8 @@ describe('push', () => {
 
     await user.put('/push/settings', { disabledKinds: ['activity'] });
 
-    expect(await listSubscribedDevices(backend.context.pool, [user.id], 'activity')).toHaveLength(0);
-    expect(await listSubscribedDevices(backend.context.pool, [user.id], 'letter')).toHaveLength(1);
+    expect(await listSubscribedDevices(backend.context.db, [user.id], 'activity')).toHaveLength(0);
+    expect(await listSubscribedDevices(backend.context.db, [user.id], 'letter')).toHaveLength(1);
   });
 
   it('removes the device token at sign-out', async () => {
@@ -37,6 +37,6 @@ describe('push', () => {
 
     await user.post('/auth/sign-out', { refreshToken: user.session.refreshToken });
 
-    expect(await listSubscribedDevices(backend.context.pool, [user.id], 'letter')).toHaveLength(0);
+    expect(await listSubscribedDevices(backend.context.db, [user.id], 'letter')).toHaveLength(0);
   });
 });

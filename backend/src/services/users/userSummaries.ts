@@ -1,6 +1,6 @@
 import type { UserSummary } from '@saanjh/contracts/account/users';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { matchAnyId } from '../../db/idList';
 import { createAvatarUrl } from '../media/media.service';
 
 /** The columns that `createUserSummary` reads, for a query that joins `users`. */
@@ -35,7 +35,7 @@ export async function getUserSummariesById(
   const rows = await context.db
     .selectFrom('users')
     .select(USER_SUMMARY_COLUMNS)
-    .where('id', '=', sql<string>`any(${userIds}::uuid[])`)
+    .where('id', '=', matchAnyId(userIds))
     .where('handle', 'is not', null)
     .execute();
   return new Map(rows.map((row) => [row.id, createUserSummary(context, row)]));

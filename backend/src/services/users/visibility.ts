@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import type { Database } from '../../db/schema';
 import { ForbiddenError, NotFoundError } from '../../errors';
 
@@ -15,7 +16,7 @@ export async function assertUsersVisible(db: Database, viewerId: string, userIds
   const users = await db
     .selectFrom('users')
     .select(['id', isVisibleTo(viewerId, 'users.id').as('isVisible')])
-    .where('id', '=', sql<string>`any(${userIds}::uuid[])`)
+    .where('id', '=', matchAnyId(userIds))
     .where('handle', 'is not', null)
     .execute();
   for (const userId of userIds) {

@@ -1,5 +1,6 @@
 import type { JournalMessage, MessageSave } from '@saanjh/contracts/journal/entries';
 import { sql } from 'kysely';
+import { matchAnyId } from '../../../db/idList';
 import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import type { JournalWriteScope } from '../journalScope';
@@ -48,7 +49,7 @@ export async function listMessages(scope: UserScope, entryIds: string[]): Promis
   if (entryIds.length === 0) return [];
   const { rows } = await sql<MessageRow>`
     select id, entry_id, reply_to_id, ciphertext, written_at, edited_at from journal_messages
-    where entry_id = any(${entryIds})
+    where entry_id = ${matchAnyId(entryIds)}
     order by written_at, coalesce(reply_to_id, id), reply_to_id nulls first`.execute(scope.db);
   return rows.map((row) => decryptMessage(scope, row));
 }
@@ -105,10 +106,7 @@ export async function updateMessageText(
 }
 
 export async function deleteMessages({ db }: UserScope, messageIds: string[]): Promise<void> {
-  await db
-    .deleteFrom('journalMessages')
-    .where('id', '=', sql<string>`any(${messageIds})`)
-    .execute();
+  await db.deleteFrom('journalMessages').where('id', '=', matchAnyId(messageIds)).execute();
 }
 
 /** Deletes the replies that had `message` in their context: its own, and the later ones of that day. */

@@ -1,5 +1,6 @@
 import type { RecapWeek, WeeklyRecap } from '@saanjh/contracts/journal/recaps';
 import type { SelectQueryBuilder } from 'kysely';
+import { matchAnyId } from '../../../db/idList';
 import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import type { ChangeRange } from '../entries/entry.repository';
@@ -23,7 +24,11 @@ function getRecordLabel(recapId: string): string {
 
 async function listStoredRecaps({ db, cipher }: UserScope, recapIds: string[]): Promise<StoredRecap[]> {
   if (recapIds.length === 0) return [];
-  const rows = await db.selectFrom('journalRecaps').selectAll().where('id', 'in', recapIds).execute();
+  const rows = await db
+    .selectFrom('journalRecaps')
+    .selectAll()
+    .where('id', '=', matchAnyId(recapIds))
+    .execute();
   return rows.map(({ ciphertext, ...row }) => ({
     ...row,
     content: cipher.decryptJson<RecapContent>(getRecordLabel(row.id), ciphertext),

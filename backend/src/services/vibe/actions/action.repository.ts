@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@saanjh/contracts/durations';
+import { matchAnyId } from '../../../db/idList';
 import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import type { Draft, StoredAction, StoredRecipient } from './storedAction';
@@ -53,7 +54,7 @@ async function addRecipients(scope: UserScope, rows: ActionRow[]): Promise<Store
   const recipientRows = await scope.db
     .selectFrom('vibeActionRecipients')
     .selectAll()
-    .where('actionId', 'in', actionIds)
+    .where('actionId', '=', matchAnyId(actionIds))
     .orderBy('position')
     .execute();
   return rows.map((row) => createStoredAction(scope, row, recipientRows));
@@ -77,7 +78,7 @@ export async function listActionsByQuestion(
   const rows = await scope.db
     .selectFrom('vibeActions')
     .selectAll()
-    .where('questionId', 'in', questionIds)
+    .where('questionId', '=', matchAnyId(questionIds))
     .execute();
   return addRecipients(scope, rows);
 }

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Memory } from '@saanjh/contracts/vibe/memories';
+import { matchAnyId } from '../../../db/idList';
 import { selectNewestFirst } from '../../../db/pagination';
 import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
@@ -25,7 +26,11 @@ export async function listMemoriesByAnswer(
   scope: UserScope,
   answerIds: string[],
 ): Promise<{ answerId: string | null; memory: Memory }[]> {
-  const rows = await scope.db.selectFrom('memories').selectAll().where('answerId', 'in', answerIds).execute();
+  const rows = await scope.db
+    .selectFrom('memories')
+    .selectAll()
+    .where('answerId', '=', matchAnyId(answerIds))
+    .execute();
   return rows.map((row) => ({ answerId: row.answerId, memory: decryptMemory(scope, row) }));
 }
 
@@ -45,7 +50,7 @@ export async function insertMemories(
 }
 
 export async function deleteMemories({ db }: UserScope, ids: string[]): Promise<void> {
-  if (ids.length > 0) await db.deleteFrom('memories').where('id', 'in', ids).execute();
+  if (ids.length > 0) await db.deleteFrom('memories').where('id', '=', matchAnyId(ids)).execute();
 }
 
 /** Deletes all but the newest `keptCount` memories. */

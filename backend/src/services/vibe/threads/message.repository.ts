@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@saanjh/contracts/durations';
 import type { VibeAnswer, VibeMessage } from '@saanjh/contracts/vibe/messages';
 import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
+import { matchAnyId } from '../../../db/idList';
 import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import { isVisibleTo } from '../../users/visibility';
@@ -97,7 +98,11 @@ export function listMessages(
 }
 
 export async function listStoredIds({ db }: UserScope, messageIds: string[]): Promise<string[]> {
-  const rows = await db.selectFrom('vibeMessages').select('id').where('id', 'in', messageIds).execute();
+  const rows = await db
+    .selectFrom('vibeMessages')
+    .select('id')
+    .where('id', '=', matchAnyId(messageIds))
+    .execute();
   return rows.map(({ id }) => id);
 }
 
