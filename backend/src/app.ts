@@ -10,11 +10,11 @@ import { parseJsonBody } from './middleware/jsonBody';
 import { limitAnonymousRate, limitRequestRate } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
 import type { FeatureModule } from './modules/featureModule';
-import { createAccountRouter } from './services/account/account.routes';
-import { createAuthRouter } from './services/auth/auth.routes';
-import { createUploadRouter } from './services/media/upload.routes';
-import { createAvatarRouter } from './services/profiles/avatar.routes';
-import { createReportRouter } from './services/reports/report.routes';
+import { registerAccountRoutes } from './services/account/account.routes';
+import { registerAuthRoutes } from './services/auth/auth.routes';
+import { registerUploadRoutes } from './services/media/upload.routes';
+import { registerAvatarRoutes } from './services/profiles/avatar.routes';
+import { registerReportRoutes } from './services/reports/report.routes';
 
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
@@ -24,42 +24,46 @@ export function createApp(context: Context, modules: FeatureModule[]): Express {
   app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
 
-  app.use(logRequests(logger));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.use(cors({ origin: settings.allowedOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+  // Every route is on this one router: Express waits a turn of the event loop after each nested router that misses.
+  const { router } = app;
+  router.use(logRequests(logger));
+  router.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  router.use(cors({ origin: settings.allowedOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
   // A signed URL can be repeated, and each upload is written to disk before a duplicate is refused.
-  app.put(FILE_ROUTE, limitAnonymousRate(context));
-  app.use(integrations.storage.router);
-  for (const router of modules.flatMap((module) => module.createPublicRouters?.(context) ?? []))
-    app.use(router);
+  router.put(FILE_ROUTE, limitAnonymousRate(context), integrations.storage.router);
+  router.get(FILE_ROUTE, integrations.storage.router);
+  for (const registerRoutes of modules.flatMap((module) => module.publicRouteGroups ?? []))
+    registerRoutes(router, context);
 
   // A phone's HTTP cache would otherwise write decrypted responses to disk.
-  app.use((_request, response, next) => {
+  router.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.get('/ready', async (_request, response) => {
+  router.get('/ready', async (_request, response) => {
     await pool.query('select 1');
     response.json({ isReady: true });
   });
 
-  app.use(parseJsonBody);
-  app.use(createAuthRouter(context));
+  router.use(parseJsonBody);
+  registerAuthRoutes(router, context);
 
-  app.use(requireSession(context));
-  app.use(limitRequestRate(settings.rateLimits.requestsPerMinute, (request) => request.userId));
-  app.use(createAccountRouter(context));
+  router.use(requireSession(context));
+  router.use(limitRequestRate(settings.rateLimits.requestsPerMinute, (request) => request.userId));
+  registerAccountRoutes(router, context);
   // Profile setup can upload an avatar.
-  app.use(createUploadRouter(context), createAvatarRouter(context));
+  registerUploadRoutes(router, context);
+  registerAvatarRoutes(router, context);
 
-  app.use(requireProfile);
-  for (const router of modules.flatMap((module) => module.createRouters(context))) app.use(router);
+  router.use(requireProfile);
+  for (const registerRoutes of modules.flatMap((module) => module.routeGroups))
+    registerRoutes(router, context);
   const reportTargets = modules.flatMap((module) => module.reportTargets ?? []);
-  app.use(createReportRouter(context, reportTargets));
+  registerReportRoutes(router, context, reportTargets);
 
-  app.use((request) => {
+  router.use((request) => {
     throw new NotFoundError('route', `${request.method} ${request.path}`);
   });
-  app.use(createErrorHandler(logger));
+  router.use(createErrorHandler(logger));
   return app;
 }

@@ -1,26 +1,28 @@
-import { hash } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type { Pool, PoolClient, QueryResult } from 'pg';
 import { isOutdatedStatement } from './databaseErrors';
 
 /**
- * Runs each statement that has parameters as a prepared statement, named by its text. Planning takes PostgreSQL
- * longer than running most of these queries, and a connection reuses a plan whenever it is no worse than a new one.
+ * Runs each statement that has parameters as a prepared statement. Planning takes PostgreSQL longer than running
+ * most of these queries, and a connection reuses a plan whenever it is no worse than a new one.
  */
 export function withPreparedStatements(pool: Pool): PostgresPool {
-  // A migration by another process can change a statement's result columns. New names then prepare them all again.
-  let nameGeneration = 0;
+  const namesByText = new Map<string, string>();
+
+  function getStatementName(text: string): string {
+    const name = namesByText.get(text) ?? randomUUID();
+    namesByText.set(text, name);
+    return name;
+  }
 
   async function runStatement(client: PoolClient, text: string, values: unknown[]): Promise<QueryResult> {
     if (values.length === 0) return client.query(text);
     try {
-      return await client.query({
-        name: `${nameGeneration}:${hash('sha256', text, 'base64')}`,
-        text,
-        values,
-      });
+      return await client.query({ name: getStatementName(text), text, values });
     } catch (error) {
-      if (isOutdatedStatement(error)) nameGeneration += 1;
+      // A migration by another process changed the result columns. New names prepare every statement again.
+      if (isOutdatedStatement(error)) namesByText.clear();
       throw error;
     }
   }

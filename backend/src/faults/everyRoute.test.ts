@@ -22,10 +22,9 @@ const backend = await startTestBackend({ environment: UNLIMITED_RATES });
 const scenario = await createScenario(backend, await backend.createUser());
 
 function listRoutes({ stack }: Router): string[] {
-  return stack.flatMap(({ route, handle }) => {
-    if (route) return route.stack.map(({ method }) => `${method.toUpperCase()} ${route.path}`);
-    return 'stack' in handle ? listRoutes(handle as Router) : [];
-  });
+  return stack.flatMap(
+    ({ route }) => route?.stack.map(({ method }) => `${method.toUpperCase()} ${route.path}`) ?? [],
+  );
 }
 
 function selectRows(...accessLevels: RouteAccess[]): RouteRow[] {

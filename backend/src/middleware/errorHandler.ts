@@ -6,9 +6,10 @@ import { convertToHttpError } from '../errorConversion';
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express recognises an error handler by its four parameters.
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, request, response, _next) => {
     const { status, code, message } = convertToHttpError(error);
-    if (status >= 500) logger.error({ err: error }, 'Request failed');
+    if (status >= 500)
+      logger.error({ err: error, method: request.method, route: request.route?.path }, 'Request failed');
     if (response.headersSent) response.destroy();
     else response.status(status).json({ error: { code, message } } satisfies ErrorResponse);
   };

@@ -1,20 +1,20 @@
 import { EVERY_HOUR, EVERY_MINUTE } from '../jobs/jobWorker';
-import { createDeletionRouter } from '../services/account/deletion.routes';
+import { registerDeletionRoutes } from '../services/account/deletion.routes';
 import { resumeAccountDeletions } from '../services/account/deletion.service';
 import { deleteExpiredAiQuotas } from '../services/aiQuota/aiQuota.service';
 import { deleteExpiredSessions } from '../services/auth/session.service';
-import { createLockRouter } from '../services/lock/lock.routes';
+import { registerLockRoutes } from '../services/lock/lock.routes';
 import { completeDuePinResets } from '../services/lock/lock.service';
-import { createPushRouter } from '../services/push/push.routes';
+import { registerPushRoutes } from '../services/push/push.routes';
 import type { FeatureModule } from './featureModule';
 
 /** `contentModules` are the areas that an account deletion must prepare. */
 export function createAccountModule(contentModules: FeatureModule[]): FeatureModule {
   return {
-    createRouters: (context) => [
-      createPushRouter(context),
-      createLockRouter(context),
-      createDeletionRouter(context, contentModules),
+    routeGroups: [
+      registerPushRoutes,
+      registerLockRoutes,
+      (router, context) => registerDeletionRoutes(router, context, contentModules),
     ],
     scheduledJobs: [
       { name: 'delete_expired_sessions', cronSchedule: EVERY_HOUR, run: deleteExpiredSessions },

@@ -1,23 +1,23 @@
 import { EVERY_MINUTE } from '../jobs/jobWorker';
-import { createCommunityRouter } from '../services/communities/community.routes';
+import { registerCommunityRoutes } from '../services/communities/community.routes';
 import { transferCommunities } from '../services/communities/communityDeletion.service';
 import { removeAccountFromConversations } from '../services/conversations/accountRemoval.service';
-import { createConversationRouter } from '../services/conversations/conversation.routes';
+import { registerConversationRoutes } from '../services/conversations/conversation.routes';
 import { publishTyping } from '../services/conversations/membership.service';
-import { createLetterRouter } from '../services/letters/letter.routes';
+import { registerLetterRoutes } from '../services/letters/letter.routes';
 import { deliverDueLetters } from '../services/letters/letterDelivery.service';
-import { createMessageRouter } from '../services/messages/message.routes';
+import { registerMessageRoutes } from '../services/messages/message.routes';
 import { messageReportTarget } from '../services/messages/messageReportTarget';
 import { markDelivered } from '../services/messages/receipt.service';
 import { deleteFinishedPhotos } from '../services/messages/viewOnce.service';
 import type { FeatureModule } from './featureModule';
 
 export const chatModule: FeatureModule = {
-  createRouters: (context) => [
-    createMessageRouter(context),
-    createConversationRouter(context),
-    createLetterRouter(context),
-    createCommunityRouter(context),
+  routeGroups: [
+    registerMessageRoutes,
+    registerConversationRoutes,
+    registerLetterRoutes,
+    registerCommunityRoutes,
   ],
   scheduledJobs: [
     { name: 'deliver_due_letters', cronSchedule: EVERY_MINUTE, run: deliverDueLetters },

@@ -4,12 +4,14 @@ import type { Context } from '../context';
 import type { ScheduledJob } from '../jobs/jobWorker';
 import type { ReportTarget } from '../services/reports/reportTarget';
 
+type RouteGroup = (router: Router, context: Context) => void;
+
 /** What one area of the product adds to the backend. */
 export interface FeatureModule {
-  /** Mounted behind authentication, for members who have finished profile setup. */
-  createRouters(context: Context): Router[];
-  /** Mounted before authentication, for routes that check a URL signature instead. */
-  createPublicRouters?(context: Context): Router[];
+  /** Registered behind authentication, for members who have finished profile setup. */
+  routeGroups: RouteGroup[];
+  /** Registered before authentication, for routes that check a URL signature instead. */
+  publicRouteGroups?: RouteGroup[];
   scheduledJobs?: ScheduledJob[];
   /** The kinds of this area's content that members can report. */
   reportTargets?: ReportTarget[];

@@ -1,21 +1,21 @@
 import { EVERY_MINUTE } from '../jobs/jobWorker';
-import { createActivityRouter } from '../services/activity/activity.routes';
+import { registerActivityRoutes } from '../services/activity/activity.routes';
 import { aiImageReportTarget } from '../services/media/aiImageReportTarget';
 import { purgeDueMedia } from '../services/media/mediaPurge.service';
-import { createProfileRouter } from '../services/profiles/profile.routes';
+import { registerProfileRoutes } from '../services/profiles/profile.routes';
 import { userReportTarget } from '../services/profiles/userReportTarget';
-import { createRelationshipRouter } from '../services/relationships/relationship.routes';
-import { createStatusRouter } from '../services/statuses/status.routes';
+import { registerRelationshipRoutes } from '../services/relationships/relationship.routes';
+import { registerStatusRoutes } from '../services/statuses/status.routes';
 import { statusReportTarget } from '../services/statuses/statusReportTarget';
 import { purgeExpiredStatuses } from '../services/statuses/statusWriting.service';
 import type { FeatureModule } from './featureModule';
 
 export const socialModule: FeatureModule = {
-  createRouters: (context) => [
-    createActivityRouter(context),
-    createProfileRouter(context),
-    createRelationshipRouter(context),
-    createStatusRouter(context),
+  routeGroups: [
+    registerActivityRoutes,
+    registerProfileRoutes,
+    registerRelationshipRoutes,
+    registerStatusRoutes,
   ],
   scheduledJobs: [
     { name: 'purge_expired_statuses', cronSchedule: EVERY_MINUTE, run: purgeExpiredStatuses },

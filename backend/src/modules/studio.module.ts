@@ -1,8 +1,8 @@
 import { storyReportTarget } from '../services/studio/storyReportTarget';
-import { createStudioRouter } from '../services/studio/studio.routes';
+import { registerStudioRoutes } from '../services/studio/studio.routes';
 import type { FeatureModule } from './featureModule';
 
 export const studioModule: FeatureModule = {
-  createRouters: (context) => [createStudioRouter(context)],
+  routeGroups: [registerStudioRoutes],
   reportTargets: [storyReportTarget],
 };

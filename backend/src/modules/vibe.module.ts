@@ -1,18 +1,18 @@
-import { createActionRouter } from '../services/vibe/actions/action.routes';
-import { createMemoryRouter } from '../services/vibe/memory/memory.routes';
-import { createImageProxyRouter } from '../services/vibe/sources/imageProxy.routes';
+import { registerActionRoutes } from '../services/vibe/actions/action.routes';
+import { registerMemoryRoutes } from '../services/vibe/memory/memory.routes';
+import { registerImageProxyRoutes } from '../services/vibe/sources/imageProxy.routes';
 import { answerReportTarget } from '../services/vibe/threads/answerReportTarget';
-import { createThreadRouter } from '../services/vibe/threads/thread.routes';
-import { createTranscriptionRouter } from '../services/vibe/transcription/transcription.routes';
+import { registerThreadRoutes } from '../services/vibe/threads/thread.routes';
+import { registerTranscriptionRoutes } from '../services/vibe/transcription/transcription.routes';
 import type { FeatureModule } from './featureModule';
 
 export const vibeModule: FeatureModule = {
-  createRouters: (context) => [
-    createThreadRouter(context),
-    createMemoryRouter(context),
-    createTranscriptionRouter(context),
-    createActionRouter(context),
+  routeGroups: [
+    registerThreadRoutes,
+    registerMemoryRoutes,
+    registerTranscriptionRoutes,
+    registerActionRoutes,
   ],
-  createPublicRouters: (context) => [createImageProxyRouter(context)],
+  publicRouteGroups: [registerImageProxyRoutes],
   reportTargets: [answerReportTarget],
 };

@@ -1,12 +1,10 @@
 import { accountUpdateSchema, handleSchema, type HandleAvailability } from '@saanjh/contracts/account/users';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { getAccount, isHandleAvailable, updateAccount } from './account.service';
 
 /** The routes that work before profile setup. */
-export function createAccountRouter(context: Context): Router {
-  const router = Router();
-
+export function registerAccountRoutes(router: Router, context: Context): void {
   router.get('/me', async (request, response) => {
     response.json(await getAccount(context, request.userId));
   });
@@ -23,6 +21,4 @@ export function createAccountRouter(context: Context): Router {
     );
     response.json({ isAvailable } satisfies HandleAvailability);
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
 import { pageQuerySchema } from '@saanjh/contracts/common';
 import { activityReadRequestSchema } from '@saanjh/contracts/social/activity';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { getUnreadActivity, listActivity, markActivityRead } from './activityList.service';
 
-export function createActivityRouter(context: Context): Router {
-  const router = Router();
-
+export function registerActivityRoutes(router: Router, context: Context): void {
   router.get('/activity', async (request, response) => {
     response.json(await listActivity(context, request.userId, pageQuerySchema.parse(request.query)));
   });
@@ -19,6 +17,4 @@ export function createActivityRouter(context: Context): Router {
     const { until } = activityReadRequestSchema.parse(request.body);
     response.json(await markActivityRead(context, request.userId, new Date(until)));
   });
-
-  return router;
 }

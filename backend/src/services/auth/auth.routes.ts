@@ -1,14 +1,13 @@
 import { refreshRequestSchema, signInRequestSchema, type AppConfig } from '@saanjh/contracts/account/auth';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { limitAnonymousRate } from '../../middleware/rateLimits';
 import { refreshSession, signOut } from './session.service';
 import { signInWithProvider } from './signIn.service';
 
 /** The routes that take no access token. */
-export function createAuthRouter(context: Context): Router {
+export function registerAuthRoutes(router: Router, context: Context): void {
   const { authProviders, supportEmail } = context.settings;
-  const router = Router();
   router.use(['/config', '/auth'], limitAnonymousRate(context));
 
   router.get('/config', (_request, response) => {
@@ -30,6 +29,4 @@ export function createAuthRouter(context: Context): Router {
       await signInWithProvider(context, request.params.providerId, signInRequestSchema.parse(request.body)),
     );
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { newCommentSchema } from '@saanjh/contracts/posts/comments';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { createComment, deleteComment, listComments } from './comment.service';
 
-export function createCommentRouter(context: Context): Router {
-  const router = Router();
-
+export function registerCommentRoutes(router: Router, context: Context): void {
   router.get('/posts/:id/comments', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     response.json(await listComments(context, request.userId, id, pageQuerySchema.parse(request.query)));
@@ -21,6 +19,4 @@ export function createCommentRouter(context: Context): Router {
     await deleteComment(context, request.userId, idParamsSchema.parse(request.params).id);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -9,7 +9,7 @@ import {
 } from '@saanjh/contracts/chat/communities';
 import { memberParamsSchema } from '@saanjh/contracts/chat/conversations';
 import { idParamsSchema, idSchema } from '@saanjh/contracts/common';
-import { Router, type Request } from 'express';
+import type { Request, Router } from 'express';
 import type { Context } from '../../context';
 import * as communityService from './community.service';
 import { deleteEmptyCommunity } from './communityDeletion.service';
@@ -21,9 +21,7 @@ function parseCommunityKey(request: Request): CommunityMemberKey {
   return { communityId: idParamsSchema.parse(request.params).id, userId: request.userId };
 }
 
-export function createCommunityRouter(context: Context): Router {
-  const router = Router();
-
+export function registerCommunityRoutes(router: Router, context: Context): void {
   router.post('/communities', async (request, response) => {
     const input = newCommunitySchema.parse(request.body);
     response.json(await communityService.createCommunity(context, request.userId, input));
@@ -99,6 +97,4 @@ export function createCommunityRouter(context: Context): Router {
     await memberService.removeCommunityMember(context, parseCommunityKey(request), userId);
     response.status(204).end();
   });
-
-  return router;
 }

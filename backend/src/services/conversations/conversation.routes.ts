@@ -7,15 +7,13 @@ import {
   newConversationSchema,
   newMembersSchema,
 } from '@saanjh/contracts/chat/conversations';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import * as conversationService from './conversation.service';
 import * as groupService from './group.service';
 import { parseMemberKey } from './memberKey';
 
-export function createConversationRouter(context: Context): Router {
-  const router = Router();
-
+export function registerConversationRoutes(router: Router, context: Context): void {
   router.post('/conversations', async (request, response) => {
     const input = newConversationSchema.parse(request.body);
     response.json(await conversationService.createConversation(context, request.userId, input));
@@ -71,6 +69,4 @@ export function createConversationRouter(context: Context): Router {
     await groupService.removeGroupMember(context, parseMemberKey(request), userId);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,11 +1,9 @@
 import { pageQuerySchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { getFeedPage } from './feed.service';
 
-export function createFeedRouter(context: Context): Router {
-  const router = Router();
-
+export function registerFeedRoutes(router: Router, context: Context): void {
   router.get('/feed', async (request, response) => {
     response.json(await getFeedPage(context, request.userId, 'home', pageQuerySchema.parse(request.query)));
   });
@@ -15,6 +13,4 @@ export function createFeedRouter(context: Context): Router {
       await getFeedPage(context, request.userId, 'for_you', pageQuerySchema.parse(request.query)),
     );
   });
-
-  return router;
 }

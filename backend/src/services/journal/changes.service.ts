@@ -2,11 +2,11 @@ import type { JournalChanges } from '@saanjh/contracts/journal/changes';
 import { journalSettingsSchema } from '@saanjh/contracts/journal/privacy';
 import type { Context } from '../../context';
 import { runInUserScope } from '../../db/userScope';
-import { listChangedHeaders, loadEntries } from './entries/entry.repository';
+import { findChangeNumber, listChangedEntries } from './entries/entryList.repository';
 import { getJournal } from './journal.repository';
 import { listChangedWeeks } from './recaps/recap.repository';
 
-export const CHANGES_PAGE_SIZE = 200;
+export const CHANGES_PAGE_SIZE = 100;
 
 /** What a phone that has applied every change up to `appliedChangeNumber` lacks. */
 export function listChanges(
@@ -22,15 +22,11 @@ export function listChanges(
       appliedChangeNumber < journal.erasedChangeNumber || appliedChangeNumber > journal.changeNumber;
     const after = isReset ? 0 : appliedChangeNumber;
 
-    const headers = await listChangedHeaders(
-      scope,
-      { after, until: journal.changeNumber },
-      CHANGES_PAGE_SIZE,
-    );
-    const until = headers[CHANGES_PAGE_SIZE - 1]?.changeNumber ?? journal.changeNumber;
+    const pageEnd = (await findChangeNumber(scope, after, CHANGES_PAGE_SIZE)) ?? Infinity;
+    const until = Math.min(pageEnd, journal.changeNumber);
     return {
       isReset,
-      entries: await loadEntries(scope, headers),
+      entries: await listChangedEntries(scope, { after, until }),
       recapWeeks: await listChangedWeeks(scope, { after, until }),
       settings: journalSettingsSchema.parse(journal),
       changeNumber: until,

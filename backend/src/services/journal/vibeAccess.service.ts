@@ -3,7 +3,7 @@ import { hasMessages, joinMemberText, type Mood } from '@saanjh/contracts/journa
 import type { Context } from '../../context';
 import { runInUserScope } from '../../db/userScope';
 import { getAccount } from '../account/account.service';
-import { listEntries } from './entries/entry.repository';
+import { listEntries } from './entries/entryList.repository';
 import { recordAccess } from './privacy/accessRecord.service';
 import { getJournalSettings } from './privacy/settings.service';
 

@@ -1,12 +1,10 @@
 import { letterContentSchema, newLetterSchema } from '@saanjh/contracts/chat/letters';
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { cancelLetter, editLetter, getLetter, listLetters, scheduleLetter } from './letter.service';
 
-export function createLetterRouter(context: Context): Router {
-  const router = Router();
-
+export function registerLetterRoutes(router: Router, context: Context): void {
   router.post('/letters', async (request, response) => {
     response.json(await scheduleLetter(context, request.userId, newLetterSchema.parse(request.body)));
   });
@@ -31,6 +29,4 @@ export function createLetterRouter(context: Context): Router {
     await cancelLetter(context, { id, senderId: request.userId });
     response.status(204).end();
   });
-
-  return router;
 }

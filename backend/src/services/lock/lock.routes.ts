@@ -3,13 +3,11 @@ import {
   pinConfirmationSchema,
   pinUpdateSchema,
 } from '@saanjh/contracts/account/lock';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { checkPin, removeLock, requestPinReset, setPin } from './lock.service';
 
-export function createLockRouter(context: Context): Router {
-  const router = Router();
-
+export function registerLockRoutes(router: Router, context: Context): void {
   router.put('/lock', async (request, response) => {
     response.json(await setPin(context, request.userId, pinUpdateSchema.parse(request.body)));
   });
@@ -26,6 +24,4 @@ export function createLockRouter(context: Context): Router {
   router.put('/lock/reset', async (request, response) => {
     response.json(await requestPinReset(context, request.userId));
   });
-
-  return router;
 }

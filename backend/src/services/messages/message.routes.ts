@@ -6,7 +6,7 @@ import {
   viewClaimSchema,
 } from '@saanjh/contracts/chat/messages';
 import { idParamsSchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { parseMemberKey } from '../conversations/memberKey';
 import { scheduleLetterInConversation } from '../letters/letter.service';
@@ -16,9 +16,7 @@ import { getMessage, listMessageChanges, listMessages } from './messageHistory.s
 import { markRead } from './receipt.service';
 import { closeView, downloadViewOncePhoto, openView } from './viewOnce.service';
 
-export function createMessageRouter(context: Context): Router {
-  const router = Router();
-
+export function registerMessageRoutes(router: Router, context: Context): void {
   router.post('/conversations/:id/messages', async (request, response) => {
     const key = parseMemberKey(request);
     const input = newMessageSchema.parse(request.body);
@@ -81,6 +79,4 @@ export function createMessageRouter(context: Context): Router {
     await closeView(context, { messageId: id, userId: request.userId });
     response.status(204).end();
   });
-
-  return router;
 }

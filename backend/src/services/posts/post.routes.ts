@@ -1,7 +1,7 @@
 import { idParamsSchema } from '@saanjh/contracts/common';
 import { newPostSchema, pollVoteSchema } from '@saanjh/contracts/posts/posts';
 import { dismissalSchema, REACTION_TYPES, viewBatchSchema } from '@saanjh/contracts/posts/signals';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { dismissPost, recordViews, restorePost } from './feedback.service';
 import { castVote } from './poll.service';
@@ -10,9 +10,7 @@ import { deletePost } from './postDeletion.service';
 import { getPost } from './postReading.service';
 import { addReaction, removeReaction } from './reaction.service';
 
-export function createPostRouter(context: Context): Router {
-  const router = Router();
-
+export function registerPostRoutes(router: Router, context: Context): void {
   router.post('/posts', async (request, response) => {
     response.json(await createPost(context, request.userId, newPostSchema.parse(request.body)));
   });
@@ -59,6 +57,4 @@ export function createPostRouter(context: Context): Router {
     await recordViews(context, request.userId, viewBatchSchema.parse(request.body).postIds);
     response.status(204).end();
   });
-
-  return router;
 }

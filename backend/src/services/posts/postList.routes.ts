@@ -1,11 +1,9 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { listAuthorPosts, listBookmarkedPosts, listHashtagPosts } from './postList.service';
 
-export function createPostListRouter(context: Context): Router {
-  const router = Router();
-
+export function registerPostListRoutes(router: Router, context: Context): void {
   router.get('/users/:id/posts', async (request, response) => {
     const filter = { authorId: idParamsSchema.parse(request.params).id, isRepost: false };
     response.json(
@@ -28,6 +26,4 @@ export function createPostListRouter(context: Context): Router {
     const pageQuery = pageQuerySchema.parse(request.query);
     response.json(await listHashtagPosts(context, request.userId, request.params.name, pageQuery));
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { FOLLOW_LIST_KINDS } from '@saanjh/contracts/social/profiles';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { getProfile, listFollows } from './profile.service';
 
-export function createProfileRouter(context: Context): Router {
-  const router = Router();
-
+export function registerProfileRoutes(router: Router, context: Context): void {
   router.get('/users/:id', async (request, response) => {
     response.json(await getProfile(context, request.userId, idParamsSchema.parse(request.params).id));
   });
@@ -18,6 +16,4 @@ export function createProfileRouter(context: Context): Router {
       response.json(await listFollows(context, request.userId, { userId, kind }, pageQuery));
     });
   }
-
-  return router;
 }

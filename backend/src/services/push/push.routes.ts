@@ -1,11 +1,9 @@
 import { deviceRegistrationSchema, pushSettingsSchema } from '@saanjh/contracts/push';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { getPushSettings, registerDevice, updatePushSettings } from './notification.service';
 
-export function createPushRouter(context: Context): Router {
-  const router = Router();
-
+export function registerPushRoutes(router: Router, context: Context): void {
   router.put('/push/device', async (request, response) => {
     const { token } = deviceRegistrationSchema.parse(request.body);
     await registerDevice(context, request.userId, request.sessionId, token);
@@ -19,6 +17,4 @@ export function createPushRouter(context: Context): Router {
   router.put('/push/settings', async (request, response) => {
     response.json(await updatePushSettings(context, request.userId, pushSettingsSchema.parse(request.body)));
   });
-
-  return router;
 }

@@ -1,11 +1,9 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
-import { Router, type RequestHandler } from 'express';
+import type { RequestHandler, Router } from 'express';
 import type { Context } from '../../context';
 import { blockUser, followUser, listBlockedUsers, unblockUser, unfollowUser } from './relationship.service';
 
-export function createRelationshipRouter(context: Context): Router {
-  const router = Router();
-
+export function registerRelationshipRoutes(router: Router, context: Context): void {
   function createHandler(changeRelationship: typeof followUser): RequestHandler {
     return async (request, response) => {
       await changeRelationship(context, request.userId, idParamsSchema.parse(request.params).id);
@@ -19,6 +17,4 @@ export function createRelationshipRouter(context: Context): Router {
   router.get('/me/blocks', async (request, response) => {
     response.json(await listBlockedUsers(context, request.userId, pageQuerySchema.parse(request.query)));
   });
-
-  return router;
 }

@@ -1,7 +1,7 @@
 import { idParamsSchema } from '@saanjh/contracts/common';
 import { mediaKeySchema } from '@saanjh/contracts/media/media';
 import { reportRequestSchema, staffReportQuerySchema } from '@saanjh/contracts/social/reports';
-import { Router, type RequestHandler } from 'express';
+import type { RequestHandler, Router } from 'express';
 import type { Context } from '../../context';
 import { requireStaff } from '../../middleware/authentication';
 import { listReports, readReportedMedia, resolveReport, type ReportResolution } from './moderation.service';
@@ -10,9 +10,7 @@ import type { ReportTarget } from './reportTarget';
 
 const mediaParamsSchema = idParamsSchema.extend({ key: mediaKeySchema });
 
-export function createReportRouter(context: Context, targets: ReportTarget[]): Router {
-  const router = Router();
-
+export function registerReportRoutes(router: Router, context: Context, targets: ReportTarget[]): void {
   function createResolutionHandler(status: ReportResolution['status']): RequestHandler {
     return async (request, response) => {
       const { id: reportId } = idParamsSchema.parse(request.params);
@@ -40,6 +38,4 @@ export function createReportRouter(context: Context, targets: ReportTarget[]): R
 
   router.post('/staff/reports/:id/action', createResolutionHandler('actioned'));
   router.post('/staff/reports/:id/dismiss', createResolutionHandler('dismissed'));
-
-  return router;
 }

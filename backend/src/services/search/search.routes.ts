@@ -1,11 +1,9 @@
 import { searchQuerySchema } from '@saanjh/contracts/posts/search';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { listPopularHashtags, searchHashtags, searchPeople, searchPosts } from './search.service';
 
-export function createSearchRouter(context: Context): Router {
-  const router = Router();
-
+export function registerSearchRoutes(router: Router, context: Context): void {
   router.get('/search/posts', async (request, response) => {
     response.json(await searchPosts(context, request.userId, searchQuerySchema.parse(request.query)));
   });
@@ -21,6 +19,4 @@ export function createSearchRouter(context: Context): Router {
   router.get('/hashtags', async (request, response) => {
     response.json(await listPopularHashtags(context, request.userId));
   });
-
-  return router;
 }

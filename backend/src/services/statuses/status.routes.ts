@@ -1,13 +1,11 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { highlightRequestSchema, newStatusSchema } from '@saanjh/contracts/social/statuses';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../context';
 import { listActiveStatuses, listHighlights, markStatusViewed } from './statusReading.service';
 import { createStatus, deleteOwnStatus, removeHighlight, saveHighlight } from './statusWriting.service';
 
-export function createStatusRouter(context: Context): Router {
-  const router = Router();
-
+export function registerStatusRoutes(router: Router, context: Context): void {
   router.get('/statuses', async (request, response) => {
     response.json(await listActiveStatuses(context, request.userId));
   });
@@ -41,6 +39,4 @@ export function createStatusRouter(context: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
     response.json(await listHighlights(context, request.userId, id, pageQuerySchema.parse(request.query)));
   });
-
-  return router;
 }

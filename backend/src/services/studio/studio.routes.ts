@@ -2,7 +2,7 @@ import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { imageEditRequestSchema, imageGenerationRequestSchema } from '@saanjh/contracts/studio/images';
 import { newStorySchema, storyPromptSchema } from '@saanjh/contracts/studio/stories';
 import type { TextStreamEvent } from '@saanjh/contracts/textStream';
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import { openEventStream } from '../../realtime/eventStream';
@@ -23,9 +23,7 @@ function createDisconnectSignal(response: Response): AbortSignal {
   return controller.signal;
 }
 
-export function createStudioRouter(context: Context): Router {
-  const router = Router();
-
+export function registerStudioRoutes(router: Router, context: Context): void {
   router.post('/images/generate', async (request, response) => {
     const body = imageGenerationRequestSchema.parse(request.body);
     response.json(await generateImage(context, request.userId, body, createDisconnectSignal(response)));
@@ -61,6 +59,4 @@ export function createStudioRouter(context: Context): Router {
     await deleteStory(context, request.userId, idParamsSchema.parse(request.params).id);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -8,16 +8,14 @@ import {
   moodSaveSchema,
 } from '@saanjh/contracts/journal/entries';
 import { streakQuerySchema } from '@saanjh/contracts/journal/streak';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { listChanges } from '../changes.service';
 import { getEntry, getStreak, listEntries, listMonthDays } from './reading.service';
 import { deleteEntry, deleteMessage, editMessage } from './removal.service';
 import { saveMessage, saveMood } from './saving.service';
 
-export function createEntryRouter(context: Context): Router {
-  const router = Router();
-
+export function registerEntryRoutes(router: Router, context: Context): void {
   router.put('/journal/messages/:id', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     response.json(await saveMessage(context, request.userId, id, messageSaveSchema.parse(request.body)));
@@ -71,6 +69,4 @@ export function createEntryRouter(context: Context): Router {
   router.get('/journal/changes', async (request, response) => {
     response.json(await listChanges(context, request.userId, changesQuerySchema.parse(request.query).after));
   });
-
-  return router;
 }

@@ -5,12 +5,15 @@ import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import type { JournalWriteScope } from '../journalScope';
 
-type MessageRow = Omit<Tables['journalMessages'], 'userId'>;
+export type MessageRow = Omit<Tables['journalMessages'], 'userId'>;
 type MessageContent = Pick<JournalMessage, 'text' | 'timeZone'>;
 
 export interface StoredMessage extends JournalMessage {
   entryId: string;
 }
+
+/** Written order, with each reply directly after the message that it answers. */
+export const MESSAGE_ORDER = sql`written_at, coalesce(reply_to_id, id), reply_to_id nulls first`;
 
 function getRecordLabel(messageId: string): string {
   return `journal_message:${messageId}`;
@@ -24,10 +27,9 @@ function encryptContent(
   return cipher.encryptJson(getRecordLabel(messageId), { text, timeZone });
 }
 
-function decryptMessage({ cipher }: UserScope, row: MessageRow): StoredMessage {
+export function decryptMessage({ cipher }: UserScope, row: MessageRow): JournalMessage {
   return {
     id: row.id,
-    entryId: row.entryId,
     role: row.replyToId === null ? 'member' : 'companion',
     ...cipher.decryptJson<MessageContent>(getRecordLabel(row.id), row.ciphertext),
     writtenAt: row.writtenAt.toISOString(),
@@ -41,17 +43,17 @@ export async function findMessage(scope: UserScope, messageId: string): Promise<
     .selectAll()
     .where('id', '=', messageId)
     .executeTakeFirst();
-  return row && decryptMessage(scope, row);
+  return row && { ...decryptMessage(scope, row), entryId: row.entryId };
 }
 
-/** In written order, with each reply directly after the message that it answers. */
-export async function listMessages(scope: UserScope, entryIds: string[]): Promise<StoredMessage[]> {
-  if (entryIds.length === 0) return [];
-  const { rows } = await sql<MessageRow>`
-    select id, entry_id, reply_to_id, ciphertext, written_at, edited_at from journal_messages
-    where entry_id = ${matchAnyId(entryIds)}
-    order by written_at, coalesce(reply_to_id, id), reply_to_id nulls first`.execute(scope.db);
-  return rows.map((row) => decryptMessage(scope, row));
+export async function listMessages(scope: UserScope, entryId: string): Promise<StoredMessage[]> {
+  const rows = await scope.db
+    .selectFrom('journalMessages')
+    .selectAll()
+    .where('entryId', '=', entryId)
+    .orderBy(MESSAGE_ORDER)
+    .execute();
+  return rows.map((row) => ({ ...decryptMessage(scope, row), entryId }));
 }
 
 /**

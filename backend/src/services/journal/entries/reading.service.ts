@@ -7,11 +7,11 @@ import { createPage, decodeCursor } from '../../../db/pagination';
 import { runInUserScope } from '../../../db/userScope';
 import { NotFoundError } from '../../../errors';
 import { assertOwner } from '../journalScope';
-import * as entryRepository from './entry.repository';
+import * as entryListRepository from './entryList.repository';
 
 export function getEntry(context: Context, userId: string, entryId: string): Promise<JournalEntry> {
   return runInUserScope(context, userId, async (scope) => {
-    const [entry] = await entryRepository.listEntries(scope, { entryId });
+    const [entry] = await entryListRepository.listEntries(scope, { entryId });
     if (entry) return entry;
     // The query above reads only the caller's entries, so the owner matters only for choosing 403 or 404.
     await assertOwner(scope, 'journalEntries', entryId);
@@ -25,11 +25,10 @@ export async function listEntries(
   { cursor, limit }: PageQuery,
 ): Promise<Page<JournalEntry>> {
   const lastDate = cursor === undefined ? undefined : addDays(decodeCursor(cursor, localDateSchema), -1);
-  return runInUserScope(context, userId, async (scope) => {
-    const headers = await entryRepository.listEntryHeaders(scope, { lastDate, limit: limit + 1 });
-    const { items, nextCursor } = createPage(headers, limit, (header) => header.localDate);
-    return { items: await entryRepository.loadEntries(scope, items), nextCursor };
-  });
+  const entries = await runInUserScope(context, userId, (scope) =>
+    entryListRepository.listEntries(scope, { lastDate, limit: limit + 1 }),
+  );
+  return createPage(entries, limit, (entry) => entry.localDate);
 }
 
 export async function listMonthDays(
@@ -37,21 +36,15 @@ export async function listMonthDays(
   userId: string,
   month: string,
 ): Promise<Page<CalendarDay>> {
-  const headers = await runInUserScope(context, userId, (scope) =>
-    entryRepository.listEntryHeaders(scope, getMonthRange(month)),
+  const items = await runInUserScope(context, userId, (scope) =>
+    entryListRepository.listCalendarDays(scope, getMonthRange(month)),
   );
-  const items = headers.map(({ entryId, localDate, mood, hasMessages }) => ({
-    entryId,
-    localDate,
-    mood,
-    hasMessages,
-  }));
-  return { items: items.reverse(), nextCursor: null };
+  return { items, nextCursor: null };
 }
 
 export async function getStreak(context: Context, userId: string, today: string): Promise<Streak> {
   return calculateStreak(
-    await entryRepository.listWrittenDayNumbers(context.db, userId),
+    await entryListRepository.listWrittenDayNumbers(context.db, userId),
     getDayNumber(today),
   );
 }

@@ -5,6 +5,7 @@ import { removeJournalText, type RemovalScope } from '../derivedContent';
 import * as journalRepository from '../journal.repository';
 import { assertOwner, claimWriteId } from '../journalScope';
 import * as entryRepository from './entry.repository';
+import { listCalendarDays } from './entryList.repository';
 import * as messageRepository from './message.repository';
 
 /** Call this once `message` has been edited or deleted: anything that the AI wrote from it may quote it. */
@@ -58,22 +59,19 @@ export function deleteEntry(context: Context, userId: string, deletion: EntryDel
   const { localDate } = deletion;
   const writtenUntil = new Date(deletion.writtenUntil);
   return removeJournalText(context, userId, async (scope) => {
-    const [header] = await entryRepository.listEntryHeaders(scope, {
-      firstDate: localDate,
-      lastDate: localDate,
-    });
-    if (!header) return;
+    const [day] = await listCalendarDays(scope, { firstDate: localDate, lastDate: localDate });
+    if (!day) return;
 
-    const messages = await messageRepository.listMessages(scope, [header.entryId]);
+    const messages = await messageRepository.listMessages(scope, day.entryId);
     const deletedMessages = messages.filter((message) => new Date(message.writtenAt) <= writtenUntil);
     await messageRepository.deleteMessages(
       scope,
       deletedMessages.map((message) => message.id),
     );
-    await entryRepository.clearMood(scope, header.entryId, writtenUntil);
+    await entryRepository.clearMood(scope, day.entryId, writtenUntil);
 
     if (deletedMessages[0]) await discardQuotingContent(scope, deletedMessages[0]);
-    else await entryRepository.refreshEntry(scope, header.entryId);
+    else await entryRepository.refreshEntry(scope, day.entryId);
   });
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { DAY_MS } from '@saanjh/contracts/durations';
 import { getMonth } from '@saanjh/contracts/journal/calendarDays';
+import { Router } from 'express';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
@@ -19,10 +20,11 @@ interface Route {
 }
 
 const backend = await startTestBackend();
-const routes = journalModule
-  .createRouters(backend.context)
-  .flatMap((router) => router.stack)
-  .map(({ route }) => ({ method: route?.stack[0]?.method, pattern: route?.path }) as Route);
+const router = Router();
+for (const registerRoutes of journalModule.routeGroups) registerRoutes(router, backend.context);
+const routes = router.stack.map(
+  ({ route }) => ({ method: route?.stack[0]?.method, pattern: route?.path }) as Route,
+);
 
 const [owner, otherUser] = await Promise.all([backend.createUser(), backend.createUser()]);
 const [erasureId, moodWriteId] = [randomUUID(), randomUUID()];

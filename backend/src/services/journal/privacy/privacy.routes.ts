@@ -1,14 +1,12 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { journalSettingsUpdateSchema } from '@saanjh/contracts/journal/privacy';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { eraseJournal } from '../entries/removal.service';
 import { listAccessRecords } from './accessRecord.service';
 import { getJournalSettings, updateJournalSettings } from './settings.service';
 
-export function createPrivacyRouter(context: Context): Router {
-  const router = Router();
-
+export function registerPrivacyRoutes(router: Router, context: Context): void {
   router.get('/journal/settings', async (request, response) => {
     response.json(await getJournalSettings(context, request.userId));
   });
@@ -27,6 +25,4 @@ export function createPrivacyRouter(context: Context): Router {
     await eraseJournal(context, request.userId, idParamsSchema.parse(request.params).id);
     response.json({});
   });
-
-  return router;
 }

@@ -3,7 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { matchAnyId } from '../../../db/idList';
 import type { Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
-import type { ChangeRange } from '../entries/entry.repository';
+import type { ChangeRange } from '../entries/entryList.repository';
 import type { CoverScene } from './coverScene';
 
 export interface RecapContent extends Pick<WeeklyRecap, 'title' | 'points' | 'closingQuestion'> {

@@ -1,12 +1,10 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { COVER_CONTENT_TYPE } from './coverStorage';
 import { getRecap, getRecapCover, listRecaps, retryRecap } from './recap.service';
 
-export function createRecapRouter(context: Context): Router {
-  const router = Router();
-
+export function registerRecapRoutes(router: Router, context: Context): void {
   router.get('/journal/recaps', async (request, response) => {
     response.json(await listRecaps(context, request.userId, pageQuerySchema.parse(request.query)));
   });
@@ -24,6 +22,4 @@ export function createRecapRouter(context: Context): Router {
     await retryRecap(context, request.userId, idParamsSchema.parse(request.params).id);
     response.json({});
   });
-
-  return router;
 }

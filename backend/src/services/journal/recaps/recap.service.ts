@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import { createPage, decodeCursor } from '../../../db/pagination';
 import { runInUserScope } from '../../../db/userScope';
 import { NotFoundError } from '../../../errors';
-import { listEntryHeaders } from '../entries/entry.repository';
+import { listCalendarDays } from '../entries/entryList.repository';
 import { assertOwner, writeJournal, type JournalWriteScope } from '../journalScope';
 import { assertAiEnabled } from '../privacy/settings.service';
 import { loadCover } from './coverStorage';
@@ -80,7 +80,7 @@ export async function discardRecap(scope: JournalWriteScope, localDate: string):
   const week = await weekRepository.findWeek(scope, { weekStart: getWeekStart(localDate) });
   if (!week) return [];
 
-  const days = await listEntryHeaders(scope, getWeekRange(week.weekStart));
+  const days = await listCalendarDays(scope, getWeekRange(week.weekStart));
   if (!days.some((day) => day.hasMessages)) {
     await weekRepository.restartWeek(scope, week.id, { status: 'none', dueDate: null });
   } else if (week.status === 'none') {

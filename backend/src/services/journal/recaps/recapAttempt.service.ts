@@ -3,7 +3,7 @@ import { hasMessages } from '@saanjh/contracts/journal/entries';
 import type { Context } from '../../../context';
 import { runInUserScope } from '../../../db/userScope';
 import { sendPush } from '../../push/notification.service';
-import { listEntries } from '../entries/entry.repository';
+import { listEntries } from '../entries/entryList.repository';
 import { writeJournal, type JournalWriteScope } from '../journalScope';
 import { recordAccess } from '../privacy/accessRecord.service';
 import { getJournalSettings } from '../privacy/settings.service';

@@ -1,12 +1,10 @@
 import { idParamsSchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { openEventStream } from '../../../realtime/eventStream';
 import { findUnansweredEntry, streamReply } from './reply.service';
 
-export function createReplyRouter(context: Context): Router {
-  const router = Router();
-
+export function registerReplyRoutes(router: Router, context: Context): void {
   router.post('/journal/messages/:id/reply', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     // Throws 403, 404 or 409 while the status can still be set.
@@ -15,6 +13,4 @@ export function createReplyRouter(context: Context): Router {
       streamReply(context, request.userId, id, openEventStream(response)),
     );
   });
-
-  return router;
 }

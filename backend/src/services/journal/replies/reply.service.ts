@@ -10,7 +10,8 @@ import { convertToHttpError } from '../../../errorConversion';
 import { NotFoundError } from '../../../errors';
 import type { EventStream } from '../../../realtime/eventStream';
 import { consumeAiQuota } from '../../aiQuota/aiQuota.service';
-import { listEntries, refreshEntry } from '../entries/entry.repository';
+import { refreshEntry } from '../entries/entry.repository';
+import { listEntries } from '../entries/entryList.repository';
 import { findMessage, insertReply, listMessages } from '../entries/message.repository';
 import { getJournal } from '../journal.repository';
 import { assertOwner, claimWriteId, writeJournal, type JournalWriteScope } from '../journalScope';
@@ -44,7 +45,7 @@ export function findUnansweredEntry(
 
 /** Stores nothing when the last message of `sourceEntry` has a reply already, or any of its text has changed. */
 async function storeReply(scope: JournalWriteScope, sourceEntry: JournalEntry, text: string): Promise<void> {
-  const messages = await listMessages(scope, [sourceEntry.id]);
+  const messages = await listMessages(scope, sourceEntry.id);
   const textsById = new Map(messages.map((message) => [message.id, message.text]));
   if (sourceEntry.messages.some((message) => textsById.get(message.id) !== message.text)) return;
 

@@ -1,12 +1,10 @@
 import { idParamsSchema } from '@saanjh/contracts/common';
 import { actionConfirmationSchema, actionEditSchema } from '@saanjh/contracts/vibe/actions';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { cancelAction, confirmAction, editAction, getAction } from './action.service';
 
-export function createActionRouter(context: Context): Router {
-  const router = Router();
-
+export function registerActionRoutes(router: Router, context: Context): void {
   router.get('/actions/:id', async (request, response) => {
     response.json(await getAction(context, request.userId, idParamsSchema.parse(request.params).id));
   });
@@ -25,6 +23,4 @@ export function createActionRouter(context: Context): Router {
   router.post('/actions/:id/cancel', async (request, response) => {
     response.json(await cancelAction(context, request.userId, idParamsSchema.parse(request.params).id));
   });
-
-  return router;
 }

@@ -1,11 +1,9 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { clearMemories, deleteMemory, listMemories } from './memory.service';
 
-export function createMemoryRouter(context: Context): Router {
-  const router = Router();
-
+export function registerMemoryRoutes(router: Router, context: Context): void {
   router.get('/vibe/memories', async (request, response) => {
     response.json(await listMemories(context, request.userId, pageQuerySchema.parse(request.query)));
   });
@@ -19,6 +17,4 @@ export function createMemoryRouter(context: Context): Router {
     await deleteMemory(context, request.userId, idParamsSchema.parse(request.params).id);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@saanjh/contracts/durations';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { FILE_ROUTE } from '../../../integrations/storage/urlSigner';
 import { limitAnonymousRate } from '../../../middleware/rateLimits';
@@ -7,14 +7,11 @@ import { fetchThumbnail, IMAGE_PROXY_PATH, verifyImageRequest } from './imagePro
 
 const CACHE_CONTROL = `private, max-age=${DAY_MS / SECOND_MS}`;
 
-export function createImageProxyRouter(context: Context): Router {
-  const router = Router();
+export function registerImageProxyRoutes(router: Router, context: Context): void {
   router.use(IMAGE_PROXY_PATH, limitAnonymousRate(context));
 
   router.get(`${IMAGE_PROXY_PATH}${FILE_ROUTE}`, async (request, response) => {
     const thumbnail = await fetchThumbnail(context, verifyImageRequest(context, request));
     response.set('Cache-Control', CACHE_CONTROL).type('jpeg').send(thumbnail);
   });
-
-  return router;
 }

@@ -1,16 +1,14 @@
 import { idParamsSchema, pageQuerySchema } from '@saanjh/contracts/common';
 import { vibeStreamRequestSchema, type VibeStreamEvent } from '@saanjh/contracts/vibe/stream';
 import { threadUpdateSchema } from '@saanjh/contracts/vibe/threads';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { Context } from '../../../context';
 import { openEventStream } from '../../../realtime/eventStream';
 import { acceptQuestion } from '../pipeline/question.service';
 import { getAnswer, stopAnswer } from './answer.service';
 import { deleteThread, getThread, listThreadMessages, listThreads, renameThread } from './thread.service';
 
-export function createThreadRouter(context: Context): Router {
-  const router = Router();
-
+export function registerThreadRoutes(router: Router, context: Context): void {
   router.post('/vibe/stream', async (request, response) => {
     const writeAnswer = await acceptQuestion(
       context,
@@ -56,6 +54,4 @@ export function createThreadRouter(context: Context): Router {
     await deleteThread(context, request.userId, idParamsSchema.parse(request.params).id);
     response.status(204).end();
   });
-
-  return router;
 }
