@@ -1,3 +1,4 @@
+import { mayReverseQuote } from '../../../../src/services/vibe/citations/reversal';
 import type {
   SupportInput,
   SupportVerdicts,
@@ -19,12 +20,13 @@ function computeSharedStemShare(claim: string, sentence: string): number {
   return claimStems.filter((stem) => sentenceStems.includes(stem)).length / claimStems.length;
 }
 
-/** Accepts the first sentence that has most of a claim's keywords. */
+/** Accepts the first sentence that has most of a claim's keywords, unless the claim may reverse it. */
 export function judgeSupport({ sources, claims }: SupportInput): SupportVerdicts {
   const verdicts = claims.map(({ index, source, text }) => {
     const sentences = sources.find(({ number }) => number === source)?.sentences ?? [];
     const match = sentences.find(
-      ([, sentence]) => computeSharedStemShare(text, sentence) >= MIN_SHARED_STEM_SHARE,
+      ([, sentence]) =>
+        computeSharedStemShare(text, sentence) >= MIN_SHARED_STEM_SHARE && !mayReverseQuote(text, sentence),
     );
     return { claimIndex: index, sentenceIndex: match?.[0] ?? null };
   });

@@ -41,6 +41,7 @@ describe('citations', () => {
     ['₹65 [1]', 'unsupported'],
     ['₹४० [1]', 'lexical_match'],
     ['An entry ticket costs ₹65 [1].', 'unsupported'],
+    ['The gate never opens at dawn [1].', 'unsupported'],
     ['Elephants bathe in the moat [1].', 'unsupported'],
   ])('marks %j as %s', async (answerText, supportStatus) => {
     expect(await checkAnswer(answerText)).toMatchObject([{ supportStatus }]);
@@ -50,6 +51,14 @@ describe('citations', () => {
     setModelVerdict(1);
 
     expect(await checkAnswer('टिकट ₹65 का है [1]।')).toMatchObject([{ supportStatus: 'unsupported' }]);
+  });
+
+  it('lets the model accept a claim in which one word is replaced', async () => {
+    setModelVerdict(0);
+
+    expect(await checkAnswer('The gate opens at daybreak [1].')).toMatchObject([
+      { supportStatus: 'model_match' },
+    ]);
   });
 
   it('quotes the sentence that the model picks for a translated claim', async () => {

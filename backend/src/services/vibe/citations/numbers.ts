@@ -1,6 +1,6 @@
 import { convertDigitsToAscii } from '@saanjh/contracts/digits';
 import type { LanguageCode } from '@saanjh/contracts/languages';
-import { getPaddedWords, type Passage } from '../sources/passages';
+import { getNormalizedWords, type Passage } from '../sources/passages';
 
 /** Two to ten. The word for one is left out, because most of these languages also use it as an article. */
 const NUMBER_WORDS: Record<LanguageCode, string> = {
@@ -20,7 +20,9 @@ const NUMBER_WORDS: Record<LanguageCode, string> = {
   ur: 'دو تین چار پانچ چھ سات آٹھ نو دس',
 };
 const FIRST_SPELLED_NUMBER = 2;
-const WORD_LISTS = Object.values(NUMBER_WORDS).map(getPaddedWords);
+const WORD_LISTS = Object.values(NUMBER_WORDS).map(getNormalizedWords);
+// Bengali, Assamese and Odia join a classifier to a number that counts things.
+const NUMBER_SUFFIXES = ['', 'টা', 'টি', 'ଟା', 'ଟି'];
 
 /** Reads `1,00,000` as `100000`, `४०` and `40.00` as `40`, and `09:00` as `9`. */
 export function extractNumbers(text: string): number[] {
@@ -32,7 +34,9 @@ export function extractNumbers(text: string): number[] {
 
 function containsNumberWord({ normalizedText }: Passage, number: number): boolean {
   const words = WORD_LISTS.flatMap((wordList) => wordList[number - FIRST_SPELLED_NUMBER] ?? []);
-  return words.some((word) => normalizedText.includes(word));
+  return words.some((word) =>
+    NUMBER_SUFFIXES.some((suffix) => normalizedText.includes(` ${word}${suffix} `)),
+  );
 }
 
 /** A passage that says "four days" contains the 4 of "4 days". */

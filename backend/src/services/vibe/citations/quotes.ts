@@ -1,8 +1,8 @@
 import type { Citation } from '@saanjh/contracts/vibe/sources';
 import { normalizeForMatching, type Passage } from '../sources/passages';
 import { findSentenceRanges, type TextRange } from '../sources/sentences';
-import { computeTrigramCoverage, getClaimTerms, type ClaimTerms } from './lexicalCheck';
 import { extractNumbers } from './numbers';
+import { computeTrigramCoverage, getTrigrams } from './trigramCoverage';
 
 const MAX_QUOTE_SENTENCE_COUNT = 3;
 // One more sentence joins the quote only when it covers this much more of the claim.
@@ -27,15 +27,17 @@ export function cutExcerpt({ text }: Passage, { start, end }: TextRange): Excerp
   };
 }
 
-function scoreQuote(terms: ClaimTerms, quote: string): number {
+function scoreQuote(terms: { trigrams: string[]; numbers: number[] }, quote: string): number {
   const quoteNumbers = extractNumbers(quote);
   const sharedNumberCount = terms.numbers.filter((number) => quoteNumbers.includes(number)).length;
-  return computeTrigramCoverage(terms, normalizeForMatching(quote)) + sharedNumberCount * NUMBER_BONUS;
+  return (
+    computeTrigramCoverage(terms.trigrams, normalizeForMatching(quote)) + sharedNumberCount * NUMBER_BONUS
+  );
 }
 
 /** The run of sentences in `passage` that is closest to `claim`. Empty when none resembles it. */
 export function findClosestExcerpt(claim: string, passage: Passage): Excerpt {
-  const terms = getClaimTerms(claim);
+  const terms = { trigrams: getTrigrams(claim), numbers: extractNumbers(claim) };
   const sentences = findSentenceRanges(passage.text);
   const [best] = sentences
     .flatMap(({ start }, firstIndex) =>

@@ -27,12 +27,13 @@ export function normalizeForMatching(text: string): string {
   return foldSpellingVariants(normalizeWords(text));
 }
 
+export function getNormalizedWords(text: string): string[] {
+  return normalizeForMatching(text).split(' ').filter(Boolean);
+}
+
 /** The normalized words of `text`, each with the space on either side that marks its boundaries. */
 export function getPaddedWords(text: string): string[] {
-  return normalizeForMatching(text)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => ` ${word} `);
+  return getNormalizedWords(text).map((word) => ` ${word} `);
 }
 
 export function getCharacterGrams(text: string, gramLength: number): string[] {
