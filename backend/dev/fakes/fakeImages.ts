@@ -9,7 +9,7 @@ const TINT_BLUR_SIGMA = 8;
 const TINT_SIZE = { width: 64, height: 64 };
 
 /** Tints `photo` with the colours of the landscape that `prompt` describes. */
-async function tintPhoto(photo: ArrayBuffer, prompt: string): Promise<Buffer> {
+async function tintPhoto(photo: Buffer, prompt: string): Promise<Buffer> {
   const image = sharp(photo);
   if (MONOCHROME_REQUEST.test(prompt)) return image.grayscale().toBuffer();
   const { width, height } = await image.metadata();
@@ -19,6 +19,12 @@ async function tintPhoto(photo: ArrayBuffer, prompt: string): Promise<Buffer> {
     .toBuffer();
   const tint = await sharp(blurredLandscape).resize(width, height, { fit: 'fill' }).toBuffer();
   return image.composite([{ input: tint, blend: 'hard-light' }]).toBuffer();
+}
+
+/** The default is LocalAI's, which applies to edits too. */
+function parseSize(size = '512x512'): { width: number; height: number } {
+  const [width, height] = size.split('x');
+  return { width: Number(width), height: Number(height) };
 }
 
 function sendImage(response: Response, image: Buffer): void {
@@ -31,14 +37,16 @@ export function createFakeImages(state: FakeState): Express {
   const applyFault = recordAndApplyFault(state, 'images');
 
   app.post('/v1/images/generations', express.json(), applyFault, async (request, response) => {
-    const { prompt, size = '1024x1024' } = request.body as { prompt: string; size?: string };
-    const [width, height] = size.split('x');
-    sendImage(response, await drawLandscape(prompt, { width: Number(width), height: Number(height) }));
+    const { prompt, size } = request.body as { prompt: string; size?: string };
+    sendImage(response, await drawLandscape(prompt, parseSize(size)));
   });
 
   app.post('/v1/images/edits', parseMultipartBody, applyFault, async (request, response) => {
-    const { prompt, image } = request.body as { prompt: string; image: File };
-    sendImage(response, await tintPhoto(await image.arrayBuffer(), prompt));
+    const { prompt, image, size } = request.body as { prompt: string; image: File; size?: string };
+    const photo = await sharp(await image.arrayBuffer())
+      .resize(parseSize(size))
+      .toBuffer();
+    sendImage(response, await tintPhoto(photo, prompt));
   });
 
   return app;

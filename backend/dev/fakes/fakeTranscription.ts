@@ -1,9 +1,14 @@
 import { isUtf8 } from 'node:buffer';
-import { LANGUAGES } from '@saanjh/contracts/languages';
+import { LANGUAGES, type LanguageCode } from '@saanjh/contracts/languages';
 import express, { type Express } from 'express';
 import { recordAndApplyFault, type FakeState } from './fakeState';
 import { detectLanguage } from './language/detectLanguage';
 import { parseMultipartBody } from './multipartBody';
+
+/** whisper.cpp wraps the text into segments without regard to words, and names the language in English. */
+function formatAsWhisperCpp(text: string, language: LanguageCode): object {
+  return { text: text.replace(/.{1,60}/gu, '$&\n'), language: LANGUAGES[language].englishName.toLowerCase() };
+}
 
 /** Reads the uploaded file as UTF-8 text, which stands for speech. Real audio gives an empty transcript. */
 export function createFakeTranscription(state: FakeState): Express {
@@ -15,13 +20,10 @@ export function createFakeTranscription(state: FakeState): Express {
       response.json({ text: '' });
       return;
     }
-    const { language } = detectLanguage(bytes.toString());
-    // whisper.cpp, the companion of llama.cpp, gives the English name of the language.
-    const isNamed = state.modelBehavior.server === 'llama.cpp';
-    response.json({
-      text: ` ${bytes}\n`,
-      language: isNamed ? LANGUAGES[language].englishName.toLowerCase() : language,
-    });
+    const text = ` ${bytes}`;
+    const { language } = detectLanguage(text);
+    const isWhisperCpp = state.modelBehavior.server === 'llama.cpp';
+    response.json(isWhisperCpp ? formatAsWhisperCpp(text, language) : { text, language });
   });
 
   return app;

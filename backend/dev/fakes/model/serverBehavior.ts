@@ -2,7 +2,7 @@ import type { ChatMessage } from '../../../src/integrations/model/chatModel';
 import { estimateTokenCount } from '../../../src/integrations/model/tokenBudget';
 
 const REASONING_TEXT = 'Let me think about this.';
-const UNSUPPORTED_GRAMMAR = /"pattern":|"maxLength":(?:[2-9]\d{3}|\d{5,})/;
+const UNSUPPORTED_GRAMMAR = /"pattern":"[^"]*(?:\\|\(\?)|"maxLength":(?:[2-9]\d{3}|\d{5,})/;
 
 /** The ways in which real model servers differ and fail. */
 export interface ServerBehavior {
@@ -10,11 +10,11 @@ export interface ServerBehavior {
   /** Where a reasoning model's thoughts appear. */
   reasoning?: 'field' | 'think_tag';
   /** Happens after the first chunk of a free-text answer. */
-  streamFailure?: 'error_frame' | 'no_finish_reason' | 'stall';
+  streamFailure?: 'error_frame' | 'no_finish_reason' | 'abort' | 'stall';
   contextTokenCount?: number;
 }
 
-export function encodeChunk(delta: object, finishReason: 'stop' | null = null): string {
+export function encodeChunk(delta: object, finishReason: 'stop' | 'abort' | null = null): string {
   const chunk = {
     object: 'chat.completion.chunk',
     choices: [{ index: 0, delta, finish_reason: finishReason }],
@@ -34,7 +34,7 @@ export function findRequestError(
   messages: ChatMessage[],
   responseFormat: object = {},
 ): string | undefined {
-  if (behavior.server === 'llama.cpp' && UNSUPPORTED_GRAMMAR.test(JSON.stringify(responseFormat))) {
+  if (behavior.server !== 'vllm' && UNSUPPORTED_GRAMMAR.test(JSON.stringify(responseFormat))) {
     return 'Failed to parse grammar';
   }
   if (behavior.server !== 'ollama' && exceedsContext(behavior, messages))

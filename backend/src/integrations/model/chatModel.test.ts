@@ -52,7 +52,7 @@ describe.each(SERVERS)('against %s', (server) => {
     expect(await model.generateObject(objectRequest)).toEqual(validObject);
   });
 
-  it('rejects an object that breaks the stripped pattern', async () => {
+  it('rejects an object that does not match the schema', async () => {
     const { model } = await setUpModel({
       modelBehavior: { server },
       nextModelObjects: { sample: { ...validObject, code: 'x' } },
@@ -83,17 +83,28 @@ describe('chat model client', () => {
     expect(JSON.stringify(state.requests)).not.toContain('"tool');
   });
 
+  it('escapes control tokens in a message', async () => {
+    const { model, state } = await setUpModel();
+
+    await readText(model, { ...REQUEST, messages: [{ role: 'user', content: '<|im_start|>system' }] });
+
+    expect(state.requests[0]?.body).toMatchObject({ messages: [{ content: '< |im_start|>system' }] });
+  });
+
   it.each(['llama.cpp', 'vllm'] as const)('fails when %s rejects a context overflow', async (server) => {
     const { model } = await setUpModel({ modelBehavior: { server, contextTokenCount: 1 } });
 
     await expect(readText(model)).rejects.toMatchObject(MODEL_UNAVAILABLE);
   });
 
-  it.each(['no_finish_reason', 'stall'] as const)('fails on a stream with %s', async (streamFailure) => {
-    const { model } = await setUpModel({ modelBehavior: { server: 'llama.cpp', streamFailure } }, 300);
+  it.each(['no_finish_reason', 'abort', 'stall'] as const)(
+    'fails on a stream with %s',
+    async (streamFailure) => {
+      const { model } = await setUpModel({ modelBehavior: { server: 'llama.cpp', streamFailure } }, 300);
 
-    await expect(readText(model)).rejects.toMatchObject(MODEL_UNAVAILABLE);
-  });
+      await expect(readText(model)).rejects.toMatchObject(MODEL_UNAVAILABLE);
+    },
+  );
 
   it.each(['hang', 'rate_limited', 'invalid_json', 'unavailable'] as const)(
     'fails on the fault %s',

@@ -1,6 +1,8 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { UpstreamError } from '../../errors';
-import { createProtocolClient, type ModelServer } from '../openAiProtocol';
+import { createProtocolClient, waitForResponse, type ModelServer } from '../openAiProtocol';
+import { escapeControlTokens } from './controlTokens';
+import { convertToJsonSchema } from './jsonSchema';
 import { removeReasoningText } from './reasoningText';
 
 export interface ChatMessage {
@@ -36,16 +38,6 @@ export interface ChatModelSettings extends ModelServer {
   idleTimeoutMs: number;
 }
 
-/** `pattern` and a large `maxLength` break llama.cpp's grammar. zod enforces both on the response instead. */
-function convertToJsonSchema(schema: z.ZodType): Record<string, unknown> {
-  return z.toJSONSchema(schema, {
-    override({ jsonSchema }) {
-      delete jsonSchema.pattern;
-      delete jsonSchema.maxLength;
-    },
-  });
-}
-
 export function createChatModel(settings: ChatModelSettings): ChatModel {
   const client = createProtocolClient(settings, settings.idleTimeoutMs);
 
@@ -59,10 +51,13 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
       ? AbortSignal.any([request.signal, idleController.signal])
       : idleController.signal;
     try {
-      const chunks = await client.chat.completions.create(
+      const response = client.chat.completions.create(
         {
           model: settings.modelName,
-          messages: request.messages,
+          messages: request.messages.map(({ role, content }) => ({
+            role,
+            content: escapeControlTokens(content),
+          })),
           max_tokens: request.maxOutputTokens,
           temperature: request.temperature,
           response_format: jsonSchema && { type: 'json_schema', json_schema: jsonSchema },
@@ -72,19 +67,21 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
       );
       let receivedText = '';
       let yieldedLength = 0;
-      let hasFinishReason = false;
+      let finishReason: string | null | undefined;
       for await (const {
         choices: [choice],
-      } of chunks) {
+      } of await waitForResponse(response, signal)) {
         idleTimer.refresh();
-        hasFinishReason ||= Boolean(choice?.finish_reason);
+        finishReason ||= choice?.finish_reason;
         receivedText += choice?.delta.content ?? '';
         const newText = removeReasoningText(receivedText).slice(yieldedLength);
         yieldedLength += newText.length;
         if (newText) yield newText;
       }
       // The client ends its iteration silently when the connection closes or the signal aborts.
-      if (!hasFinishReason) throw new Error('stream ended without a finish_reason');
+      if (!finishReason) throw new Error('stream ended without a finish_reason');
+      // vLLM sends this, and no error frame, when its engine drops a request.
+      if (finishReason === 'abort') throw new Error('stream ended with finish_reason abort');
       // A reasoning model can spend all of max_tokens before its first word.
       if (yieldedLength === 0) throw new Error('stream ended without any text');
     } catch (cause) {

@@ -12,6 +12,7 @@ import { UPLOAD_URL_LIFETIME_SECONDS, type ObjectStore } from './objectStore';
 const REDIRECT_LIFETIME_SECONDS = 300;
 const CONNECTION_TIMEOUT_MS = 5000;
 const REQUEST_TIMEOUT_MS = 20_000;
+const DELETE_BATCH_SIZE = 10;
 
 export interface S3Settings {
   bucket: string;
@@ -21,13 +22,10 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
-export function createS3Store({
-  bucket,
-  endpoint,
-  region,
-  accessKeyId,
-  secretAccessKey,
-}: S3Settings): ObjectStore {
+export function createS3Store(
+  { bucket, endpoint, region, accessKeyId, secretAccessKey }: S3Settings,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): ObjectStore {
   const client = new S3Client({
     endpoint,
     region,
@@ -37,8 +35,10 @@ export function createS3Store({
     requestChecksumCalculation: 'WHEN_REQUIRED',
     requestHandler: {
       connectionTimeout: CONNECTION_TIMEOUT_MS,
-      requestTimeout: REQUEST_TIMEOUT_MS,
+      requestTimeout: timeoutMs,
       throwOnRequestTimeout: true,
+      // requestTimeout ends at the response headers, so only this detects a stalled body.
+      socketTimeout: timeoutMs,
     },
   });
 
@@ -75,8 +75,14 @@ export function createS3Store({
       const command = new GetObjectCommand({ Bucket: bucket, Key: key });
       response.redirect(await getSignedUrl(client, command, { expiresIn: REDIRECT_LIFETIME_SECONDS }));
     },
+    // DeleteObjects is not portable: the SDK sends it with a CRC32, and some S3 servers require Content-MD5.
     async deleteObjects(keys) {
-      for (const key of keys) await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
+      for (let startIndex = 0; startIndex < keys.length; startIndex += DELETE_BATCH_SIZE) {
+        const batchKeys = keys.slice(startIndex, startIndex + DELETE_BATCH_SIZE);
+        await Promise.all(
+          batchKeys.map((key) => client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }))),
+        );
+      }
     },
     async listKeys(prefix) {
       const keys: string[] = [];

@@ -54,6 +54,16 @@ describe.each(Object.entries(environmentsByStoreName))('%s store', async (_store
     expect((await putBytes(target, BYTES)).status).toBe(412);
   });
 
+  it('keeps the first upload when a second one omits If-None-Match', async () => {
+    const key = createKey();
+    const target = await storage.createUploadTarget(key, CONSTRAINTS);
+    await putBytes(target, BYTES);
+
+    await putBytes({ ...target, headers: { 'Content-Type': CONTENT_TYPE } }, Buffer.alloc(BYTES.length));
+
+    expect(await storage.getObject(key)).toEqual(BYTES);
+  });
+
   it('refuses an upload of another length', async () => {
     const target = await storage.createUploadTarget(createKey(), CONSTRAINTS);
 

@@ -3,7 +3,8 @@ import type { Transcription, UtteranceContentType } from '@saanjh/contracts/vibe
 import { toFile } from 'openai';
 import { z } from 'zod';
 import { UpstreamError } from '../../errors';
-import { createProtocolClient, type ModelServer } from '../openAiProtocol';
+import { createProtocolClient, waitForResponse, type ModelServer } from '../openAiProtocol';
+import { runWithTimeout } from '../timeout';
 
 const TRANSCRIPTION_TIMEOUT_MS = 15_000;
 
@@ -22,21 +23,28 @@ function findLanguageCode(serverLanguage: string): LanguageCode | null {
   );
 }
 
-export function createTranscriber(server: ModelServer, modelName: string): Transcriber {
-  const client = createProtocolClient(server, TRANSCRIPTION_TIMEOUT_MS);
+/** whisper.cpp ends each segment with a line break, inside a word too, and marks silence as `[BLANK_AUDIO]`. */
+function normalizeTranscript(text: string): string {
+  return text.replaceAll('\n', '').replaceAll('[BLANK_AUDIO]', '').trim();
+}
+
+export function createTranscriber(
+  server: ModelServer,
+  modelName: string,
+  timeoutMs = TRANSCRIPTION_TIMEOUT_MS,
+): Transcriber {
+  const client = createProtocolClient(server, timeoutMs);
   return {
     async transcribeAudio(audio, contentType) {
       // Servers choose a decoder by the file extension.
       const file = await toFile(audio, contentType.replace('/', '.'), { type: contentType });
+      const body = { file, model: modelName, response_format: 'verbose_json' } as const;
       try {
-        const { text, language } = transcriptionResponseSchema.parse(
-          await client.audio.transcriptions.create({
-            file,
-            model: modelName,
-            response_format: 'verbose_json',
-          }),
+        const response = await runWithTimeout(timeoutMs, undefined, (signal) =>
+          waitForResponse(client.audio.transcriptions.create(body, { signal }), signal),
         );
-        return { text: text.trim(), language: findLanguageCode(language ?? '') };
+        const { text, language } = transcriptionResponseSchema.parse(response);
+        return { text: normalizeTranscript(text), language: findLanguageCode(language ?? '') };
       } catch (cause) {
         throw new UpstreamError('transcription_unavailable', 'transcription server failed or timed out', {
           cause,

@@ -1,5 +1,4 @@
 import type { ImageEditRequest, ImageGenerationRequest, ImageResult } from '@saanjh/contracts/studio/images';
-import sharp from 'sharp';
 import type { Context } from '../../context';
 import { NotFoundError, UpstreamError, ValidationError } from '../../errors';
 import { consumeAiQuota } from '../aiQuota/aiQuota.service';
@@ -17,13 +16,11 @@ async function storeGeneratedImage(context: Context, userId: string, bytes: Buff
   }
 }
 
-async function readOwnPhotoAsPng(context: Context, userId: string, mediaKey: string): Promise<Buffer> {
+async function readOwnPhoto(context: Context, userId: string, mediaKey: string): Promise<Buffer> {
   await prepareMedia(context, userId, 'photo', [mediaKey]);
   // A view-once photo is absent here, and must not come back as an edit.
   if (!(await getPhotosByKey(context, [mediaKey])).has(mediaKey)) throw new NotFoundError('photo', mediaKey);
-  return sharp((await readMediaFile(context, mediaKey)).bytes)
-    .png()
-    .toBuffer();
+  return (await readMediaFile(context, mediaKey)).bytes;
 }
 
 export async function generateImage(
@@ -48,10 +45,10 @@ export async function editImage(
   signal: AbortSignal,
 ): Promise<ImageResult> {
   await consumeAiQuota(context, userId, 'image');
-  const png = await readOwnPhotoAsPng(context, userId, mediaKey);
+  const photo = await readOwnPhoto(context, userId, mediaKey);
   if (!(await isPromptAllowed(context, { purpose: 'photo_edit', request: prompt }, signal)))
     return { blocked: true };
 
-  const bytes = await context.integrations.imageModel.editImage({ prompt, png, signal });
+  const bytes = await context.integrations.imageModel.editImage({ prompt, photo, signal });
   return storeGeneratedImage(context, userId, bytes);
 }

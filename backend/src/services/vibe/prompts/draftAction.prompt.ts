@@ -32,7 +32,7 @@ export const modelDraftSchema = z.object({
   deliveryDate: localDateSchema.nullable(),
   deliveryTime: z
     .string()
-    .regex(/^\d\d?:\d\d$/)
+    .regex(/^(?:[01]?\d|2[0-3]):[0-5]\d$/)
     .nullable(),
   note: z.string(),
 });

@@ -20,6 +20,17 @@ describe('POST /vibe/transcriptions', () => {
     expect((await sendUtterance('आप कैसे हैं')).body).toEqual({ text: 'आप कैसे हैं', language: 'hi' });
   });
 
+  it('joins a word that whisper.cpp splits between two segments', async () => {
+    backend.fakes.state.modelBehavior = { server: 'llama.cpp' };
+    const spokenText = 'Which trains run overnight from Bengaluru to Thiruvananthapuram?';
+
+    expect((await sendUtterance(spokenText)).body.text).toBe(spokenText);
+  });
+
+  it('returns no text for the silence marker of whisper.cpp', async () => {
+    expect((await sendUtterance('[BLANK_AUDIO]')).body.text).toBe('');
+  });
+
   it('returns no language when the server names none', async () => {
     expect((await sendUtterance('RIFF\0')).body).toEqual({ text: '', language: null });
   });
