@@ -39,6 +39,8 @@ export const answerDetailsSchema = z.object({
   showsHelpline: z.boolean(),
   /** Such an answer cannot be shared or reported. */
   containsJournalContent: z.boolean(),
+  /** Posts that earlier answers cited and this one may repeat. It is withheld once one of them is unreadable. */
+  repeatedPostIds: z.array(idSchema).optional(),
   /** The result of a search for people. */
   people: z.array(userSummarySchema),
   /** What this turn added to memory. */

@@ -2,9 +2,7 @@ import type { Passage } from '../sources/passages';
 import { containsNumbers, extractNumbers } from './numbers';
 import { findClosestExcerpt } from './quotes';
 import { mayReverseQuote } from './reversal';
-import { computeTrigramCoverage, getTrigrams } from './trigramCoverage';
-
-const MIN_TRIGRAM_COVERAGE = 0.6;
+import { computeTrigramCoverage, getTrigrams, MIN_TRIGRAM_COVERAGE } from './trigramCoverage';
 
 export interface LexicalResult {
   /** `undecided` means that the wording differs or may reverse the source, which only the model check can judge. */

@@ -1,4 +1,5 @@
 import { removeCitationMarkers } from '@saanjh/contracts/vibe/citationMarkers';
+import type { VibeAnswer } from '@saanjh/contracts/vibe/messages';
 import { takeWithinTokenCount, truncateToTokenCount } from '../../../integrations/model/tokenBudget';
 import type { StoredMessage } from '../threads/message.repository';
 
@@ -19,6 +20,15 @@ export interface StoredExchange extends Exchange {
   journalDates: string[];
   /** The pasted links among the answer's sources. */
   linkUrls: string[];
+  /** The answer's sentences that cite a post. */
+  postClaims: { postId: string; claim: string }[];
+}
+
+function listPostClaims({ citations, sources }: VibeAnswer): StoredExchange['postClaims'] {
+  return citations.flatMap(({ sourceIndex, claim }) => {
+    const source = sources.find(({ index }) => index === sourceIndex);
+    return source?.kind === 'post' ? { postId: source.postId, claim } : [];
+  });
 }
 
 /**
@@ -35,6 +45,7 @@ export function createHistory(messagesNewestFirst: StoredMessage[]): StoredExcha
       answer: removeCitationMarkers(message.content.replace(MARKDOWN_IMAGE, '')),
       journalDates,
       linkUrls: message.sources.filter(({ kind }) => kind === 'link').map(({ url }) => url),
+      postClaims: listPostClaims(message),
     };
   });
 }

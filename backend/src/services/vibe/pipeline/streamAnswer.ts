@@ -13,6 +13,7 @@ import { insertJournalDays, listStoredIds } from '../threads/message.repository'
 import { formatLanguage, type ClassifiedTurn } from './classifyTurn';
 import { getRemainingTokenCount, getTokenBudget } from './contextBudget';
 import { takeLatestExchanges, type StoredExchange } from './history';
+import { findRepeatedPostIds } from './repeatedPosts';
 import { formatLocalTime, type Turn } from './turn';
 
 const SOURCED_TEMPERATURE = 0.3;
@@ -121,6 +122,8 @@ export async function streamAnswer(turn: ClassifiedTurn, material: AnswerMateria
       content += text;
     }
   } finally {
+    const repeatedPostIds = findRepeatedPostIds(turn.history, { content, hasSources: sources.length > 0 });
+    if (repeatedPostIds.length > 0) sendEvent({ event: 'details', data: { repeatedPostIds } });
     // A stopped or failed answer stays on the screen, so its citations are checked too.
     if (content && sources.length > 0) {
       sendEvent({ event: 'status', data: { stage: 'checking' } });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { createTestFollower, createTestPost, createUniqueWord } from '../../../../dev/testing/testPosts';
+import type { TestUser } from '../../../../dev/testing/testUser';
 import { askVibe, fetchThreadMessages, listModelRequests } from '../../../../dev/testing/testVibe';
 
 const backend = await startTestBackend();
@@ -31,7 +32,7 @@ describe('a stored answer', () => {
     const { id: postId } = await createTestPost(poster, { text: `The ${topic} kiln is fired at dawn.` });
     const { threadId, content } = await askVibe(reader, `Search the feed for ${topic}`);
     expect(content).toContain('kiln');
-    return { poster, reader, postId, threadId };
+    return { poster, reader, postId, threadId, topic };
   }
 
   const WITHHELD_ANSWER = {
@@ -56,6 +57,40 @@ describe('a stored answer', () => {
     await poster.put(`/users/${reader.id}/block`);
 
     expect((await fetchThreadMessages(reader, threadId))[1]).toMatchObject(WITHHELD_ANSWER);
+  });
+
+  async function askFollowUp(reader: TestUser, threadId: string, answerText: string): Promise<void> {
+    backend.fakes.state.nextModelResponse = answerText;
+    await askVibe(reader, 'Thank you', { threadId });
+  }
+
+  it('is withheld when it directly follows an answer whose post is deleted', async () => {
+    const { poster, reader, postId, threadId } = await createAnswerFromPost();
+    await askFollowUp(reader, threadId, 'भट्ठी भोर में जलती है।');
+
+    await poster.delete(`/posts/${postId}`);
+
+    expect((await fetchThreadMessages(reader, threadId)).at(-1)).toMatchObject(WITHHELD_ANSWER);
+  });
+
+  it('is withheld when it repeats, turns later, the post of an author who then blocks the member', async () => {
+    const { poster, reader, threadId, topic } = await createAnswerFromPost();
+    await askFollowUp(reader, threadId, 'You are welcome.');
+    await askFollowUp(reader, threadId, `As I said, they fire the ${topic} kiln at dawn.`);
+
+    await poster.put(`/users/${reader.id}/block`);
+
+    expect((await fetchThreadMessages(reader, threadId)).at(-1)).toMatchObject(WITHHELD_ANSWER);
+  });
+
+  it('stays when it is about another subject than an earlier, deleted post', async () => {
+    const { poster, reader, postId, threadId } = await createAnswerFromPost();
+    await askFollowUp(reader, threadId, 'You are welcome.');
+    await askFollowUp(reader, threadId, 'Sleep well tonight.');
+
+    await poster.delete(`/posts/${postId}`);
+
+    expect((await fetchThreadMessages(reader, threadId)).at(-1)?.content).toBe('Sleep well tonight.');
   });
 
   it('leaves the context of the model after its post is deleted', async () => {

@@ -2,13 +2,14 @@ import type { Context } from '../../../context';
 import { getReadablePostIds } from '../../posts/postReading.service';
 import type { StoredMessage } from './message.repository';
 
-function listSourcePostIds({ message }: StoredMessage): string[] {
+function listPostIds({ message }: StoredMessage): string[] {
   if (message.role === 'user') return [];
-  return message.sources.flatMap((source) => (source.kind === 'post' ? source.postId : []));
+  const { sources, repeatedPostIds = [] } = message;
+  return [...sources.flatMap((source) => (source.kind === 'post' ? source.postId : [])), ...repeatedPostIds];
 }
 
 /**
- * Empties each answer that was written from a post which `userId` can no longer read. It drops all text, because
+ * Empties each answer that was written from, or repeats, a post which `userId` can no longer read. It drops all text, because
  * the model can repeat a post in a sentence that has no marker. Nothing is stored, so unblocking restores the answer.
  */
 export async function withholdAnswersOfUnreadablePosts(
@@ -16,11 +17,10 @@ export async function withholdAnswersOfUnreadablePosts(
   userId: string,
   storedMessages: StoredMessage[],
 ): Promise<StoredMessage[]> {
-  const readableIds = await getReadablePostIds(context, userId, storedMessages.flatMap(listSourcePostIds));
+  const readableIds = await getReadablePostIds(context, userId, storedMessages.flatMap(listPostIds));
   return storedMessages.map((stored) => {
     const { message } = stored;
-    if (message.role === 'user' || listSourcePostIds(stored).every((id) => readableIds.has(id)))
-      return stored;
+    if (message.role === 'user' || listPostIds(stored).every((id) => readableIds.has(id))) return stored;
     return {
       ...stored,
       message: {
