@@ -8,7 +8,10 @@ export interface TextFile {
 export interface Sharing {
   copyText(text: string): void;
   shareText(text: string): Promise<void>;
-  /** Writes a temporary file, opens the share sheet, then deletes the file. Resolves with false on cancellation. */
+  /**
+   * Writes a temporary file, opens the share sheet, then deletes the file. Resolves with true when the share is
+   * confirmed. Most Android apps confirm nothing, so false does not prove a cancellation.
+   */
   shareTextFile(file: TextFile): Promise<boolean>;
   /** Opens a web, `tel:` or `mailto:` URL in the app that handles it. */
   openExternalUrl(url: string): Promise<void>;

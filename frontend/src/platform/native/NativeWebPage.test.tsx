@@ -43,7 +43,7 @@ describe('NativeWebPage', () => {
 });
 
 describeOnPlatform('android', 'NativeWebPage', () => {
-  it('runs no script, since a script could use the microphone', () => {
+  it('enables no script through the prop, which would let a page use the microphone', () => {
     renderPage();
 
     expect(screen.root.props.javaScriptEnabled).toBe(false);

@@ -6,9 +6,8 @@ import type { WebPageProps } from '../components';
 // WebView hands a URL outside originWhitelist to the system, which would let a page open other apps.
 const ALL_ORIGINS = ['*'];
 
-// On Android the library grants a page's script the app's microphone and camera without a prompt.
-// The backend reads a source without running its scripts, so the cited text shows without them too.
-const IS_JAVASCRIPT_ENABLED = Platform.OS !== 'android';
+// Android ignores mediaCapturePermissionGrantType, so SourcePagePackage.kt denies capture and then enables scripts.
+const IS_JAVASCRIPT_ENABLED_BY_PROP = Platform.OS !== 'android';
 
 function isWebUrl(url: string): boolean {
   return /^https?:\/\//i.test(url);
@@ -20,7 +19,7 @@ function SingleWindowWebView({ url, onNavigate, onLoadEnd, onError }: WebPagePro
     <WebView
       source={{ uri: sourceUrl }}
       incognito
-      javaScriptEnabled={IS_JAVASCRIPT_ENABLED}
+      javaScriptEnabled={IS_JAVASCRIPT_ENABLED_BY_PROP}
       allowsBackForwardNavigationGestures
       mediaCapturePermissionGrantType="deny"
       originWhitelist={ALL_ORIGINS}

@@ -74,14 +74,50 @@ describe('the audio recorder', () => {
 describe('the audio player', () => {
   const listeners = { onProgress: jest.fn(), onEnd: jest.fn() };
 
+  function startSlowPlayback() {
+    let resolveDownload: () => void;
+    const download = new Promise<void>((resolve) => (resolveDownload = resolve));
+    const slowSound = { ...sound, startPlayer: () => download, stopPlayer: jest.fn() };
+    jest.mocked(NitroModules.createHybridObject).mockReturnValueOnce(slowSound as never);
+    const player = createNativeAudioPlayer();
+    const playbackStart = player.startPlayback('https://example.test/slow.m4a', listeners);
+
+    function finishDownload(): Promise<void> {
+      resolveDownload();
+      return playbackStart;
+    }
+    return { player, slowSound, finishDownload };
+  }
+
   it('stops the current file before it starts another', async () => {
+    const player = createNativeAudioPlayer();
+    await player.startPlayback('file:///first.m4a', listeners);
     const calls: string[] = [];
     sound.stopPlayer.mockImplementationOnce(() => calls.push('stop'));
     sound.startPlayer.mockImplementationOnce(() => calls.push('start'));
 
-    await createNativeAudioPlayer().startPlayback('file:///note.m4a', listeners);
+    await player.startPlayback('file:///second.m4a', listeners);
 
     expect(calls).toEqual(['stop', 'start']);
+  });
+
+  it('stops a file that arrives after stopPlayback', async () => {
+    const { player, slowSound, finishDownload } = startSlowPlayback();
+    await player.stopPlayback();
+    slowSound.stopPlayer.mockClear();
+
+    await finishDownload();
+
+    expect(slowSound.stopPlayer).toHaveBeenCalled();
+  });
+
+  it('keeps a later file playing when an earlier one arrives', async () => {
+    const { player, finishDownload } = startSlowPlayback();
+    await player.startPlayback('file:///second.m4a', listeners);
+
+    await finishDownload();
+
+    expect(sound.stopPlayer).not.toHaveBeenCalled();
   });
 
   it('reports the end of playback', async () => {

@@ -62,31 +62,38 @@ export function createNativeAudioRecorder(): AudioRecorder {
 }
 
 export function createNativeAudioPlayer(): AudioPlayer {
-  const sound = createSound();
+  // Each playback has its own instance, so that a slow download cannot replace a later file.
+  let activeSound: ReturnType<typeof createSound> | null = null;
 
-  async function stopPlayback(): Promise<void> {
-    sound.removePlayBackListener();
-    sound.removePlaybackEndListener();
-    await sound.stopPlayer();
+  async function replaceActiveSound(nextSound: typeof activeSound): Promise<void> {
+    const previousSound = activeSound;
+    activeSound = nextSound;
+    if (!previousSound) return;
+    previousSound.removePlayBackListener();
+    previousSound.removePlaybackEndListener();
+    await previousSound.stopPlayer();
   }
 
   return {
     async startPlayback(uri, listeners) {
-      await stopPlayback();
+      const sound = createSound();
       sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
       sound.addPlayBackListener(({ currentPosition }) => listeners.onProgress(currentPosition));
       sound.addPlaybackEndListener(() => listeners.onEnd());
+      await replaceActiveSound(sound);
       await sound.startPlayer(uri);
+      // On iOS stopPlayer does not cancel a download, and the file plays once it arrives.
+      if (sound !== activeSound) await sound.stopPlayer();
     },
     async pausePlayback() {
-      await sound.pausePlayer();
+      await activeSound?.pausePlayer();
     },
     async resumePlayback() {
-      await sound.resumePlayer();
+      await activeSound?.resumePlayer();
     },
     async seekTo(positionMs) {
-      await sound.seekToPlayer(positionMs);
+      await activeSound?.seekToPlayer(positionMs);
     },
-    stopPlayback,
+    stopPlayback: () => replaceActiveSound(null),
   };
 }

@@ -11,7 +11,7 @@ const EXTERNAL_URL_PATTERN = /^(https?|tel|mailto):/i;
 const ANDROID_FILE_RETENTION_MS = 5 * MINUTE_MS;
 
 function releaseSharedFile(file: File): void {
-  // Android reports the share when the member picks an app, before that app has read the file.
+  // On Android the receiving app can read the file after the share sheet has closed.
   if (Platform.OS === 'android') setTimeout(() => deleteIfPresent(file), ANDROID_FILE_RETENTION_MS);
   else deleteIfPresent(file);
 }

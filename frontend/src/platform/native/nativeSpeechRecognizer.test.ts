@@ -24,8 +24,8 @@ async function startRecognition(speechRecognizer = createNativeSpeechRecognizer(
   return { controller, endRecognition };
 }
 
-function emitTranscript(transcript: string): void {
-  recognizer.emit('result', { isFinal: false, results: [{ transcript, confidence: 1, segments: [] }] });
+function emitTranscript(transcript: string, { isFinal = false } = {}): void {
+  recognizer.emit('result', { isFinal, results: [{ transcript, confidence: 1, segments: [] }] });
 }
 
 describe('the speech recognizer', () => {
@@ -33,7 +33,7 @@ describe('the speech recognizer', () => {
     const { endRecognition } = await startRecognition();
 
     emitTranscript('नमस्ते');
-    emitTranscript('');
+    emitTranscript('', { isFinal: true });
 
     expect(await endRecognition()).toEqual({
       outcome: 'recognized',
@@ -41,6 +41,16 @@ describe('the speech recognizer', () => {
       detectedLanguage: null,
       audio: null,
     });
+  });
+
+  it('joins the segments of an utterance', async () => {
+    const { endRecognition } = await startRecognition();
+
+    emitTranscript('Tell Arjun', { isFinal: true });
+    emitTranscript('that I');
+    emitTranscript('that I am late', { isFinal: true });
+
+    expect(await endRecognition()).toMatchObject({ transcript: 'Tell Arjun that I am late' });
   });
 
   it.each([

@@ -4,6 +4,7 @@ import {
   ExpoSpeechRecognitionModule as recognizer,
   type ExpoSpeechRecognitionErrorCode,
   type ExpoSpeechRecognitionOptions,
+  type ExpoSpeechRecognitionResultEvent,
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import type { RecognitionRequest, RecognitionResult, SpeechRecognizer } from '../speech';
@@ -62,13 +63,26 @@ function buildOptions({ language, shouldRecordAudio }: RecognitionRequest): Expo
   };
 }
 
+/** Returns a function that gives the whole transcript. Android recognizes a recorded utterance in separate segments. */
+function createTranscriptBuilder(): (event: ExpoSpeechRecognitionResultEvent) => string {
+  const segments: string[] = [];
+  let segmentIndex = 0;
+  return ({ results, isFinal }) => {
+    const text = results[0]?.transcript.trim();
+    // The final result can be empty after non-empty partial ones.
+    if (text) segments[segmentIndex] = text;
+    if (isFinal) segmentIndex = segments.length;
+    return segments.join(' ');
+  };
+}
+
 /** Runs the recognizer until its `end` event, which also follows an error or an abort. */
 async function captureUtterance(request: RecognitionRequest): Promise<Utterance> {
   const utterance: Utterance = { transcript: '', detectedLanguage: null, audioUri: null, errorCode: null };
+  const appendResult = createTranscriptBuilder();
   const subscriptions = [
-    recognizer.addListener('result', ({ results }) => {
-      // The final result can be empty after non-empty partial ones.
-      utterance.transcript = results[0]?.transcript.trim() || utterance.transcript;
+    recognizer.addListener('result', (event) => {
+      utterance.transcript = appendResult(event);
       request.onTranscript(utterance.transcript);
     }),
     recognizer.addListener('languagedetection', ({ detectedLanguage, confidence }) => {
