@@ -13,7 +13,9 @@ const migrationName = String((await createMigrator(backend.context.db).getMigrat
 const fixture: DatabaseFixture = { migrationName, userId, handle, rowsByTable: {} };
 
 await runAsUser(backend.context.db.withoutPlugins(), userId, async (db) => {
-  const tables = (await db.introspection.getTables()).filter(({ schema }) => schema === 'public');
+  const tables = (await db.introspection.getTables()).filter(
+    ({ schema, isView }) => schema === 'public' && !isView,
+  );
   for (const { name } of tables) {
     const { rows } = await sql<{
       item: object;

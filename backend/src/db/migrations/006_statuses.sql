@@ -9,7 +9,9 @@ create table statuses (
   highlighted boolean not null,
   highlight_title text not null,
   expires_at timestamptz not null,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  -- The author's own view is not counted.
+  view_count integer not null default 0
 );
 create index on statuses (author_id, expires_at);
 create index on statuses (author_id, created_at, id) where highlighted;
@@ -24,3 +26,12 @@ create table status_views (
   primary key (status_id, viewer_id)
 );
 create index on status_views (viewer_id);
+
+create function update_status_view_count() returns trigger language plpgsql as $$
+begin
+  update statuses set view_count = view_count + get_count_change(tg_op = 'DELETE', tg_op = 'INSERT')
+  where id = coalesce(new.status_id, old.status_id) and author_id <> coalesce(new.viewer_id, old.viewer_id);
+  return null;
+end $$;
+create trigger update_status_view_count after insert or delete on status_views
+for each row execute function update_status_view_count();

@@ -14,6 +14,7 @@ create table posts (
   search_vector tsvector not null default ''
 ) with (fillfactor = 90);
 create index on posts (author_id, created_at, id) include (kind, state, quoted_post_id);
+create index on posts (author_id, created_at, id) where kind = 'repost';
 create index on posts (created_at, id) where state = 'published' and kind <> 'repost';
 create index on posts (quoted_post_id) where quoted_post_id is not null;
 create unique index on posts (author_id, quoted_post_id) where kind = 'repost';
@@ -28,6 +29,7 @@ create table post_photos (
 create table polls (
   post_id uuid primary key references posts on delete cascade,
   options text[] not null,
+  vote_counts integer[] not null,
   ends_at timestamptz not null
 );
 
@@ -37,7 +39,7 @@ create table poll_votes (
   option_index smallint not null,
   primary key (user_id, post_id)
 );
-create index on poll_votes (post_id, option_index);
+create index on poll_votes (post_id);
 
 create table post_reactions (
   user_id uuid not null references users on delete cascade,
@@ -66,12 +68,6 @@ create table comment_dismissals (
   primary key (comment_id, user_id)
 );
 create index on comment_dismissals (user_id);
-
--- Triggers keep the counters, because an account deletion removes rows by cascade, past every service.
--- `old` is null in an insert and `new` is null in a delete.
-create function get_count_change(was_counted boolean, is_counted boolean) returns integer
-language sql immutable
-return (is_counted is true)::integer - (was_counted is true)::integer;
 
 create function update_like_count() returns trigger language plpgsql as $$
 declare
@@ -105,3 +101,15 @@ begin
 end $$;
 create trigger update_repost_count after insert or delete or update of state on posts
 for each row execute function update_repost_count();
+
+create function update_vote_count() returns trigger language plpgsql as $$
+declare
+  array_index integer := coalesce(new.option_index, old.option_index) + 1;
+begin
+  update polls
+  set vote_counts[array_index] = vote_counts[array_index] + get_count_change(tg_op = 'DELETE', tg_op = 'INSERT')
+  where post_id = coalesce(new.post_id, old.post_id);
+  return null;
+end $$;
+create trigger update_vote_count after insert or delete on poll_votes
+for each row execute function update_vote_count();

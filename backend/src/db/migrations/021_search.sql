@@ -1,5 +1,15 @@
+-- A search segment is a run of consecutive rows whose terms are indexed separately. See db/segmentSearch.ts.
+create function assign_search_segment(row_numbers regclass) returns integer language sql
+return nextval(row_numbers) / 8192;
+
+create function get_segment_terms(segment integer, terms tsvector) returns tsvector language sql immutable
+return array_to_tsvector(array(select segment::text || ' ' || term from unnest(tsvector_to_array(terms)) as term));
+
+create sequence post_numbers;
+alter table posts add search_segment integer not null default assign_search_segment('post_numbers');
+create index on posts (search_segment);
 -- With a pending list, every search would also scan the newest unmerged entries.
-create index on posts using gin (search_vector) with (fastupdate = off);
+create index on posts using gin (get_segment_terms(search_segment, search_vector)) with (fastupdate = off);
 
 create table user_search_vectors (
   user_id uuid primary key references users on delete cascade,
@@ -12,10 +22,12 @@ create table post_hashtags (
   post_id uuid not null references posts on delete cascade,
   hashtag text collate "C" not null,
   created_at timestamptz not null,
+  author_id uuid not null references users on delete cascade,
   primary key (post_id, hashtag)
 );
 create index on post_hashtags (hashtag, created_at, post_id);
 create index on post_hashtags (created_at);
+create index on post_hashtags (author_id);
 
 create table hashtags (
   name text collate "C" primary key,

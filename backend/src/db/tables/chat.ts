@@ -12,6 +12,9 @@ export interface ChatTables {
     ownerId: string | null;
     createdAt: Date;
     searchVector: string;
+    searchSegment: Generated<number>;
+    memberCount: Generated<number>;
+    pendingRequestCount: Generated<number>;
   };
   communityMembers: {
     communityId: string;

@@ -21,9 +21,10 @@ export interface PostTables {
     aiGenerated: Generated<boolean>;
     text: Generated<string>;
     searchVector: Generated<string>;
+    searchSegment: Generated<number>;
   };
   postPhotos: { postId: string; photoIndex: number; mediaKey: string };
-  polls: { postId: string; options: string[]; endsAt: Date };
+  polls: { postId: string; options: string[]; voteCounts: number[]; endsAt: Date };
   pollVotes: { postId: string; userId: string; optionIndex: number };
   postReactions: { userId: string; postId: string; type: 'like' | 'bookmark'; createdAt: Date };
   comments: {
@@ -36,11 +37,18 @@ export interface PostTables {
   };
   commentDismissals: { commentId: string; userId: string };
   userSearchVectors: { userId: string; searchVector: string };
-  postHashtags: { postId: string; hashtag: string; createdAt: Date };
+  postHashtags: { postId: string; hashtag: string; createdAt: Date; authorId: string };
   hashtags: { name: string; postCount: number };
   feedSignals: { userId: string; postId: string; type: SignalType; createdAt: Date };
-  authorAffinities: { userId: string; authorId: string; signalSum: string; notInterestedCount: number };
-  hashtagAffinities: { userId: string; hashtag: string; signalSum: string };
+  authorAffinities: {
+    userId: string;
+    authorId: string;
+    signalSum: number;
+    notInterestedCount: number;
+    isFollowed: Generated<boolean>;
+  };
+  hashtagAffinities: { userId: string; hashtag: string; signalSum: number };
+  latestPosts: { authorId: string; createdAt: Date | null };
   feedSnapshots: {
     id: string;
     userId: string;

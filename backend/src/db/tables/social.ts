@@ -6,6 +6,7 @@ import type { Generated } from 'kysely';
 
 export interface SocialTables {
   follows: { followerId: string; followeeId: string; createdAt: Date };
+  followCounts: { userId: string; followerCount: number; followingCount: number };
   blocks: { blockerId: string; blockedId: string; createdAt: Date };
   media: {
     key: string;
@@ -62,6 +63,7 @@ export interface SocialTables {
     highlightTitle: string;
     expiresAt: Date;
     createdAt: Date;
+    viewCount: Generated<number>;
   };
   statusViews: { statusId: string; viewerId: string; isReported: boolean };
 }

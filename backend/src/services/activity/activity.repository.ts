@@ -4,6 +4,9 @@ import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 import { isVisibleTo } from '../users/visibility';
 
+/** The badge shows any count from this one as "99+". */
+export const MAX_UNREAD_COUNT = 100;
+
 export type ActivityRow = Selectable<Tables['activities']>;
 
 /** Restores the existing row when the activity was recorded before. Returns true when a row was inserted. */
@@ -58,8 +61,12 @@ export function listActivities(
 }
 
 export async function countUnread(db: Database, recipientId: string): Promise<number> {
-  const { unreadCount } = await selectVisibleActivities(db, recipientId)
-    .where('isRead', '=', false)
+  const unreadActivities = selectVisibleActivities(db, recipientId)
+    .select('id')
+    .where('isRead', '=', sql.lit(false))
+    .limit(sql.lit(MAX_UNREAD_COUNT));
+  const { unreadCount } = await db
+    .selectFrom(unreadActivities.as('unreadActivities'))
     .select(sql<number>`count(*)::integer`.as('unreadCount'))
     .executeTakeFirstOrThrow();
   return unreadCount;
@@ -70,7 +77,7 @@ export async function markRead(db: Database, recipientId: string, until: Date): 
     .updateTable('activities')
     .set({ isRead: true })
     .where('recipientId', '=', recipientId)
-    .where('isRead', '=', false)
+    .where('isRead', '=', sql.lit(false))
     .where('createdAt', '<=', until)
     .execute();
 }

@@ -5,6 +5,8 @@ import { describe, expect, it } from 'vitest';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import { createTestFollower, createTestPost } from '../../../dev/testing/testPosts';
 import type { TestUser } from '../../../dev/testing/testUser';
+import { MAX_UNREAD_COUNT } from './activity.repository';
+import { recordActivity } from './activity.service';
 
 const backend = await startTestBackend();
 
@@ -93,6 +95,21 @@ describe('unread activity', () => {
     const response = await user.put('/activity/read', { until: shownItem?.createdAt });
 
     expect(response.body).toEqual({ unreadCount: 1 });
+  });
+
+  it('stops at the count that the badge shows as 99+', async () => {
+    const { user, follower } = await createFollowedUser();
+    for (let index = 0; index < MAX_UNREAD_COUNT; index += 1) {
+      const like = {
+        kind: 'like',
+        actorId: follower.id,
+        recipientId: user.id,
+        targetId: randomUUID(),
+      } as const;
+      await recordActivity(backend.context, like);
+    }
+
+    expect((await user.get('/activity/unread')).body).toEqual({ unreadCount: MAX_UNREAD_COUNT });
   });
 
   it('does not grow when a follow is undone and repeated', async () => {

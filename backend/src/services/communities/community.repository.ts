@@ -3,19 +3,22 @@ import type {
   CommunityDetails,
   CommunityGroup,
   CommunityQuery,
-  MembershipStatus,
 } from '@saanjh/contracts/chat/communities';
-import type { Page } from '@saanjh/contracts/common';
-import { sql, type RawBuilder } from 'kysely';
+import type { Page, PageQuery } from '@saanjh/contracts/common';
+import { sql, type Insertable, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
+import { searchSegments } from '../../db/segmentSearch';
 import { createQueryOperands, createSearchVector, matchesAllOperands } from '../../db/textSearch';
 import type { CommunityMemberKey } from './communityMember.repository';
 
 const MIN_PREFIX_LENGTH = 1;
 
-function countMembers(status: MembershipStatus): RawBuilder<number> {
-  return sql`(select count(*) from community_members where community_id = communities.id and status = ${status})`;
+export type CommunityRow = Selectable<Tables['communities']>;
+
+function selectJoinedIds(viewerId: string): RawBuilder<string> {
+  return sql`(select community_id from community_members where user_id = ${viewerId} and status = 'approved')`;
 }
 
 function selectCommunities(db: Database, viewerId: string) {
@@ -30,8 +33,8 @@ function selectCommunities(db: Database, viewerId: string) {
       'description',
       'viewer.status',
       sql<Community['role']>`case when viewer.status = 'approved' then viewer.role end`.as('role'),
-      countMembers('approved').as('memberCount'),
-      sql<number>`case when viewer.role = 'admin' then ${countMembers('pending')} else 0 end`.as(
+      'memberCount',
+      sql<number>`case when viewer.role = 'admin' then pending_request_count else 0 end`.as(
         'pendingRequestCount',
       ),
       sql<number>`(select count(*) from conversations where community_id = communities.id)`.as('groupCount'),
@@ -45,14 +48,35 @@ export function findCommunity(
   return selectCommunities(db, userId).where('id', '=', communityId).executeTakeFirst();
 }
 
+async function searchOtherCommunities(
+  db: Database,
+  viewerId: string,
+  operands: string[],
+  page: PageQuery,
+): Promise<Page<Community>> {
+  const condition = sql<SqlBool>`id not in ${selectJoinedIds(viewerId)}`;
+  const { items, nextCursor } = await searchSegments(
+    db,
+    { tableName: 'communities', operands, condition },
+    page,
+  );
+  const communities = await selectCommunities(db, viewerId)
+    .where('id', '=', matchAnyId(items.map(({ id }) => id)))
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return { items: communities, nextCursor };
+}
+
 export function listCommunities(
   db: Database,
   viewerId: string,
   { scope, query, ...page }: CommunityQuery,
 ): Promise<Page<Community>> {
   const operands = createQueryOperands(query, MIN_PREFIX_LENGTH);
+  if (scope === 'other' && operands.length > 0) return searchOtherCommunities(db, viewerId, operands, page);
+
   const communities = selectCommunities(db, viewerId)
-    .where('viewer.status', scope === 'joined' ? '=' : 'is distinct from', 'approved')
+    .where('id', scope === 'joined' ? 'in' : 'not in', selectJoinedIds(viewerId))
     .where(operands.length > 0 ? matchesAllOperands(operands) : sql.lit(query === ''));
   return selectNewestFirst(communities, { timeColumn: 'createdAt', idColumn: 'id' }, page);
 }
@@ -60,7 +84,7 @@ export function listCommunities(
 /** Returns false when the id already exists. */
 export async function insertCommunity(
   db: Database,
-  community: Omit<Tables['communities'], 'searchVector'>,
+  community: Omit<Insertable<Tables['communities']>, 'searchVector'>,
 ): Promise<boolean> {
   const row = await db
     .insertInto('communities')
@@ -72,7 +96,7 @@ export async function insertCommunity(
 }
 
 /** Serialises changes to the community's members and groups until the transaction ends. */
-export function lockCommunity(transaction: Database, id: string): Promise<Tables['communities'] | undefined> {
+export function lockCommunity(transaction: Database, id: string): Promise<CommunityRow | undefined> {
   return transaction
     .selectFrom('communities')
     .selectAll()

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import type { Database, Tables } from '../../db/schema';
+import type { Database } from '../../db/schema';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
 import * as communityRepository from './community.repository';
@@ -26,7 +26,7 @@ export async function assertAdmin(db: Database, key: CommunityMemberKey): Promis
 export function runWithCommunityLock<Result>(
   context: Context,
   communityId: string,
-  change: (transaction: Database, community: Tables['communities']) => Promise<Result>,
+  change: (transaction: Database, community: communityRepository.CommunityRow) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(async (transaction) => {
     const community = await communityRepository.lockCommunity(transaction, communityId);

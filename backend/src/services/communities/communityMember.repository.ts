@@ -49,7 +49,7 @@ export async function listAdminIds(db: Database, communityId: string, viewerId?:
     .selectFrom('communityMembers')
     .select('userId')
     .where('communityId', '=', communityId)
-    .where('role', '=', 'admin')
+    .where('role', '=', sql.lit('admin'))
     .where(viewerId ? isVisibleTo(viewerId, 'userId') : sql.lit(true))
     .execute();
   return rows.map((row) => row.userId);

@@ -6,6 +6,7 @@ import {
 } from '@saanjh/contracts/chat/conversations';
 import type { Page } from '@saanjh/contracts/common';
 import { sql, type RawBuilder } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database } from '../../db/schema';
 import { containsText } from '../../db/textFilter';
@@ -50,9 +51,9 @@ function selectLastMessageId(userId: string): RawBuilder<string | null> {
 }
 
 // A member's own messages are unread only in their chat with themselves, where they arrive as letters.
-function countUnreadMessages(userId: string): RawBuilder<number> {
+function selectUnreadMessages(userId: string): RawBuilder<unknown> {
   return sql`(
-    select count(*) from messages
+    select from messages
     where conversation_id = conversations.id
       and sequence_number > greatest(member.read_sequence_number, last_sequence_number - ${sql.lit(MAX_UNREAD_COUNT)})
       and sequence_number <= last_sequence_number
@@ -105,8 +106,10 @@ export function listConversationSummaries(
     .select([PEER_ID.as('peerId'), MEMBER_COUNT.as('memberCount'), RECEIPTS.as('receipts')])
     .select(isBlocked(userId).as('isBlocked'))
     .select(selectLastMessageId(userId).as('lastMessageId'))
-    .select(countUnreadMessages(userId).as('unreadCount'))
-    .where('member.conversationId', '=', sql<string>`any(${conversationIds}::uuid[])`)
+    .select(
+      sql<number>`(select count(*) from ${selectUnreadMessages(userId)} unread_messages)`.as('unreadCount'),
+    )
+    .where('member.conversationId', '=', matchAnyId(conversationIds))
     .orderBy('lastActivityAt', 'desc')
     .orderBy('conversations.id', 'desc')
     .execute();
@@ -117,7 +120,7 @@ export async function countUnreadConversations(db: Database, userId: string): Pr
     .select(({ fn }) => fn.countAll<number>().as('conversationCount'))
     .where('isMuted', '=', false)
     .whereRef('readSequenceNumber', '<', 'lastSequenceNumber')
-    .where(countUnreadMessages(userId), '>', 0)
+    .where(sql<boolean>`(select true from ${selectUnreadMessages(userId)} unread_messages limit 1)`)
     .executeTakeFirstOrThrow();
   return conversationCount;
 }

@@ -72,6 +72,23 @@ export function listMembers(
     .execute();
 }
 
+/** The sender's name, and the other members who have no block with them. Undefined for a non-member. */
+export function findTypingAudience(
+  db: Database,
+  { conversationId, userId }: MemberKey,
+): Promise<{ displayName: string; recipientIds: string[] } | undefined> {
+  const recipientIds = sql<string[]>`to_json(array(
+    select user_id from conversation_members
+    where conversation_id = ${conversationId} and user_id <> ${userId} and ${isVisibleTo(userId, 'userId')}
+  ))`;
+  return db
+    .selectFrom('conversationMembers')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['displayName', recipientIds.as('recipientIds')])
+    .where((builder) => builder.and({ conversationId, userId }))
+    .executeTakeFirst();
+}
+
 export function listConversationsOfUser(
   db: Database,
   userId: string,

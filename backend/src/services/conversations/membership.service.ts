@@ -43,9 +43,8 @@ export async function publishConversationChange(
 
 /** Ignores a non-member, because a member can be removed while their event is in flight. */
 export async function publishTyping(context: Context, key: MemberKey): Promise<void> {
-  const members = await memberRepository.listMembers(context.db, key, { includeBlocked: false });
-  const sender = members.find((member) => member.id === key.userId);
-  if (!sender) return;
-  const recipientIds = members.filter((member) => member !== sender).map((member) => member.id);
-  sendToUsers(context.eventBus, recipientIds, { type: 'typing', ...key, displayName: sender.displayName });
+  const audience = await memberRepository.findTypingAudience(context.db, key);
+  if (!audience) return;
+  const { recipientIds, displayName } = audience;
+  sendToUsers(context.eventBus, recipientIds, { type: 'typing', ...key, displayName });
 }

@@ -4,47 +4,55 @@ import { DAY_MS } from '@saanjh/contracts/durations';
 import type { Post } from '@saanjh/contracts/posts/posts';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { decodeCursor, encodeCursor } from '../../db/pagination';
+import { createPage, decodeCursor } from '../../db/pagination';
 import type { FeedName } from '../../db/tables/posts';
 import { HttpError } from '../../errors';
-import { getVisiblePosts } from '../posts/postReading.service';
-import { rankForYouPosts } from './forYouRanking.repository';
-import { rankHomePosts } from './homeRanking.repository';
+import { getPostPage } from '../posts/postReading.service';
+import { selectForYouRanking } from './forYouRanking.repository';
+import { selectHomeRanking } from './homeRanking.repository';
+import { RANKING_BATCH_SIZE } from './ranking';
 import * as snapshotRepository from './snapshot.repository';
-import type { FeedSnapshot, SnapshotKey } from './snapshot.repository';
+import type { SnapshotEntry, SnapshotKey, SnapshotProgress, SnapshotSlice } from './snapshot.repository';
 
 const SNAPSHOT_LIFETIME_MS = DAY_MS;
-const RANKING_FUNCTIONS = { home: rankHomePosts, for_you: rankForYouPosts };
+const RANKING_FUNCTIONS = { home: selectHomeRanking, for_you: selectForYouRanking };
 
 const cursorSchema = z.tuple([idSchema, z.int().min(0)]);
 
-/** Ranks a further batch, stores it, and returns all the post ids of the snapshot. */
-async function extendSnapshot(
-  context: Context,
-  snapshot: Omit<FeedSnapshot, 'isComplete'>,
-): Promise<string[]> {
-  const { posts, isComplete } = await RANKING_FUNCTIONS[snapshot.feedName](context.db, {
-    viewerId: snapshot.userId,
-    rankedAt: snapshot.rankedAt,
-    excludedPostIds: snapshot.postIds,
-  });
-  const postIds = [...snapshot.postIds, ...posts.map((post) => post.id)];
-  await snapshotRepository.upsertSnapshot(context.db, { ...snapshot, postIds, isComplete });
-  return postIds;
+function extendSnapshot(context: Context, key: SnapshotKey, progress: SnapshotProgress): Promise<void> {
+  const request = { snapshotId: key.id, viewerId: key.userId, rankedAt: progress.rankedAt };
+  return snapshotRepository.appendBatch(context.db, key, progress, RANKING_FUNCTIONS[key.feedName](request));
 }
 
-async function readSnapshotPostIds(
+/** The one later page that passes the middle of the last batch ranks the next, so that scrolling does not wait for it. */
+function prefetchBatch(context: Context, key: SnapshotKey, offset: number, slice: SnapshotSlice): void {
+  const prefetchOffset = slice.rankedPostCount - RANKING_BATCH_SIZE / 2;
+  const lastOffset = slice.entries.at(-1)?.offset ?? offset;
+  if (offset > 0 && offset <= prefetchOffset && prefetchOffset < lastOffset)
+    context.backgroundTasks.startTask('prefetch_feed_batch', () => extendSnapshot(context, key, slice));
+}
+
+/** Extends the snapshot until it has `postCount` visible posts from `offset`, or is complete. */
+async function readSnapshotEntries(
   context: Context,
   key: SnapshotKey,
   offset: number,
   postCount: number,
-): Promise<string[]> {
-  const slice = await snapshotRepository.findSnapshotSlice(context.db, key, offset, offset + postCount);
+): Promise<SnapshotEntry[]> {
+  const slice = await snapshotRepository.findSnapshotSlice(context.db, key, offset, postCount);
   if (!slice) throw new HttpError(410, 'feed_expired', 'cursor has expired; request the first page again');
-  if (slice.isComplete || slice.postIds.length === postCount) return slice.postIds;
+  const { entries, isComplete, rankedPostCount } = slice;
+  if (isComplete) return entries;
+  if (entries.length === postCount) {
+    prefetchBatch(context, key, offset, slice);
+    return entries;
+  }
 
-  const postIds = await extendSnapshot(context, await snapshotRepository.getSnapshot(context.db, key.id));
-  return postIds.slice(offset, offset + postCount);
+  await extendSnapshot(context, key, slice);
+  return [
+    ...entries,
+    ...(await readSnapshotEntries(context, key, rankedPostCount, postCount - entries.length)),
+  ];
 }
 
 /** A request with no `cursor` ranks the feed again; a request with one continues the order of that ranking. */
@@ -56,13 +64,12 @@ export async function getFeedPage(
 ): Promise<Page<Post>> {
   const [id, offset] = cursor ? decodeCursor(cursor, cursorSchema) : [randomUUID(), 0];
   const key = { id, userId, feedName };
-  const postIds = cursor
-    ? await readSnapshotPostIds(context, key, offset, limit + 1)
-    : await extendSnapshot(context, { ...key, postIds: [], rankedAt: context.clock.getCurrentTime() });
-  return {
-    items: await getVisiblePosts(context, userId, postIds.slice(0, limit)),
-    nextCursor: postIds.length > limit ? encodeCursor([id, offset + limit]) : null,
-  };
+  if (!cursor)
+    await extendSnapshot(context, key, { rankedAt: context.clock.getCurrentTime(), rankedPostCount: 0 });
+
+  const entries = await readSnapshotEntries(context, key, offset, limit + 1);
+  const idPage = createPage(entries, limit, (entry) => [id, entry.offset + 1]);
+  return getPostPage(context, userId, idPage);
 }
 
 export function deleteExpiredSnapshots(context: Context): Promise<void> {

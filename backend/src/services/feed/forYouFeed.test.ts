@@ -1,4 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@saanjh/contracts/durations';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { fetchAllIds, insertTestPosts } from '../../../dev/testing/bulkRows';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import {
   createTestComment,
@@ -7,6 +9,7 @@ import {
   fetchPostIds,
 } from '../../../dev/testing/testPosts';
 import type { TestUser } from '../../../dev/testing/testUser';
+import { RANKING_BATCH_SIZE } from './ranking';
 
 const backend = await startTestBackend();
 
@@ -79,5 +82,51 @@ describe('GET /feed/for-you', () => {
     await viewer.put(`/posts/${dismissedPost.id}/dismissal`, { type: 'not_interested' });
 
     expect(await fetchPostIds(viewer, '/feed/for-you')).toEqual([olderPost.id, newerPost.id]);
+  });
+
+  it('holds the posts of an account that the viewer no longer follows', async () => {
+    const follower = await createTestFollower(backend, author);
+    const post = await createTestPost(author);
+    await follower.delete(`/users/${author.id}/follow`);
+
+    expect(await fetchPostIds(follower, '/feed/for-you')).toEqual([post.id]);
+  });
+
+  it('leaves out a followed author even after a like of their post and hashtag', async () => {
+    const follower = await createTestFollower(backend, author);
+    await follower.put(`/posts/${(await createTestPost(author, { text: '#running' })).id}/like`);
+
+    expect(await fetchPostIds(follower, '/feed/for-you')).toEqual([]);
+  });
+
+  it('keeps another author on the first page when one has posted a whole batch since', async () => {
+    const otherPost = await createTestPost(otherAuthor);
+    await insertTestPosts(backend, 2 * RANKING_BATCH_SIZE, () => ({ authorId: author.id }));
+
+    expect(await fetchPostIds(viewer, '/feed/for-you')).toContain(otherPost.id);
+  });
+
+  it('finds a liked author and a liked hashtag beyond the 1,000 newest posts', async () => {
+    const likedPost = await createTestPost(author, { text: '#running' });
+    const authorPost = await createTestPost(author);
+    const taggedPost = await createTestPost(otherAuthor, { text: '#running' });
+    await viewer.put(`/posts/${likedPost.id}/like`);
+    await backend.advanceTime(MINUTE_MS);
+    await insertTestPosts(backend, 1000, () => ({ authorId: otherAuthor.id }));
+
+    expect(await fetchPostIds(viewer, '/feed/for-you?limit=3')).toEqual([
+      likedPost.id,
+      taggedPost.id,
+      authorPost.id,
+    ]);
+  });
+
+  it('returns each post once across several ranking batches', async () => {
+    const postIds = await insertTestPosts(backend, 3 * RANKING_BATCH_SIZE, (index) => ({
+      authorId: index % 2 === 0 ? author.id : otherAuthor.id,
+      createdAt: new Date(Date.now() - (index + 1) * DAY_MS),
+    }));
+
+    expect((await fetchAllIds(viewer, '/feed/for-you')).toSorted()).toEqual(postIds.toSorted());
   });
 });

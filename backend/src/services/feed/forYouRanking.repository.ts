@@ -1,88 +1,90 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../db/schema';
-import { isPostVisible } from '../posts/postVisibility';
 import { SIGNAL_WEIGHTS } from '../signals/signalWeights';
+import { isVisibleTo } from '../users/visibility';
 import {
   getLogFreshness,
   getLogWeight,
   isUnrankedPost,
   RANKING_BATCH_SIZE,
-  type RankedPost,
-  type Ranking,
+  type RankingQuery,
   type RankingRequest,
 } from './ranking';
 
-const TOP_AFFINITY_COUNT = 25;
-const CANDIDATE_COUNT_PER_AFFINITY = 10;
+const NEWEST_POST_COUNT = sql.lit(1000);
+const TOP_AFFINITY_COUNT = sql.lit(25);
+const CANDIDATE_COUNT_PER_AFFINITY = sql.lit(4);
 
 /** About the weighted engagement at which popularity reaches one half. */
-const POPULARITY_MIDPOINT = 20;
+const POPULARITY_MIDPOINT = sql.lit(20);
+const ENGAGEMENT = sql`(like_count * ${sql.lit(SIGNAL_WEIGHTS.like)}
+  + comment_count * ${sql.lit(SIGNAL_WEIGHTS.comment)} + repost_count * ${sql.lit(SIGNAL_WEIGHTS.repost)})`;
+const POPULARITY = sql`(${ENGAGEMENT} + 1)::float8 / (${ENGAGEMENT} + ${POPULARITY_MIDPOINT})`;
 
-/** The newest posts overall, and the newest of the authors and hashtags with the viewer's highest signal sums. */
+const ORIGINAL_POSTS = sql`select id, author_id, created_at, ${POPULARITY} as popularity
+  from posts where state = 'published' and kind <> 'repost'`;
+
+/** The best batch of `scoredPosts`, after the score is halved with each further post by one author. */
+function selectBatch(scoredPosts: RawBuilder<unknown>): RankingQuery {
+  // Without `offset 0`, the score's subqueries run once for each mention of it.
+  return sql`
+    select *, base_log_score + 1 - row_number() over (partition by author_id order by base_log_score desc) as log_score
+    from (${scoredPosts} offset 0) scored_posts
+    order by log_score desc, id
+    limit ${sql.lit(RANKING_BATCH_SIZE)}`;
+}
+
+/** The most popular of the newest posts, and the newest of the authors and hashtags with the viewer's highest sums. */
 function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
   const { viewerId } = request;
-  const homeAuthorIds = sql`(select followee_id from follows where follower_id = ${viewerId} union all select ${viewerId})`;
-  const isCandidate = sql`posts.state = 'published' and posts.kind <> 'repost'
-    and posts.author_id not in ${homeAuthorIds} and ${isUnrankedPost(request)} and ${isPostVisible(viewerId)}`;
-  const columns = sql`posts.id, posts.author_id, posts.created_at, like_count, comment_count, repost_count`;
+  const isEligibleAuthor = sql`author_id <> ${viewerId} and ${isVisibleTo(viewerId, 'authorId')}`;
+  const isNotFollowed = sql`author_id not in (select followee_id from follows where follower_id = ${viewerId})`;
+  const newestPosts = sql`
+    select *, ln(popularity) / ln(2::float8) + ${getLogFreshness(request)} as base_log_score from (
+      ${ORIGINAL_POSTS} and ${isEligibleAuthor} and ${isNotFollowed} and ${isUnrankedPost(request)}
+      order by created_at desc limit ${NEWEST_POST_COUNT}
+    ) posts`;
 
   return sql`
-    (select ${columns} from posts where ${isCandidate} order by created_at desc limit ${RANKING_BATCH_SIZE})
+    select id, author_id, created_at, popularity from (${selectBatch(newestPosts)}) popular_posts
     union
     select author_posts.* from (
       select author_id from author_affinities
-      where user_id = ${viewerId} and signal_sum > 0 and author_id not in ${homeAuthorIds}
+      where user_id = ${viewerId} and not is_followed and signal_sum > 0 and ${isEligibleAuthor}
       order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
     ) top_authors, lateral (
-      select ${columns} from posts
-      where author_id = top_authors.author_id and ${isCandidate}
+      ${ORIGINAL_POSTS} and author_id = top_authors.author_id and ${isUnrankedPost(request)}
       order by created_at desc limit ${CANDIDATE_COUNT_PER_AFFINITY}
     ) author_posts
     union
-    select hashtag_posts.* from (
-      select hashtag from hashtag_affinities
-      where user_id = ${viewerId} and signal_sum > 0
-      order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
-    ) top_hashtags, lateral (
-      select ${columns} from post_hashtags join posts on posts.id = post_id
-      where hashtag = top_hashtags.hashtag and ${isCandidate}
-      order by post_hashtags.created_at desc limit ${CANDIDATE_COUNT_PER_AFFINITY}
-    ) hashtag_posts`;
+    ${ORIGINAL_POSTS} and id = any(array(
+      select post_id from (
+        select hashtag from hashtag_affinities
+        where user_id = ${viewerId} and signal_sum > 0
+        order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
+      ) top_hashtags, lateral (
+        select post_id from post_hashtags
+        where hashtag = top_hashtags.hashtag
+          and ${isEligibleAuthor} and ${isNotFollowed} and ${isUnrankedPost(request, 'postId')}
+        order by created_at desc limit ${CANDIDATE_COUNT_PER_AFFINITY}
+      ) hashtag_posts
+    ))`;
 }
 
-/**
- * Ranks the posts that Home does not hold. Popularity stays below 1, so one like by the viewer outweighs it. The
- * score halves with each further post by one author, so that nobody fills the grid by posting often.
- */
-export async function rankForYouPosts(db: Database, request: RankingRequest): Promise<Ranking> {
+/** Ranks the posts that Home does not hold. Popularity stays below 1, so one like by the viewer outweighs it. */
+export function selectForYouRanking(request: RankingRequest): RankingQuery {
   const { viewerId } = request;
-  const { like, comment, repost } = SIGNAL_WEIGHTS;
-  const engagement = sql`(like_count * ${like} + comment_count * ${comment} + repost_count * ${repost})`;
-  const popularity = sql`(${engagement} + 1)::float8 / (${engagement} + ${POPULARITY_MIDPOINT})`;
-  const signalSum = sql`${popularity} + coalesce(author_affinities.signal_sum, 0) + coalesce(hashtag_sums.signal_sum, 0)`;
+  // Subqueries look up one sum each. With a join, the planner may read all of the viewer's sums.
+  const hashtagSum = sql`(
+    select sum((select signal_sum from hashtag_affinities where user_id = ${viewerId} and hashtag = post_hashtags.hashtag))
+    from post_hashtags where post_id = posts.id
+  )`;
+  const signalSum = sql`popularity + coalesce(signal_sum, 0) + coalesce(${hashtagSum}, 0)`;
 
-  const { rows } = await sql<RankedPost>`
-    with candidates as (${selectCandidates(request)}),
-    candidate_hashtags as materialized (
-      select post_id, hashtag from post_hashtags where post_id = any(array(select id from candidates))
-    ),
-    hashtag_sums as (
-      select post_id, sum(signal_sum) as signal_sum
-      from candidate_hashtags join hashtag_affinities using (hashtag)
-      where user_id = ${viewerId}
-      group by post_id
-    ),
-    scored_posts as (
-      select posts.id, posts.author_id, ${getLogWeight(signalSum)} + ${getLogFreshness(request)} as base_log_score
-      from candidates posts
-      left join author_affinities on user_id = ${viewerId} and author_affinities.author_id = posts.author_id
-      left join hashtag_sums on post_id = posts.id
-    )
-    select id, base_log_score - (row_number() over author_posts - 1) as log_score
-    from scored_posts
-    window author_posts as (partition by author_id order by base_log_score desc)
-    order by log_score desc, id
-    limit ${RANKING_BATCH_SIZE}
-  `.execute(db);
-  return { posts: rows, isComplete: rows.length < RANKING_BATCH_SIZE };
+  return selectBatch(sql`
+    select id, author_id, ${getLogWeight(signalSum)} + ${getLogFreshness(request)} as base_log_score
+    from (${selectCandidates(request)}) posts
+    left join lateral (
+      select signal_sum, not_interested_count from author_affinities
+      where user_id = ${viewerId} and author_id = posts.author_id limit 1
+    ) author_affinity on true`);
 }

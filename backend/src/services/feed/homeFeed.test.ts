@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@saanjh/contracts/durations';
 import type { Post } from '@saanjh/contracts/posts/posts';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { fetchAllIds, insertTestPosts } from '../../../dev/testing/bulkRows';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import {
   createTestComment,
@@ -10,7 +11,8 @@ import {
   fetchPostIds,
 } from '../../../dev/testing/testPosts';
 import type { TestUser } from '../../../dev/testing/testUser';
-import { rankHomePosts } from './homeRanking.repository';
+import { insertSignals } from '../signals/signal.repository';
+import { selectHomeRanking } from './homeRanking.repository';
 import { RANKING_BATCH_SIZE } from './ranking';
 
 const backend = await startTestBackend();
@@ -29,12 +31,17 @@ beforeEach(async () => {
 
 async function getScore(user: TestUser, ageHours: number): Promise<number> {
   const rankedAt = new Date(Date.parse(post.createdAt) + ageHours * HOUR_MS);
-  const { posts } = await rankHomePosts(backend.context.db, {
-    viewerId: user.id,
-    rankedAt,
-    excludedPostIds: [],
-  });
+  const ranking = selectHomeRanking({ snapshotId: randomUUID(), viewerId: user.id, rankedAt });
+  const { rows: posts } = await ranking.execute(backend.context.db);
   return 2 ** (posts.find(({ id }) => id === post.id)?.logScore ?? NaN);
+}
+
+/** Inserts posts by `author` that are an hour apart, and returns their ids, newest first. */
+function insertOldPosts(postCount: number): Promise<string[]> {
+  return insertTestPosts(backend, postCount, (index) => ({
+    authorId: author.id,
+    createdAt: new Date(Date.now() - (index + 1) * HOUR_MS),
+  }));
 }
 
 describe('the score of a post by a followed author', () => {
@@ -145,23 +152,43 @@ describe('GET /feed', () => {
     expect(await fetchPostIds(viewer, `/feed?cursor=${nextCursor}`)).toEqual([]);
   });
 
+  it('leaves out an account that the viewer no longer follows', async () => {
+    await viewer.put(`/posts/${post.id}/like`);
+    await viewer.delete(`/users/${author.id}/follow`);
+
+    expect(await fetchPostIds(viewer, '/feed')).toEqual([]);
+  });
+
+  it('holds the older post of an author who deleted the newest', async () => {
+    await author.delete(`/posts/${post.id}`);
+
+    expect(await fetchPostIds(viewer, '/feed')).toEqual([olderPost.id]);
+  });
+
   it('returns each post once, in order, across several ranking batches', async () => {
-    const rows = Array.from({ length: 2 * RANKING_BATCH_SIZE }, (_, index) => ({
-      id: randomUUID(),
-      authorId: author.id,
-      kind: 'text' as const,
-      createdAt: new Date(Date.now() - (index + 1) * HOUR_MS),
-    }));
-    await backend.context.db.insertInto('posts').values(rows).execute();
+    const oldestIds = await insertOldPosts(3 * RANKING_BATCH_SIZE);
 
-    let page = (await viewer.get('/feed?limit=100')).body;
-    const posts: Post[] = [...page.items];
-    while (page.nextCursor) {
-      page = (await viewer.get(`/feed?limit=100&cursor=${page.nextCursor}`)).body;
-      posts.push(...page.items);
-    }
+    expect(await fetchAllIds(viewer, '/feed?limit=20')).toEqual([post.id, olderPost.id, ...oldestIds]);
+  });
 
-    expect(posts.map(({ id }) => id)).toEqual([post, olderPost, ...rows].map(({ id }) => id));
+  it('returns each post once after concurrent requests for a page that is not yet ranked', async () => {
+    const oldestIds = await insertOldPosts(3 * RANKING_BATCH_SIZE);
+    const { nextCursor } = (await viewer.get('/feed?limit=100')).body;
+
+    await Promise.all([1, 2, 3].map(() => viewer.get(`/feed?limit=100&cursor=${nextCursor}`)));
+
+    expect(await fetchAllIds(viewer, '/feed?limit=100', nextCursor)).toEqual(oldestIds.slice(98));
+  });
+
+  it('fills the first page when a whole ranking batch is hidden', async () => {
+    const [visibleId, ...hiddenIds] = (await insertOldPosts(RANKING_BATCH_SIZE + 1)).toReversed();
+    await insertSignals(
+      backend.context.db,
+      { userId: viewer.id, type: 'hide', postIds: hiddenIds },
+      new Date(),
+    );
+
+    expect(await fetchPostIds(viewer, '/feed')).toEqual([post.id, olderPost.id, visibleId]);
   });
 
   it('returns feed_expired for a cursor older than a day', async () => {

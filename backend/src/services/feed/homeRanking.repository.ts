@@ -1,7 +1,4 @@
-import { MAX_PAGE_SIZE } from '@saanjh/contracts/common';
-import { sql } from 'kysely';
-import type { Database } from '../../db/schema';
-import { isPostOrRepostVisible } from '../posts/postVisibility';
+import { sql, type RawBuilder } from 'kysely';
 import { FOLLOW_WEIGHT } from '../signals/signalWeights';
 import {
   FRESHNESS_HALF_LIFE_SECONDS,
@@ -9,54 +6,64 @@ import {
   getLogWeight,
   isUnrankedPost,
   RANKING_BATCH_SIZE,
-  type RankedPost,
-  type Ranking,
+  selectRankedPostIds,
+  type RankingQuery,
   type RankingRequest,
 } from './ranking';
 
-// An author's scores fall with age, so a minimum score becomes a short index range for each author. Every post
-// above the minimum is found, so the order is exact. For a weight of 1, these are 2, 16 and 128 days.
-const MIN_LOG_SCORES = [-2, -16, -128];
+// An author's scores fall with age, so the N best posts are all by the N authors whose newest post scores highest.
+// Only those authors' posts are read, and the order is still exact.
 
-async function selectRankedPosts(
-  db: Database,
-  request: RankingRequest,
-  minLogScore?: number,
-): Promise<RankedPost[]> {
+const BATCH_SIZE = sql.lit(RANKING_BATCH_SIZE);
+const AUTHOR_POSTS = sql`posts where author_id = authors.author_id and state <> 'deleted'`;
+
+/** The viewer and each followed account. */
+function selectAuthors(viewerId: string): RawBuilder<unknown> {
+  return sql`
+    select author_id, ${getLogWeight(sql`${sql.lit(FOLLOW_WEIGHT)} + coalesce(signal_sum, 0)`)} as log_weight
+    from (
+      select author_id, signal_sum, not_interested_count from author_affinities where user_id = ${viewerId} and is_followed
+      union all
+      select author_id, signal_sum, not_interested_count
+      from (select ${viewerId}::uuid as user_id, ${viewerId}::uuid as author_id) viewer
+      left join author_affinities using (user_id, author_id)
+    ) affinities`;
+}
+
+/** Here N covers the snapshot and the batch. A lookup in `latest_posts` costs half as much as one in `posts`. */
+function selectLeadingAuthors(request: RankingRequest): RawBuilder<unknown> {
   const { viewerId, rankedAt } = request;
-  const hasMinScore =
-    minLogScore === undefined
-      ? sql`true`
-      : sql`posts.created_at >= ${rankedAt}::timestamptz
-          - make_interval(secs => (authors.log_weight - ${minLogScore}) * ${FRESHNESS_HALF_LIFE_SECONDS})`;
-  const signalSum = sql`${FOLLOW_WEIGHT} + coalesce(author_affinities.signal_sum, 0)`;
-
-  const { rows } = await sql<RankedPost>`
-    with authors as materialized (
-      select followees.id, ${getLogWeight(signalSum)} as log_weight
-      from (select followee_id as id from follows where follower_id = ${viewerId} union all select ${viewerId}) followees
-      left join author_affinities on user_id = ${viewerId} and author_id = followees.id
-    )
-    select posts.id, authors.log_weight + ${getLogFreshness(request)} as log_score
-    from authors, lateral (
-      select id, created_at from posts
-      where author_id = authors.id and ${hasMinScore}
-        and ${isUnrankedPost(request)} and ${isPostOrRepostVisible(viewerId)}
-      order by created_at desc
-      limit ${RANKING_BATCH_SIZE}
-    ) posts
-    order by log_score desc, posts.id
-    limit ${RANKING_BATCH_SIZE}
-  `.execute(db);
-  return rows;
+  return sql`
+    select author_id, log_weight from (
+      select author_id, log_weight, case when created_at <= ${rankedAt} then created_at else (
+        select max(created_at) from ${AUTHOR_POSTS} and created_at <= ${rankedAt}
+      ) end as created_at
+      from (${selectAuthors(viewerId)}) authors join latest_posts using (author_id)
+    ) newest_posts
+    order by log_weight + ${getLogFreshness(request)} desc nulls last
+    limit cardinality(${selectRankedPostIds(request)}) + ${BATCH_SIZE}`;
 }
 
 /** Ranks the posts and reposts of the viewer and of the accounts that the viewer follows. */
-export async function rankHomePosts(db: Database, request: RankingRequest): Promise<Ranking> {
-  for (const minLogScore of MIN_LOG_SCORES) {
-    const posts = await selectRankedPosts(db, request, minLogScore);
-    if (posts.length > MAX_PAGE_SIZE) return { posts, isComplete: false };
-  }
-  const posts = await selectRankedPosts(db, request);
-  return { posts, isComplete: posts.length < RANKING_BATCH_SIZE };
+export function selectHomeRanking(request: RankingRequest): RankingQuery {
+  const logScore = sql`log_weight + ${getLogFreshness(request)}`;
+  const unrankedPosts = sql`select id, created_at from ${AUTHOR_POSTS} and ${isUnrankedPost(request)}`;
+  // With a full batch of authors, no post below the last author's best qualifies. The second covers rounding.
+  const earliestTime = sql`${request.rankedAt}::timestamptz - interval '1 second' * (1 + (
+    log_weight - (select log_score from batch_authors where rank = ${BATCH_SIZE})
+  ) * ${sql.lit(FRESHNESS_HALF_LIFE_SECONDS)})`;
+
+  return sql`
+    with batch_authors as (
+      select author_id, log_weight, ${logScore} as log_score, row_number() over (order by ${logScore} desc) as rank
+      from (${selectLeadingAuthors(request)}) authors, lateral (${unrankedPosts} order by created_at desc limit 1) posts
+      order by rank limit ${BATCH_SIZE}
+    )
+    select id, ${logScore} as log_score
+    from batch_authors authors, lateral (
+      ${unrankedPosts} and created_at >= coalesce(${earliestTime}, '-infinity')
+      order by created_at desc limit ${BATCH_SIZE} - rank + 1
+    ) posts
+    order by log_score desc, id
+    limit ${BATCH_SIZE}`;
 }

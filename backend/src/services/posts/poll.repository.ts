@@ -1,7 +1,11 @@
 import type { Database, Tables } from '../../db/schema';
 
-export async function insertPoll(db: Database, poll: Tables['polls']): Promise<void> {
-  await db.insertInto('polls').values(poll).execute();
+export async function insertPoll(db: Database, poll: Omit<Tables['polls'], 'voteCounts'>): Promise<void> {
+  const voteCounts = poll.options.map(() => 0);
+  await db
+    .insertInto('polls')
+    .values({ ...poll, voteCounts })
+    .execute();
 }
 
 export function findPoll(db: Database, postId: string): Promise<Tables['polls'] | undefined> {

@@ -76,13 +76,12 @@ export async function insertPostPhotos(db: Database, postId: string, mediaKeys: 
 
 export async function insertPostHashtags(
   db: Database,
-  postId: string,
+  post: Omit<Tables['postHashtags'], 'hashtag'>,
   hashtags: string[],
-  createdAt: Date,
 ): Promise<void> {
   if (hashtags.length === 0) return;
   // Sorted, so that two posts with the same hashtags lock their counters in one order.
-  const rows = hashtags.toSorted().map((hashtag) => ({ postId, hashtag, createdAt }));
+  const rows = hashtags.toSorted().map((hashtag) => ({ ...post, hashtag }));
   await db.insertInto('postHashtags').values(rows).execute();
 }
 

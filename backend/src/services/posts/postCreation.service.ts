@@ -24,7 +24,11 @@ async function storePostContent(
     postId,
     photos.map((photo) => photo.key),
   );
-  await postRepository.insertPostHashtags(transaction, postId, extractHashtags(text ?? ''), createdAt);
+  await postRepository.insertPostHashtags(
+    transaction,
+    { postId, authorId: userId, createdAt },
+    extractHashtags(text ?? ''),
+  );
   if (poll) {
     const endsAt = new Date(createdAt.getTime() + poll.durationDays * DAY_MS);
     await insertPoll(transaction, { postId, options: poll.options, endsAt });

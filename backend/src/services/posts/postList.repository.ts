@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
+import { sql } from 'kysely';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database } from '../../db/schema';
 import { isPostOrRepostVisible, isPostVisible } from './postVisibility';
@@ -21,7 +22,7 @@ export function listAuthorPostIds(
     .selectFrom('posts')
     .select('id')
     .where('authorId', '=', authorId)
-    .where('kind', isRepost ? '=' : '<>', 'repost')
+    .where('kind', isRepost ? '=' : '<>', sql.lit('repost'))
     .where(isPostOrRepostVisible(viewerId));
   return selectNewestFirst(query, { timeColumn: 'createdAt', idColumn: 'id' }, pageQuery);
 }

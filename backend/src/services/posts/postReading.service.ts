@@ -19,7 +19,7 @@ function createPostUnavailableError(postId: string): HttpError {
 
 function createPollResponse(row: PostViewRow, now: Date): Poll | null {
   const { pollOptions, pollEndsAt, voteCounts, votedOptionIndex } = row;
-  if (!pollOptions || !pollEndsAt) return null;
+  if (!pollOptions || !pollEndsAt || !voteCounts) return null;
   const hasResults = votedOptionIndex !== null || now >= pollEndsAt;
   return {
     options: pollOptions,
@@ -50,9 +50,9 @@ function createPostResponse(
     likeCount: row.likeCount,
     commentCount: row.commentCount,
     repostCount: row.repostCount,
-    isLiked: row.isLiked,
+    isLiked: row.reactionTypes.includes('like'),
     isReposted: row.isReposted,
-    isBookmarked: row.isBookmarked,
+    isBookmarked: row.reactionTypes.includes('bookmark'),
     quotedPost,
   };
 }

@@ -12,12 +12,14 @@ export function isPostReadable(viewerId: string, tableAlias = 'posts'): RawBuild
 
 /** The post is readable, and `viewerId` has not hidden it, reported it or marked it not interested. */
 export function isPostVisible(viewerId: string, tableAlias = 'posts'): RawBuilder<SqlBool> {
+  // With `not in` or `not exists`, the planner may read all of the viewer's dismissals instead of looking up one.
   return sql<SqlBool>`(
     ${isPostReadable(viewerId, tableAlias)}
-    and ${sql.table(tableAlias)}.id not in (
-      select post_id from feed_signals
-      where user_id = ${viewerId} and type in ('hide', 'not_interested', 'report')
-    )
+    and (
+      select true from feed_signals
+      where user_id = ${viewerId} and post_id = ${sql.table(tableAlias)}.id and type in ('hide', 'not_interested', 'report')
+      limit 1
+    ) is null
   )`;
 }
 

@@ -45,9 +45,10 @@ function selectProfileSummaries(
 
 export function findProfile(db: Database, viewerId: string, userId: string): Promise<ProfileRow | undefined> {
   return selectProfileSummaries(db, viewerId)
+    .leftJoin('followCounts', 'followCounts.userId', 'users.id')
     .select([
-      sql<number>`(select count(*)::integer from follows where followee_id = users.id)`.as('followerCount'),
-      sql<number>`(select count(*)::integer from follows where follower_id = users.id)`.as('followingCount'),
+      sql<number>`coalesce(follower_count, 0)`.as('followerCount'),
+      sql<number>`coalesce(following_count, 0)`.as('followingCount'),
       sql<boolean>`exists (select from blocks where blocker_id = ${viewerId} and blocked_id = users.id)`.as(
         'isBlocked',
       ),

@@ -5,8 +5,12 @@ import { z } from 'zod';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { Database } from '../../db/schema';
 import { isPostVisible } from '../posts/postVisibility';
+import { isVisibleTo } from '../users/visibility';
 
 const POPULARITY_SAMPLE_SIZE = 500;
+
+// A prefix is matched as a range, because a prepared `starts_with` cannot use the index.
+const LAST_CODE_POINT = '\u{10ffff}';
 
 const positionSchema = z.tuple([z.int(), z.string()]);
 
@@ -30,7 +34,7 @@ export async function searchHashtagRows(
   const { rows } = await sql<Hashtag>`
     select name, post_count from (
       select name, post_count from hashtags
-      where starts_with(name, ${prefix}) and ${isAfterCursor}
+      where name between ${prefix} and ${prefix + LAST_CODE_POINT} and ${isAfterCursor}
       order by post_count desc, name offset 0
     ) hashtags
     where ${hasVisiblePost(viewerId)}
@@ -48,18 +52,20 @@ export async function listPopularHashtagRows(
   limit: number,
 ): Promise<Hashtag[]> {
   const { rows } = await sql<Hashtag>`
-    select name, post_count from (
-      select hashtag, count(distinct author_id) as author_count from (
-        select hashtag, (select author_id from posts where id = post_id and ${isPostVisible(viewerId)})
-        from post_hashtags
-        where created_at > ${startTime}
-        order by created_at desc limit ${POPULARITY_SAMPLE_SIZE}
-      ) latest_uses
-      where author_id is not null
-      group by hashtag order by author_count desc, hashtag limit ${limit}
-    ) popular_hashtags
-    join hashtags on name = hashtag
+    select name, (select post_count from hashtags counts where counts.name = hashtags.name) from (
+      select hashtag as name, count(*) as author_count from (
+        select distinct hashtag, author_id from (
+          select hashtag, author_id from post_hashtags
+          where created_at > ${startTime}
+          order by created_at desc limit ${sql.lit(POPULARITY_SAMPLE_SIZE)}
+        ) latest_uses
+        where ${isVisibleTo(viewerId, 'authorId')}
+      ) distinct_uses
+      group by hashtag order by author_count desc, name offset 0
+    ) hashtags
+    where ${hasVisiblePost(viewerId)}
     order by author_count desc, name
+    limit ${sql.lit(limit)}
   `.execute(db);
   return rows;
 }

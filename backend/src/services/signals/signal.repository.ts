@@ -25,13 +25,13 @@ async function applySignalChange(
     with changed_signals as (${statement}),
     changed_hashtag_affinities as (
       insert into hashtag_affinities (user_id, hashtag, signal_sum)
-      select ${userId}, hashtag, count(*) * ${weight}::numeric
+      select ${userId}, hashtag, count(*) * ${weight}::float8
       from changed_signals join post_hashtags using (post_id)
       group by hashtag order by hashtag
       on conflict (user_id, hashtag) do update set signal_sum = hashtag_affinities.signal_sum + excluded.signal_sum
     )
     insert into author_affinities (user_id, author_id, signal_sum, not_interested_count)
-    select ${userId}, author_id, count(*) * ${weight}::numeric, count(*) * ${notInterestedCount}
+    select ${userId}, author_id, count(*) * ${weight}::float8, count(*) * ${notInterestedCount}
     from changed_signals join posts on posts.id = post_id
     group by author_id order by author_id
     on conflict (user_id, author_id) do update set

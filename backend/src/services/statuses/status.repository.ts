@@ -4,7 +4,7 @@ import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 import { isVisibleTo } from '../users/visibility';
 
-export type StatusRow = Tables['statuses'];
+export type StatusRow = Omit<Tables['statuses'], 'viewCount'>;
 
 export interface ViewedStatusRow extends StatusRow {
   isViewed: boolean;
@@ -22,20 +22,21 @@ function selectStatuses(
   db: Database,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'statuses', ViewedStatusRow> {
+  // The limit forces one lookup for each status. A plain join may compare every status with all the viewer's views.
+  const view = sql<Tables['statusViews']>`(
+    select * from status_views where status_id = statuses.id and viewer_id = ${viewerId} limit 1
+  )`;
   return db
     .selectFrom('statuses')
-    .selectAll()
+    .leftJoinLateral(view.as('view'), (join) => join.onTrue())
+    .select(['id', 'authorId', 'kind', 'text', 'attribution', 'background', 'mediaKey'])
+    .select(['highlighted', 'highlightTitle', 'expiresAt', 'createdAt'])
     .select([
-      sql<boolean>`exists (select from status_views where status_id = statuses.id and viewer_id = ${viewerId})`.as(
-        'isViewed',
-      ),
-      sql<number | null>`case when author_id = ${viewerId} then (
-        select count(*)::integer from status_views where status_id = statuses.id and viewer_id <> author_id
-      ) end`.as('viewCount'),
+      sql<boolean>`viewer_id is not null`.as('isViewed'),
+      sql<number | null>`case when author_id = ${viewerId} then view_count end`.as('viewCount'),
     ])
-    .where(isVisibleTo(viewerId, 'statuses.authorId')).where(sql<SqlBool>`not exists (
-      select from status_views where status_id = statuses.id and viewer_id = ${viewerId} and is_reported
-    )`);
+    .where(isVisibleTo(viewerId, 'statuses.authorId'))
+    .where('isReported', 'is not', true);
 }
 
 export function findVisibleStatus(
@@ -81,7 +82,9 @@ export function listHighlights(
   authorId: string,
   pageQuery: PageQuery,
 ): Promise<Page<ViewedStatusRow>> {
-  const query = selectStatuses(db, viewerId).where('authorId', '=', authorId).where('highlighted', '=', true);
+  const query = selectStatuses(db, viewerId)
+    .where('authorId', '=', authorId)
+    .where('highlighted', '=', sql.lit(true));
   return selectNewestFirst(query, { timeColumn: 'createdAt', idColumn: 'id' }, pageQuery);
 }
 
@@ -131,7 +134,7 @@ export function deleteStatus(db: Database, id: string): Promise<Pick<StatusRow, 
 export function deleteStatusesExpiredBy(db: Database, cutoff: Date): Promise<Pick<StatusRow, 'mediaKey'>[]> {
   return db
     .deleteFrom('statuses')
-    .where('highlighted', '=', false)
+    .where('highlighted', '=', sql.lit(false))
     .where('expiresAt', '<=', cutoff)
     .returning('mediaKey')
     .execute();
