@@ -187,3 +187,22 @@ for (const [state, injectFault] of [
     await captureState('community');
   });
 }
+
+test('message of a member who blocked the admin', async ({ backend, openPhone }) => {
+  const [admin, member] = await Promise.all([
+    backend.createUser(),
+    backend.createUser({ displayName: 'Kabir Shah' }),
+  ]);
+  const groupId = await createTestGroup(admin, [member], 'Sunday Runners');
+  await sendTestMessage(admin, groupId, { body: 'Six o’clock at the lake gate?' });
+  await member.put(`/users/${admin.id}/block`);
+  await sendTestMessage(member, groupId);
+
+  const phone = await openRoom(await openPhone(admin), groupId);
+  await expect(phone.getText('Hidden because of a block')).toBeVisible();
+  await captureScreen(phone, 'chat-room-withheld');
+
+  await openMessageMenu(phone, 'Hidden because of a block');
+  await expect(phone.page.getByRole('menuitem', { name: 'Delete' })).toBeVisible();
+  await captureScreen(phone, 'chat-room-withheld-menu');
+});

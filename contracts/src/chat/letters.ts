@@ -23,7 +23,6 @@ export type LetterState = z.infer<typeof letterStateSchema>;
 /** A letter as its sender sees it. After delivery or cancellation `body` is empty. */
 export const letterSchema = z.object({
   id: idSchema,
-  conversationId: idSchema,
   recipient: userSummarySchema,
   body: z.string(),
   deliverAt: timestampSchema,

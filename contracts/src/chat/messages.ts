@@ -50,6 +50,8 @@ export const messageSchema = z.object({
   /** When a letter was written; its `createdAt` is when it was delivered. */
   writtenAt: timestampSchema.nullable(),
   deletedBy: deletedBySchema.nullable(),
+  /** True, with no content, for a group's moderator who has a block with the sender. They can delete or report it. */
+  isWithheld: z.boolean().optional(),
   state: messageStateSchema,
   createdAt: timestampSchema,
 });

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
-import { MINUTE_MS } from '../durations';
+import { HOUR_MS, MINUTE_MS } from '../durations';
 import { createTextSchema } from '../text';
+
+/** A signed download URL is valid for at least this long after the response that holds it. */
+export const MIN_DOWNLOAD_URL_LIFETIME_MS = 2 * HOUR_MS;
 
 export const MAX_PHOTO_DIMENSION = 2048;
 export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;

@@ -42,7 +42,7 @@ const recipientSchema = z.object({
   /** Null until the member picks one of `candidates`. */
   user: userSummarySchema.nullable(),
   candidates: z.array(userSummarySchema),
-  /** Set once the message or letter has gone to this recipient. */
+  /** Set once the message has gone to this recipient. A letter has no chat until its delivery. */
   conversationId: idSchema.nullable(),
   /** Why the last attempt failed for this recipient. */
   errorCode: errorCodeSchema.nullable(),

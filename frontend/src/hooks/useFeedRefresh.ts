@@ -9,28 +9,33 @@ import type { Unsubscribe } from '../platform/device';
 import { getPlatform } from '../platform/platformServices';
 import type { PagedQuery } from '../services/api/pagedQuery';
 import { getErrorCode } from '../services/api/requestError';
+import { MEDIA_URL_REFRESH_AGE_MS } from '../services/imageSources';
 import { combineSubscriptions } from '../services/subscriptions';
 import { useDeviceStatus } from '../store/deviceStatus';
 
 const MAX_BACKGROUND_DURATION_MS = 30 * MINUTE_MS;
 
-function subscribeToLateForeground(listener: () => void): Unsubscribe {
-  let backgroundTime = Infinity;
+function getCurrentTimeMs(): number {
+  return getPlatform().clock.getCurrentTime().getTime();
+}
+
+function subscribeToForeground(listener: (backgroundDurationMs: number) => void): Unsubscribe {
+  let changeTimeMs = getCurrentTimeMs();
   return useDeviceStatus.subscribe(({ lifecycleState }, previousStatus) => {
     if (lifecycleState === previousStatus.lifecycleState) return;
-    const now = getPlatform().clock.getCurrentTime().getTime();
-    if (now - backgroundTime > MAX_BACKGROUND_DURATION_MS) listener();
-    backgroundTime = lifecycleState === 'background' ? now : Infinity;
+    if (previousStatus.lifecycleState === 'background') listener(getCurrentTimeMs() - changeTimeMs);
+    changeTimeMs = getCurrentTimeMs();
   });
 }
 
 /**
  * Returns the ref for a tab's ranked list. The list scrolls to its top and is ranked again when its tab is pressed a
- * second time, when the app returns after half an hour, and when its cursor has expired.
+ * second time, when the app returns after half an hour or to media URLs that expire soon, and when its cursor has expired.
  */
 export function useFeedRefresh(query: PagedQuery<Post>): RefObject<FlashListRef<Post> | null> {
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   const listRef = useRef<FlashListRef<Post>>(null);
+  const rankingTimeMsRef = useRef(0);
   const hasExpired = getErrorCode(query.error) === 'feed_expired';
 
   const refreshFeed = useEffectEvent(() => {
@@ -38,10 +43,17 @@ export function useFeedRefresh(query: PagedQuery<Post>): RefObject<FlashListRef<
     void query.refetch();
   });
 
+  useEffect(() => {
+    rankingTimeMsRef.current = getCurrentTimeMs();
+  }, [query.isRefetching]);
+
   useEffect(
     () =>
       combineSubscriptions([
-        subscribeToLateForeground(() => refreshFeed()),
+        subscribeToForeground((backgroundDurationMs) => {
+          const hasOldUrls = getCurrentTimeMs() - rankingTimeMsRef.current > MEDIA_URL_REFRESH_AGE_MS;
+          if (hasOldUrls || backgroundDurationMs > MAX_BACKGROUND_DURATION_MS) refreshFeed();
+        }),
         navigation.addListener('tabPress', () => {
           if (navigation.isFocused()) refreshFeed();
         }),

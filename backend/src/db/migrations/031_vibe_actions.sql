@@ -25,7 +25,7 @@ create table vibe_action_recipients (
   position integer not null,
   recipient_id uuid not null references users on delete cascade,
   is_selected boolean not null,
-  -- Set once the message or letter has gone to this recipient.
+  -- Set once the message has gone to this recipient.
   conversation_id uuid,
   error_code text,
   primary key (action_id, name_index, position)

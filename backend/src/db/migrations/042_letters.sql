@@ -1,7 +1,7 @@
--- A letter becomes a row of messages, under the same id, only at delivery, so no chat query can reveal it early.
+-- A letter becomes a row of messages, under the same id, only at delivery. Its chat is opened then too, so no
+-- chat query can reveal it early.
 create table letters (
   id uuid primary key,
-  conversation_id uuid not null references conversations on delete cascade,
   sender_id uuid not null references users on delete cascade,
   recipient_id uuid not null references users on delete cascade,
   body text not null,
@@ -9,7 +9,6 @@ create table letters (
   state text not null,
   created_at timestamptz not null
 );
-create index on letters (conversation_id);
 create index on letters (sender_id, deliver_at, id);
 create index on letters (recipient_id);
 create index on letters (deliver_at) where state = 'queued';

@@ -70,7 +70,6 @@ export interface ChatTables {
   };
   letters: {
     id: string;
-    conversationId: string;
     senderId: string;
     recipientId: string;
     body: string;

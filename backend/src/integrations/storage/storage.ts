@@ -8,7 +8,7 @@ import type { ObjectStore } from './objectStore';
 import { createUrlSigner, FILE_ROUTE, getDownloadUrlExpiry, type UrlSigner } from './urlSigner';
 
 export interface Storage extends Omit<ObjectStore, 'sendObject' | 'uploadRouter'> {
-  /** Anyone who holds the URL can read the object for one to two days. It is constant within a UTC day. */
+  /** Anyone who holds the URL can read the object for two to three hours. It is constant within an hour. */
   createDownloadUrl(key: string): string;
   /** Serves the signed URLs. Mounted before authentication. */
   router: Router;

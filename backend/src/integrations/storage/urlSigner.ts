@@ -1,12 +1,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { DAY_MS } from '@saanjh/contracts/durations';
+import { HOUR_MS } from '@saanjh/contracts/durations';
+import { MIN_DOWNLOAD_URL_LIFETIME_MS } from '@saanjh/contracts/media/media';
 import type { Request } from 'express';
 import { deriveKey } from '../../encryption/envelope';
 import { ForbiddenError } from '../../errors';
 
 export const FILE_ROUTE = '/files/*key';
-
-const DOWNLOAD_URL_LIFETIME_DAYS = 2;
 
 export type FileRequest = Request<{ key: string[] }>;
 
@@ -17,9 +16,9 @@ export interface UrlSigner {
   verifyRequest(request: FileRequest, scope: string): string;
 }
 
-/** Constant within a UTC day, so that a download URL can be cached. */
+/** Constant within an hour, so that a download URL can be cached. */
 export function getDownloadUrlExpiry(): number {
-  return (Math.floor(Date.now() / DAY_MS) + DOWNLOAD_URL_LIFETIME_DAYS) * DAY_MS;
+  return Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + MIN_DOWNLOAD_URL_LIFETIME_MS;
 }
 
 export function createUrlSigner(publicUrl: string, secret: string): UrlSigner {

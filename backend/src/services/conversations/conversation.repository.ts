@@ -43,7 +43,7 @@ export async function updateConversationName(db: Database, id: string, name: str
   await db.updateTable('conversations').set({ name }).where('id', '=', id).execute();
 }
 
-/** Omits conversations with no message, whose existence could reveal a scheduled letter. */
+/** Omits conversations with no message, whose existence the other member must not learn. */
 export async function listSharedConversationIds(
   db: Database,
   [firstUserId, secondUserId]: [string, string],

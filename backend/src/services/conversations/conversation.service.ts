@@ -7,6 +7,7 @@ import type {
 } from '@saanjh/contracts/chat/conversations';
 import type { Page } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
+import type { Database } from '../../db/schema';
 import { IdConflictError, NotFoundError, ValidationError } from '../../errors';
 import { sendToUsers } from '../../realtime/userEvents';
 import { getMessagesById } from '../messages/messageHistory.service';
@@ -75,43 +76,44 @@ export async function getUnreadSummary(context: Context, userId: string): Promis
   return { conversationCount: await conversationListRepository.countUnreadConversations(context.db, userId) };
 }
 
-/**
- * Returns the id of the direct chat between `userId` and `peerId`, who may be the same member, and creates it as
- * `newConversationId` if it does not exist. Throws 403 `user_blocked` when a block exists between them.
- */
-export async function openDirectChat(
-  context: Context,
-  userId: string,
-  peerId: string,
-  newConversationId: string = randomUUID(),
+/** Applies no block check. `newId` becomes the id of the chat if it does not exist. The two members may be the same. */
+export async function findOrCreateDirectChat(
+  transaction: Database,
+  [userId, peerId]: [string, string],
+  now: Date,
+  newId: string = randomUUID(),
 ): Promise<string> {
-  await assertUserVisible(context.db, userId, peerId);
   const pair =
     userId < peerId
       ? { firstUserId: userId, secondUserId: peerId }
       : { firstUserId: peerId, secondUserId: userId };
-  const now = context.clock.getCurrentTime();
-
-  return context.db.transaction().execute(async (transaction) => {
-    await conversationRepository.insertConversation(transaction, {
-      ...pair,
-      id: newConversationId,
-      type: 'direct',
-      createdAt: now,
-    });
-    const conversationId = await conversationRepository.findDirectConversationId(transaction, pair);
-    if (!conversationId) throw new IdConflictError(newConversationId);
-    await memberRepository.insertMembers(
-      transaction,
-      [userId, peerId].map((memberId) => ({
-        conversationId,
-        userId: memberId,
-        role: 'member',
-        joinedAt: now,
-      })),
-    );
-    return conversationId;
+  await conversationRepository.insertConversation(transaction, {
+    ...pair,
+    id: newId,
+    type: 'direct',
+    createdAt: now,
   });
+  const conversationId = await conversationRepository.findDirectConversationId(transaction, pair);
+  if (!conversationId) throw new IdConflictError(newId);
+  await memberRepository.insertMembers(
+    transaction,
+    [userId, peerId].map((memberId) => ({ conversationId, userId: memberId, role: 'member', joinedAt: now })),
+  );
+  return conversationId;
+}
+
+/** Returns the id of the direct chat. Throws 403 `user_blocked` when a block exists between `userId` and `peerId`. */
+export async function openDirectChat(
+  context: Context,
+  userId: string,
+  peerId: string,
+  newId?: string,
+): Promise<string> {
+  await assertUserVisible(context.db, userId, peerId);
+  const now = context.clock.getCurrentTime();
+  return context.db
+    .transaction()
+    .execute((transaction) => findOrCreateDirectChat(transaction, [userId, peerId], now, newId));
 }
 
 export async function createConversation(

@@ -8,7 +8,7 @@ import type { Message, QueuedLetterMessage } from '@saanjh/contracts/chat/messag
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
 import { ConflictError, IdConflictError, NotFoundError, ValidationError } from '../../errors';
-import { getConversation, openDirectChat } from '../conversations/conversation.service';
+import { getConversation } from '../conversations/conversation.service';
 import type { MemberKey } from '../conversations/membership.service';
 import { getMessage } from '../messages/messageHistory.service';
 import { getUserSummariesById } from '../users/userSummaries';
@@ -35,12 +35,11 @@ async function createLetterResponses(context: Context, rows: LetterRow[]): Promi
     context,
     rows.map((row) => row.recipientId),
   );
-  return rows.flatMap(({ id, conversationId, recipientId, body, state, deliverAt, createdAt }) => {
+  return rows.flatMap(({ id, recipientId, body, state, deliverAt, createdAt }) => {
     const recipient = recipientsById.get(recipientId);
     if (!recipient) return [];
     return {
       id,
-      conversationId,
       recipient,
       body,
       state,
@@ -81,10 +80,9 @@ export async function scheduleLetter(context: Context, senderId: string, input: 
   const createdAt = context.clock.getCurrentTime();
   const deliverAt = new Date(input.deliverAt);
   assertLetterDeliveryTime(deliverAt, createdAt);
-  const conversationId = await openDirectChat(context, senderId, recipientId);
+  await assertUserVisible(context.db, senderId, recipientId);
   await letterRepository.insertLetter(context.db, {
     ...key,
-    conversationId,
     recipientId,
     body,
     deliverAt,
@@ -113,10 +111,10 @@ export async function scheduleLetterInConversation(
   const letter = await scheduleLetter(context, key.userId, { ...input, recipientId: peer.id });
   if (letter.state === 'delivered') return getMessage(context, key.userId, letter.id);
 
-  const { id, conversationId, body, deliverAt, createdAt } = letter;
+  const { id, body, deliverAt, createdAt } = letter;
   return {
     id,
-    conversationId,
+    conversationId: key.conversationId,
     sequenceNumber: null,
     kind: 'letter',
     body,

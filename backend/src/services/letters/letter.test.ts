@@ -54,6 +54,14 @@ describe('scheduling a letter', () => {
     await recipient.get('/conversations/unread').expect({ conversationCount: 0 });
   });
 
+  it('opens no chat that the recipient could detect by opening one', async () => {
+    const [sender, recipient] = await Promise.all([backend.createUser(), backend.createUser()]);
+    await sender.post('/letters', { ...createLetterFields(), recipientId: recipient.id }).expect(200);
+    const newChat = { id: randomUUID(), type: 'direct', memberIds: [sender.id] };
+
+    expect((await recipient.post('/conversations', newChat)).body.id).toBe(newChat.id);
+  });
+
   it('treats a text message with deliverAt as a letter', async () => {
     const { sender, recipient, chatId } = await setUpDirectChat(backend);
 

@@ -7,8 +7,14 @@ import { isVisibleTo } from '../users/visibility';
 
 export type MessageRow = Selectable<Tables['messages']>;
 
-/** A message as one member sees it. */
-export type ViewedMessageRow = MessageRow & { state: MessageState };
+/** A message as one member sees it. The content of a row that `isWithheld` must not reach that member. */
+export type ViewedMessageRow = MessageRow & { state: MessageState; isWithheld?: boolean };
+
+export interface Viewer {
+  userId: string;
+  /** Adds, as `isWithheld`, the messages of members who have a block with the viewer. */
+  includeBlocked: boolean;
+}
 
 // The sender sees the state that every other member has reached; a recipient sees their own.
 const MESSAGE_STATE = sql<MessageState>`case
@@ -30,25 +36,27 @@ const VIEW_ONCE_STATE = sql<MessageRow['viewOnceState']>`case
     from view_once_recipients where message_id = messages.id and user_id = viewer.user_id), 'expired')
   end`;
 
-/** The messages that `viewerId` may read: in their conversations, within their history, and from no blocked member. */
-function selectVisibleMessages(db: Database, viewerId: string) {
+/** The messages that the viewer may read: in their conversations, within their history, and from no blocked member. */
+function selectVisibleMessages(db: Database, { userId, includeBlocked }: Viewer) {
+  const isSenderVisible = isVisibleTo(userId, 'senderId');
   return db
     .selectFrom('messages')
     .innerJoin('conversationMembers as viewer', 'viewer.conversationId', 'messages.conversationId')
     .select(['id', 'messages.conversationId', 'sequenceNumber', 'senderId', 'kind', 'body', 'mediaKey'])
     .select(['waveform', 'writtenAt', 'deletedBy', 'revision', 'createdAt'])
     .select([MESSAGE_STATE.as('state'), VIEW_ONCE_STATE.as('viewOnceState')])
-    .where('viewer.userId', '=', viewerId)
+    .where('viewer.userId', '=', userId)
     .whereRef('sequenceNumber', '>', 'viewer.historyStartSequenceNumber')
-    .where(isVisibleTo(viewerId, 'senderId'));
+    .$if(includeBlocked, (query) => query.select(sql<boolean>`not (${isSenderVisible})`.as('isWithheld')))
+    .$if(!includeBlocked, (query) => query.where(isSenderVisible));
 }
 
 export function listMessagesById(
   db: Database,
-  viewerId: string,
+  viewer: Viewer,
   messageIds: string[],
 ): Promise<ViewedMessageRow[]> {
-  return selectVisibleMessages(db, viewerId).where('id', '=', matchAnyId(messageIds)).execute();
+  return selectVisibleMessages(db, viewer).where('id', '=', matchAnyId(messageIds)).execute();
 }
 
 /** Both bounds are exclusive. */
@@ -60,11 +68,11 @@ export interface SequenceRange {
 
 export function listMessagesInRange(
   db: Database,
-  { conversationId, userId }: MemberKey,
+  { conversationId, ...viewer }: MemberKey & Viewer,
   range: SequenceRange,
   limit: number,
 ): Promise<ViewedMessageRow[]> {
-  return selectVisibleMessages(db, userId)
+  return selectVisibleMessages(db, viewer)
     .where('messages.conversationId', '=', conversationId)
     .where('sequenceNumber', '>', range.after)
     .where('sequenceNumber', '<', range.before)
@@ -75,10 +83,10 @@ export function listMessagesInRange(
 
 export function listChangedMessages(
   db: Database,
-  { conversationId, userId }: MemberKey,
+  { conversationId, ...viewer }: MemberKey & Viewer,
   { afterRevision, limit }: { afterRevision: number; limit: number },
 ): Promise<ViewedMessageRow[]> {
-  return selectVisibleMessages(db, userId)
+  return selectVisibleMessages(db, viewer)
     .where('messages.conversationId', '=', conversationId)
     .where('revision', '>', afterRevision)
     .orderBy('revision')

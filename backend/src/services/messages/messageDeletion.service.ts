@@ -2,14 +2,10 @@ import type { DeletedBy } from '@saanjh/contracts/chat/messages';
 import type { Context } from '../../context';
 import type { Database } from '../../db/schema';
 import { ForbiddenError } from '../../errors';
-import {
-  getPermissions,
-  publishConversationChange,
-  requireMembership,
-} from '../conversations/membership.service';
+import { publishConversationChange } from '../conversations/membership.service';
 import { releaseMedia } from '../media/mediaPurge.service';
 import * as messageRepository from './message.repository';
-import { getMessage } from './messageHistory.service';
+import { getListedMessageRow } from './messageHistory.service';
 
 /** Erases the content and keeps the row, so that every phone learns of it and a late retry cannot restore it. */
 export async function eraseMessage(context: Context, messageId: string, deletedBy: DeletedBy): Promise<void> {
@@ -30,10 +26,8 @@ export async function eraseMessage(context: Context, messageId: string, deletedB
 
 /** Deletes a message for everyone, as its sender or as a moderator of its group. */
 export async function deleteMessage(context: Context, userId: string, messageId: string): Promise<void> {
-  const { sender, conversationId } = await getMessage(context, userId, messageId);
-  if (sender.id === userId) return eraseMessage(context, messageId, 'sender');
-
-  const { canModerate } = getPermissions(await requireMembership(context.db, { conversationId, userId }));
+  const { row, canModerate } = await getListedMessageRow(context, userId, messageId);
+  if (row.senderId === userId) return eraseMessage(context, messageId, 'sender');
   if (!canModerate)
     throw new ForbiddenError(`only its sender or a moderator can delete message ${messageId}`);
   return eraseMessage(context, messageId, 'moderator');

@@ -1,13 +1,13 @@
 import type { ReportTarget } from '../reports/reportTarget';
 import { eraseMessage } from './messageDeletion.service';
-import { getMessage } from './messageHistory.service';
+import { getListedMessageRow } from './messageHistory.service';
 
 export const messageReportTarget: ReportTarget = {
   type: 'message',
   async getContent(context, reporterId, messageId) {
-    const { sender, body, photo, voiceNote } = await getMessage(context, reporterId, messageId);
-    const media = photo ?? voiceNote;
-    return { authorId: sender.id, text: body ?? '', mediaKeys: media ? [media.key] : [] };
+    const { row } = await getListedMessageRow(context, reporterId, messageId);
+    const mediaKeys = row.mediaKey && row.viewOnceState === null ? [row.mediaKey] : [];
+    return { authorId: row.senderId, text: row.body ?? '', mediaKeys };
   },
   hideContent: (context, messageId) => eraseMessage(context, messageId, 'moderator'),
 };

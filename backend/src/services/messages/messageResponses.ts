@@ -8,6 +8,14 @@ import type { ViewedMessageRow } from './message.repository';
 
 type MessageContent = Omit<ViewedMessageRow, 'revision'>;
 
+const WITHHELD_CONTENT = {
+  kind: 'text',
+  body: null,
+  mediaKey: null,
+  waveform: null,
+  viewOnceState: null,
+} as const;
+
 export interface MessageMedia {
   photosByKey: Map<string, Photo>;
   voiceNotesByKey: Map<string, VoiceNote>;
@@ -45,12 +53,17 @@ export function createMessageResponse(
     viewOnceState,
     writtenAt: row.writtenAt?.toISOString() ?? null,
     deletedBy,
+    isWithheld: row.isWithheld,
     state,
     createdAt: row.createdAt.toISOString(),
   };
 }
 
-export async function createMessageResponses(context: Context, rows: MessageContent[]): Promise<Message[]> {
+export async function createMessageResponses(
+  context: Context,
+  storedRows: MessageContent[],
+): Promise<Message[]> {
+  const rows = storedRows.map((row) => (row.isWithheld ? { ...row, ...WITHHELD_CONTENT } : row));
   const [sendersById, media] = await Promise.all([
     getUserSummariesById(context, [...new Set(rows.map((row) => row.senderId))]),
     getMessageMedia(context, rows),

@@ -1,4 +1,5 @@
 import { deletePostActivities } from '../activity/activity.service';
+import { releaseMedia } from '../media/mediaPurge.service';
 import type { ReportTarget } from '../reports/reportTarget';
 import { dismissPost } from './feedback.service';
 import { findPoll } from './poll.repository';
@@ -27,6 +28,9 @@ export const postReportTarget: ReportTarget = {
     if (!originalPostId) return;
     await context.db.transaction().execute(async (transaction) => {
       await markPostHidden(transaction, originalPostId);
+      // The author still reads the post, and could pass on a signed URL of each photo.
+      const mediaKeys = await listPostMediaKeys(transaction, originalPostId);
+      await releaseMedia(transaction, mediaKeys, context.clock.getCurrentTime());
       await deletePostActivities(transaction, originalPostId);
     });
   },

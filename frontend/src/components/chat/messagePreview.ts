@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mail from 'lucide-react-native/icons/mail';
 import Mic from 'lucide-react-native/icons/mic';
@@ -26,8 +27,9 @@ export function createTextPreview(text: string): string {
 }
 
 export function getContentPreview(message: Message, isOwn: boolean): MessagePreview {
-  const { kind, body, deletedBy, viewOnceState, voiceNote } = message;
+  const { kind, body, deletedBy, isWithheld, viewOnceState, voiceNote } = message;
   if (deletedBy) return { icon: Ban, text: t(`chat.message.deletedBy.${deletedBy}`) };
+  if (isWithheld) return { icon: EyeOff, text: t('chat.message.withheld') };
   if (viewOnceState) return { icon: CircleDashed, text: getViewOnceLabel(viewOnceState) };
   if (voiceNote)
     return { icon: Mic, text: t('chat.voice.preview', { duration: formatDuration(voiceNote.durationMs) }) };

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,13 +26,21 @@ const AVATAR_SIZE = 28;
 function MessageContent(props: BubbleProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { kind, body, photo, voiceNote, waveform, viewOnceState, deletedBy } = props.row.message;
+  const { kind, body, photo, voiceNote, waveform, viewOnceState, deletedBy, isWithheld } = props.row.message;
 
   if (deletedBy) {
     return (
       <View style={tw`outlined rounded-bubble px-3.5 py-2.5`}>
         <IconText icon={Ban}>{t(`chat.message.deletedBy.${deletedBy}`)}</IconText>
       </View>
+    );
+  }
+  if (isWithheld) {
+    return (
+      <Bubble {...props}>
+        <IconText icon={EyeOff}>{t('chat.message.withheld')}</IconText>
+        <MessageFooter row={props.row} />
+      </Bubble>
     );
   }
   if (kind === 'letter') return <LetterBubble {...props} />;

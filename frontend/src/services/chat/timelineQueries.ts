@@ -1,4 +1,5 @@
 import {
+  MESSAGE_PAGE_SIZE,
   messageChangesSchema,
   messagePageSchema,
   type Message,
@@ -6,13 +7,13 @@ import {
   type MessageQuery,
 } from '@saanjh/contracts/chat/messages';
 import { MAX_PAGE_SIZE } from '@saanjh/contracts/common';
-import { HOUR_MS } from '@saanjh/contracts/durations';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getPlatform } from '../../platform/platformServices';
 import { callApi } from '../api/apiClient';
 import { updateCachedQueries } from '../api/cacheUpdates';
 import { queryClient } from '../api/queryClient';
 import { reportUnexpectedError } from '../errorReports';
+import { MEDIA_URL_REFRESH_AGE_MS } from '../imageSources';
 import { CHAT_KEYS } from './chatKeys';
 import { refreshQueries } from './refreshQueries';
 import {
@@ -26,8 +27,6 @@ import {
 } from './timeline';
 
 const MAX_STORED_MESSAGE_COUNT = 150;
-// Messages hold signed media URLs, which can expire after one day.
-const MAX_TIMELINE_AGE_MS = 20 * HOUR_MS;
 
 export function getTimeline(conversationId: string): Timeline | undefined {
   return queryClient.getQueryData(CHAT_KEYS.timeline(conversationId));
@@ -41,7 +40,7 @@ function fetchMessages(conversationId: string, params: Partial<MessageQuery>): P
 async function syncTimeline(conversationId: string): Promise<Timeline> {
   const nowMs = getPlatform().clock.getCurrentTime().getTime();
   const timeline = getTimeline(conversationId);
-  if (timeline && nowMs - timeline.loadedAtMs < MAX_TIMELINE_AGE_MS) {
+  if (timeline && nowMs - timeline.loadedAtMs < MEDIA_URL_REFRESH_AGE_MS) {
     // Changes are read first, so that no message is older than the revision stored with it.
     const changes = await callApi(
       { url: `/conversations/${conversationId}/changes`, params: { after: timeline.revision } },
@@ -54,7 +53,9 @@ async function syncTimeline(conversationId: string): Promise<Timeline> {
     if (changes.isComplete && page.nextCursor === null)
       return applyResync(getTimeline(conversationId) ?? timeline, page.items, changes);
   }
-  return createTimeline(await fetchMessages(conversationId, {}), nowMs);
+  // The largest page replaces a long copy, so that most of it stays readable offline.
+  const isLong = (timeline?.messages.length ?? 0) > MESSAGE_PAGE_SIZE;
+  return createTimeline(await fetchMessages(conversationId, isLong ? { limit: MAX_PAGE_SIZE } : {}), nowMs);
 }
 
 function createTimelineQuery(conversationId: string) {

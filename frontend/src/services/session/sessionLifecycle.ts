@@ -12,6 +12,7 @@ import { getOutboxItems, loadOutbox, unloadOutbox } from '../outbox/outboxStorag
 import { subscribeToServerEvent } from '../realtime/serverEvents';
 import { loadDrafts, unloadDrafts, useDraftStore } from '../storage/drafts';
 import { openEncryptedStore, type EncryptedStore } from '../storage/encryptedStore';
+import { startOrphanedDraftDeletion } from '../storage/orphanedDrafts';
 import { restoreQueries, startQueryPersistence } from '../storage/queryPersistence';
 import { combineSubscriptions } from '../subscriptions';
 import type { Unsubscribe } from '../../platform/device';
@@ -41,6 +42,7 @@ export function startSessionTraffic(store: EncryptedStore, outboxKinds: OutboxKi
   outboxSender = sender;
   return combineSubscriptions([
     () => void sender.stop(),
+    startOrphanedDraftDeletion(),
     startSocket(),
     // The server is reachable again, so screens that show an error recover with no tap.
     subscribeToServerEvent('ready', () =>

@@ -16,8 +16,8 @@ const CARD_IMAGE_LIFETIME_MS = 30 * DAY_MS;
 
 type Effects = Partial<Pick<StoredAction, 'recipients' | 'mediaKey'>>;
 
-/** Sends to one recipient, and returns the id of their conversation. */
-type Deliver = (recipientId: string, messageId: string) => Promise<string>;
+/** Sends to one recipient, and returns the id of their conversation, if it exists yet. */
+type Deliver = (recipientId: string, messageId: string) => Promise<string | null>;
 
 /** The same on every attempt, so that a retry after an unknown outcome cannot send a second message. */
 function deriveMessageId(actionId: string, recipientId: string): string {
@@ -92,7 +92,8 @@ async function applyEffects(context: Context, userId: string, action: StoredActi
     case 'letter':
       return deliverToRecipients(context, action, async (recipientId, id) => {
         const { text: body, deliverAt } = action.content;
-        return (await scheduleLetter(context, userId, { id, recipientId, body, deliverAt })).conversationId;
+        await scheduleLetter(context, userId, { id, recipientId, body, deliverAt });
+        return null;
       });
     case 'image':
       return createCardImage(context, userId, action.content.prompt);

@@ -26,15 +26,15 @@ interface OutcomeRow {
 
 function getDeliveryRows(action: VibeAction): OutcomeRow[] {
   return getRecipients(action).flatMap(({ user, conversationId, ...recipient }) => {
-    if (conversationId === null) return [];
     const name = isolateText(user?.displayName ?? recipient.name);
-    if (action.type === 'letter') {
+    if (action.type === 'letter' && action.state === 'executed') {
       const date = formatDateTime(action.payload.deliverAt);
       return {
         title: t('actions.executed.letter', { name, date }),
         openResult: () => navigationRef.navigate('Letters'),
       };
     }
+    if (conversationId === null) return [];
     return {
       title: t('actions.executed.message', { name }),
       openResult: () => navigationRef.navigate('ChatRoom', { conversationId }),
