@@ -1,21 +1,4 @@
-import { createSettings, parseEnvironment } from './config/environment';
-import { exitOnStartupError } from './config/startupError';
-import { createIntegrations } from './integrations/integrations';
 import { isPublicAddress } from './integrations/pages/addressRules';
-import { createLogger } from './logger';
-import { stopOnSignal } from './shutdown';
-import { startBackend } from './startBackend';
+import { runServer } from './runServer';
 
-try {
-  const environment = parseEnvironment(process.env);
-  const backend = await startBackend({
-    settings: createSettings(environment),
-    clock: { getCurrentTime: () => new Date() },
-    logger: createLogger(environment.LOG_LEVEL),
-    integrations: await createIntegrations(environment, isPublicAddress),
-  });
-  await backend.acceptRequests();
-  stopOnSignal(backend.stop);
-} catch (error) {
-  exitOnStartupError(error);
-}
+await runServer(isPublicAddress);

@@ -1,15 +1,12 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import packageJson from '../../package.json';
 import { findFreePort } from './freePort';
 
 type Command = [program: string, ...programArguments: string[]];
 
 const BACKEND_DIRECTORY = new URL('../..', import.meta.url);
 const SOURCE_COMMAND: Command = [process.execPath, '--import', 'tsx', 'src/main.ts'];
-/** What `npm start` runs. It needs the output of `npm run build`. */
-export const START_COMMAND: Command = ['sh', '-c', packageJson.scripts.start];
 const HOST = '127.0.0.1';
 const READY_POLL_INTERVAL_MS = 100;
 
