@@ -6,7 +6,8 @@ import { createDownloader } from './download';
 
 const PAGE_TYPES = ['text/html', 'application/xhtml+xml', 'text/plain'];
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
-const MAX_PARSER_THREAD_COUNT = 3;
+// Each thread keeps about 50 MB resident.
+const MAX_PARSER_THREAD_COUNT = 2;
 const PARSER_HEAP_LIMIT_MB = 512;
 // Smaller than V8's default, which each thread would keep resident after one large page.
 const PARSER_YOUNG_GENERATION_MB = 12;

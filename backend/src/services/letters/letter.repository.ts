@@ -67,10 +67,10 @@ export function lockNextDueLetter(transaction: Database, now: Date): Promise<Let
   return transaction
     .selectFrom('letters')
     .selectAll()
-    .where('state', '=', 'queued')
+    .where('state', '=', sql.lit('queued'))
     .where('deliverAt', '<=', now)
     .orderBy('deliverAt')
-    .limit(1)
+    .limit(sql.lit(1))
     .forUpdate()
     .skipLocked()
     .executeTakeFirst();

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_DIMENSION, PHOTO_CONTENT_TYPES } from '@saanjh/contracts/media/media';
+import { limitFunction } from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { ValidationError } from '../../errors';
@@ -7,6 +8,8 @@ const THUMBNAIL_DIMENSION = 640;
 const THUMBHASH_INPUT_DIMENSION = 64;
 const JPEG_QUALITY = 84;
 const MAX_INPUT_PIXEL_COUNT = 64_000_000;
+// Each photo holds tens of megabytes, and one of the four threads that also resolve host names and read files.
+const CONCURRENT_PHOTO_COUNT = 2;
 
 // IPTC's term for AI-generated media, which photo tools and other platforms read.
 const AI_SOURCE_TYPE = 'http://cv.iptc.org/newscodes/digitalsourcetype/trainedAlgorithmicMedia';
@@ -57,8 +60,7 @@ function throwInvalidPhoto(): never {
   );
 }
 
-/** Re-encodes `bytes` as upright JPEGs. An AI mark in the input's metadata is kept, whatever `isFromImageModel` says. */
-export async function processPhoto(bytes: Buffer, isFromImageModel: boolean): Promise<ProcessedPhoto> {
+async function encodePhoto(bytes: Buffer, isFromImageModel: boolean): Promise<ProcessedPhoto> {
   const { format, xmp } = await sharp(bytes, { failOn: 'truncated' }).metadata().catch(throwInvalidPhoto);
   if (!PHOTO_CONTENT_TYPES.some((contentType) => contentType === `image/${format}`)) throwInvalidPhoto();
 
@@ -73,3 +75,6 @@ export async function processPhoto(bytes: Buffer, isFromImageModel: boolean): Pr
   const thumbhash = await computeThumbhash(thumbnailBytes);
   return { fileBytes, thumbnailBytes, width: info.width, height: info.height, thumbhash, aiGenerated };
 }
+
+/** Re-encodes `bytes` as upright JPEGs. An AI mark in the input's metadata is kept, whatever `isFromImageModel` says. */
+export const processPhoto = limitFunction(encodePhoto, { concurrency: CONCURRENT_PHOTO_COUNT });

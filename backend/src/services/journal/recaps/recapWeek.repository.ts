@@ -1,5 +1,5 @@
 import type { RecapStatus } from '@saanjh/contracts/journal/recaps';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../../../db/schema';
 import type { UserScope } from '../../../db/userScope';
 import type { JournalWriteScope } from '../journalScope';
@@ -82,32 +82,46 @@ export async function listDueTimeZones(db: Database, dueDate: string): Promise<s
   return rows.map((row) => row.timeZone);
 }
 
-export interface WeekClaim {
-  timeZone: string;
+/** A week is due when its date is `latestDueDate` or earlier, and it has no retry time after `now`. */
+export interface DueTime {
   latestDueDate: string;
   now: Date;
-  retryAt: Date;
-  /** Limits the claim to one week. */
-  weekId?: string;
 }
 
-/** Claims one due week. Other workers skip it until `retryAt`, which is also its retry time after a crash. */
-export function claimDueWeek(db: Database, claim: WeekClaim): Promise<RecapWeekRow | undefined> {
-  const dueWeeks = db
+function isDue({ latestDueDate, now }: DueTime): RawBuilder<SqlBool> {
+  return sql<SqlBool>`(due_date <= ${latestDueDate} and (retry_at is null or retry_at <= ${now}))`;
+}
+
+export async function listDueWeekIds(
+  db: Database,
+  timeZone: string,
+  dueTime: DueTime,
+  limit: number,
+): Promise<string[]> {
+  const rows = await db
     .selectFrom('journalRecapWeeks as weeks')
     .innerJoin('users', 'users.id', 'weeks.userId')
     .select('weeks.id')
-    .where('users.timeZone', '=', claim.timeZone)
-    .where('dueDate', '<=', claim.latestDueDate)
-    .where((builder) => builder('retryAt', 'is', null).or('retryAt', '<=', claim.now))
+    .where('users.timeZone', '=', timeZone)
+    .where(isDue(dueTime))
     .orderBy('dueDate')
-    .limit(1)
-    .forUpdate('weeks')
-    .skipLocked();
+    .limit(limit)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** Claims the week if it is due. Other workers skip it until `retryAt`, which is also its retry time after a crash. */
+export function claimDueWeek(
+  db: Database,
+  weekId: string,
+  dueTime: DueTime,
+  retryAt: Date,
+): Promise<RecapWeekRow | undefined> {
   return db
     .updateTable('journalRecapWeeks')
-    .set({ retryAt: claim.retryAt, attemptCount: sql`attempt_count + 1` })
-    .where('id', '=', claim.weekId ? dueWeeks.where('weeks.id', '=', claim.weekId) : dueWeeks)
+    .set({ retryAt, attemptCount: sql`attempt_count + 1` })
+    .where('id', '=', weekId)
+    .where(isDue(dueTime))
     .returningAll()
     .executeTakeFirst();
 }
