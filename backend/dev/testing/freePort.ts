@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import getPort, { portNumbers } from 'get-port';
 
 const LOWEST_PORT = 20_000;
@@ -10,5 +11,7 @@ const PORTS_PER_RANGE = 100;
  */
 export function findFreePort(host: string): Promise<number> {
   const firstPort = LOWEST_PORT + (process.pid % RANGE_COUNT) * PORTS_PER_RANGE;
-  return getPort({ host, port: portNumbers(firstPort, firstPort + PORTS_PER_RANGE - 1) });
+  // Two process ids can map to one range, so the search does not start at its first port.
+  const offset = randomInt(PORTS_PER_RANGE / 2);
+  return getPort({ host, port: portNumbers(firstPort + offset, firstPort + PORTS_PER_RANGE - 1) });
 }

@@ -72,6 +72,7 @@ describe('a claim that may reverse its source', () => {
   });
 
   it.each([
+    ['The entry ticket costs ₹65.', 'The entry ticket costs ₹40. Bus 65 stops nearby.'],
     ['Photography is allowed.', 'Photography is not allowed anywhere inside the temple.'],
     ['The museum is not open on Monday.', 'The museum is open on Monday but not on Tuesday.'],
     ['The museum is open on Monday.', 'The museum is open from Tuesday to Sunday. It is closed on Monday.'],

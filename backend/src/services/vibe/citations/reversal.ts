@@ -1,5 +1,6 @@
-import { getNormalizedWords } from '../sources/passages';
+import { createPassage, getNormalizedWords } from '../sources/passages';
 import { splitSentences } from '../sources/sentences';
+import { containsNumbers, extractNumbers } from './numbers';
 import { REVERSING_WORD_PATTERNS } from './reversingWords';
 import { computeTrigramCoverage, getTrigrams } from './trigramCoverage';
 
@@ -61,8 +62,10 @@ function hasDifferentNegation(claim: string, quote: string, negationPattern: Reg
 function hasReplacedWords(claim: string, sentence: string): boolean {
   const claimWords = getContentWords(claim);
   const sentenceWords = getContentWords(sentence);
-  // Numbers are compared by value elsewhere.
-  const isNewWord = (word: string): boolean => !sentenceWords.includes(word) && !/^\d/.test(word);
+  // One number has several spellings, such as 40 and 40.00.
+  const hasEveryNumber = containsNumbers(createPassage(sentence), extractNumbers(claim));
+  const isNewWord = (word: string): boolean =>
+    !sentenceWords.includes(word) && !(hasEveryNumber && /^\d/.test(word));
   const firstIndex = claimWords.findIndex(isNewWord);
   const lastIndex = claimWords.findLastIndex(isNewWord);
   if (firstIndex === -1 || lastIndex - firstIndex >= MAX_REPLACED_WORD_COUNT) return false;

@@ -7,6 +7,7 @@ import { isVibeAccessAllowed, recordVibeAccess } from '../../journal/vibeAccess.
 import { checkCitations } from '../citations/checkCitations';
 import { selectMemories } from '../memory/turnMemories';
 import { createAnswerInstructions, createAnswerRequest, type AnswerContext } from '../prompts/answer.prompt';
+import { assertJournalSourcesUnchanged } from '../sources/journalSources';
 import { createPromptSource, type SelectedSource } from '../sources/selectSources';
 import { splitSentences } from '../sources/sentences';
 import { insertJournalDays, listStoredIds } from '../threads/message.repository';
@@ -54,6 +55,8 @@ async function recordJournalUse(
   if (localDates.length === 0) return;
 
   await runInUserScope(context, account.id, (scope) => insertJournalDays(scope, answerId, localDates));
+  // From here on, an edit or deletion deletes this answer. An earlier one found no row of it.
+  await assertJournalSourcesUnchanged(turn, sources);
   await recordVibeAccess(context, account.id, localDates);
   turn.sendEvent({ event: 'details', data: { containsJournalContent: true } });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { lockTable } from '../../../../dev/testing/tableLocks';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { saveJournalMessage } from '../../../../dev/testing/testJournal';
 import { askVibe, fetchThreadMessages, listModelRequests } from '../../../../dev/testing/testVibe';
@@ -65,6 +66,21 @@ describe('journal sources', () => {
     const { sources } = await askVibe(user, 'What did I write about calming pottery?');
 
     expect(sources).toMatchObject([{ localDate: '2026-12-01' }]);
+    expect(JSON.stringify(state.requests)).not.toContain('Zanzibar');
+  });
+
+  it('sends the model no text that is deleted after it was retrieved', async () => {
+    const { user, message } = await setUpJournal();
+    const lock = await lockTable(backend.databaseUrl, 'vibe_answer_journal_days');
+
+    await Promise.all([
+      askVibe(user, 'What did I write yesterday?'),
+      lock
+        .waitForBlockedWriter()
+        .then(() => user.delete(`/journal/messages/${message.id}`))
+        .finally(lock.release),
+    ]);
+
     expect(JSON.stringify(state.requests)).not.toContain('Zanzibar');
   });
 

@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ConflictError } from '../../../errors';
 import { isVibeAccessAllowed, listDaysForVibe, type JournalDay } from '../../journal/vibeAccess.service';
 import { getTokenBudget } from '../pipeline/contextBudget';
 import type { AnswerMaterial } from '../pipeline/streamAnswer';
 import type { Turn } from '../pipeline/turn';
 import { writeQueries } from '../pipeline/writeQueries';
 import { getPaddedWords, splitIntoPassages } from './passages';
-import { selectSources, type SourceDocument } from './selectSources';
+import { selectSources, type SelectedSource, type SourceDocument } from './selectSources';
 
 const MAX_SEARCHED_DAY_COUNT = 730;
 const MAX_PERIOD_DAY_COUNT = 31;
@@ -49,4 +51,22 @@ export async function retrieveJournalSources(turn: Turn): Promise<AnswerMaterial
     : days.map((day) => createDayDocument(day, true));
   const sources = await selectSources(documents, queries, getTokenBudget(context, 'sources'));
   return sources.length > 0 ? { sources } : { notice: 'nothing_found' };
+}
+
+/** Throws when the text of a journal day among `sources` has changed, or consent was withdrawn, since its retrieval. */
+export async function assertJournalSourcesUnchanged(
+  { context, account }: Turn,
+  sources: SelectedSource[],
+): Promise<void> {
+  for (const { source, passages } of sources) {
+    if (source.kind !== 'journal') continue;
+    const { localDate } = source;
+    const [day] = await listDaysForVibe(context, account.id, {
+      firstDate: localDate,
+      lastDate: localDate,
+      limit: 1,
+    });
+    if (!day || !isDeepStrictEqual(createDayDocument(day, false).passages, passages))
+      throw new ConflictError('conflict', `journal source ${source.index} changed after its retrieval`);
+  }
 }
