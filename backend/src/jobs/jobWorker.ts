@@ -1,8 +1,6 @@
 import { Logger as WorkerLogger, parseCronItems, run } from 'graphile-worker';
 import type { Context } from '../context';
 
-const WORKER_CONCURRENCY = 3;
-
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
 
@@ -21,31 +19,29 @@ export interface JobWorker {
   stop(): Promise<void>;
 }
 
-/** Returns a function whose calls run `task` one after another. */
-function serializeCalls(task: () => Promise<void>): () => Promise<void> {
-  let previousCall = Promise.resolve();
-  return () => {
-    previousCall = previousCall.then(task, task);
-    return previousCall;
-  };
-}
-
 export async function startJobWorker(context: Context, jobs: ScheduledJob[]): Promise<JobWorker> {
-  // graphile-worker stores the message of a thrown error, which can quote member text. The next run is the retry.
+  // The next run is the retry.
   function runAndLogFailure(job: ScheduledJob): Promise<void> {
     return job.run(context).catch((error: unknown) => {
       context.logger.error({ err: error, jobName: job.name }, 'Scheduled job failed');
     });
   }
 
-  const taskList = Object.fromEntries(
-    jobs.map((job) => [job.name, serializeCalls(() => runAndLogFailure(job))]),
-  );
+  const activeRuns = new Map<ScheduledJob, Promise<void>>();
+
+  // A task returns without waiting, because a slow job would otherwise hold a worker and delay the other jobs.
+  function startUnlessRunning(job: ScheduledJob): void {
+    if (activeRuns.has(job)) return;
+    activeRuns.set(
+      job,
+      runAndLogFailure(job).finally(() => activeRuns.delete(job)),
+    );
+  }
+
   const runner = await run({
     pgPool: context.pool,
-    concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
-    taskList,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, () => startUnlessRunning(job)])),
     parsedCronItems: parseCronItems(
       jobs.map((job) => ({ task: job.name, match: job.cronSchedule, options: { maxAttempts: 1 } })),
     ),
@@ -56,8 +52,16 @@ export async function startJobWorker(context: Context, jobs: ScheduledJob[]): Pr
 
   return {
     async runAllJobs() {
-      for (const runTask of Object.values(taskList)) await runTask();
+      for (const job of jobs) {
+        // An active run may have read the clock before this call.
+        await activeRuns.get(job);
+        startUnlessRunning(job);
+        await activeRuns.get(job);
+      }
     },
-    stop: () => runner.stop(),
+    async stop() {
+      await runner.stop();
+      await Promise.all(activeRuns.values());
+    },
   };
 }
