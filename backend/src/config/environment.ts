@@ -43,6 +43,7 @@ const environmentSchema = z.object({
   MODEL_API_KEY: z.string().optional(),
   MODEL_CONTEXT_TOKENS: countSchema.min(4096).default(8192),
   MODEL_IDLE_TIMEOUT_MS: countSchema.min(1).default(60_000),
+  MODEL_REASONING_EFFORT: z.enum(['none', 'low', 'medium', 'high']).optional(),
   IMAGES_URL: httpUrlSchema,
   IMAGES_MODEL_NAME: z.string().optional(),
   IMAGES_API_KEY: z.string().optional(),

@@ -31,6 +31,7 @@ export async function createIntegrations(
       modelName: environment.MODEL_NAME,
       contextTokenCount: environment.MODEL_CONTEXT_TOKENS,
       idleTimeoutMs: environment.MODEL_IDLE_TIMEOUT_MS,
+      reasoningEffort: environment.MODEL_REASONING_EFFORT,
     }),
     imageModel: createImageModel(
       { url: environment.IMAGES_URL, apiKey: environment.IMAGES_API_KEY },

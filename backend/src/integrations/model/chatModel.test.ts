@@ -6,7 +6,7 @@ import { createFakeModel } from '../../../dev/fakes/model/fakeModel';
 import { encodeChunk } from '../../../dev/fakes/model/serverBehavior';
 import { startTestServer } from '../../../dev/testing/testServer';
 import { serializeError } from '../../logger';
-import { createChatModel, type ChatModel, type TextRequest } from './chatModel';
+import { createChatModel, type ChatModel, type ChatModelSettings, type TextRequest } from './chatModel';
 
 const SERVERS = ['llama.cpp', 'vllm', 'ollama'] as const;
 const ANSWER = 'Pongal is in January.';
@@ -14,22 +14,24 @@ const REQUEST: TextRequest = {
   messages: [{ role: 'user', content: 'When is Pongal?' }],
   maxOutputTokens: 100,
 };
+const SHORT_TIMEOUT = { idleTimeoutMs: 300 };
 const MODEL_UNAVAILABLE = { code: 'model_unavailable' };
 
-function createClient(serverUrl: string, idleTimeoutMs = 30_000): ChatModel {
+function createClient(serverUrl: string, settings: Partial<ChatModelSettings> = {}): ChatModel {
   return createChatModel({
     url: `${serverUrl}/v1`,
     apiKey: undefined,
     modelName: 'fake',
     contextTokenCount: 4096,
-    idleTimeoutMs,
+    idleTimeoutMs: 30_000,
+    ...settings,
   });
 }
 
-async function setUpModel(stateFields: Partial<FakeState> = {}, idleTimeoutMs?: number) {
+async function setUpModel(stateFields: Partial<FakeState> = {}, settings?: Partial<ChatModelSettings>) {
   const state = { ...createFakeState(), nextModelResponse: ANSWER, ...stateFields };
   const { url } = await startTestServer(createFakeModel(state));
-  return { model: createClient(url, idleTimeoutMs), state };
+  return { model: createClient(url, settings), state };
 }
 
 async function readText(model: ChatModel, request = REQUEST): Promise<string> {
@@ -83,6 +85,22 @@ describe('chat model client', () => {
     expect(JSON.stringify(state.requests)).not.toContain('"tool');
   });
 
+  it('sends no reasoning_effort by default', async () => {
+    const { model, state } = await setUpModel();
+
+    await readText(model);
+
+    expect(state.requests[0]?.body).not.toHaveProperty('reasoning_effort');
+  });
+
+  it('sends the configured reasoning_effort', async () => {
+    const { model, state } = await setUpModel({}, { reasoningEffort: 'none' });
+
+    await readText(model);
+
+    expect(state.requests[0]?.body).toHaveProperty('reasoning_effort', 'none');
+  });
+
   it('escapes control tokens in a message', async () => {
     const { model, state } = await setUpModel();
 
@@ -100,7 +118,10 @@ describe('chat model client', () => {
   it.each(['no_finish_reason', 'abort', 'stall'] as const)(
     'fails on a stream with %s',
     async (streamFailure) => {
-      const { model } = await setUpModel({ modelBehavior: { server: 'llama.cpp', streamFailure } }, 300);
+      const { model } = await setUpModel(
+        { modelBehavior: { server: 'llama.cpp', streamFailure } },
+        SHORT_TIMEOUT,
+      );
 
       await expect(readText(model)).rejects.toMatchObject(MODEL_UNAVAILABLE);
     },
@@ -109,7 +130,7 @@ describe('chat model client', () => {
   it.each(['hang', 'rate_limited', 'invalid_json', 'unavailable'] as const)(
     'fails on the fault %s',
     async (fault) => {
-      const { model } = await setUpModel({ faults: { model: fault } }, 300);
+      const { model } = await setUpModel({ faults: { model: fault } }, SHORT_TIMEOUT);
 
       await expect(readText(model)).rejects.toMatchObject(MODEL_UNAVAILABLE);
     },

@@ -1,3 +1,4 @@
+import type { OpenAI } from 'openai';
 import type { z } from 'zod';
 import { UpstreamError } from '../../errors';
 import { createProtocolClient, waitForResponse, type ModelServer } from '../openAiProtocol';
@@ -36,6 +37,8 @@ export interface ChatModelSettings extends ModelServer {
   contextTokenCount: number;
   /** The longest wait for the next chunk of a response. */
   idleTimeoutMs: number;
+  /** Ollama turns reasoning off only for a request with `none`, which vLLM rejects for some models. */
+  reasoningEffort?: OpenAI.ReasoningEffort;
 }
 
 export function createChatModel(settings: ChatModelSettings): ChatModel {
@@ -60,6 +63,7 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
           })),
           max_tokens: request.maxOutputTokens,
           temperature: request.temperature,
+          reasoning_effort: settings.reasoningEffort,
           response_format: jsonSchema && { type: 'json_schema', json_schema: jsonSchema },
           stream: true,
         },

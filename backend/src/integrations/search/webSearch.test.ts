@@ -33,6 +33,12 @@ describe('SearXNG client', () => {
     expect(state.requests[0]?.body).toMatchObject({ q: 'g pongal ta 3 images 9:30' });
   });
 
+  it('finds nothing for a query of only command prefixes', async () => {
+    const { url } = await startTestServer((_request, response) => response.writeHead(400).end());
+
+    expect(await searchAt(url, '!!')).toEqual([]);
+  });
+
   it('drops results whose url is null or not http', async () => {
     const results = [
       { url: null },

@@ -38,7 +38,7 @@ export function createWebSearch(serverUrl: string, timeoutMs: number): WebSearch
     const response = await fetch(endpoint, {
       method: 'POST',
       body: new URLSearchParams({
-        q: removeCommandPrefixes(query),
+        q: query,
         format: 'json',
         safesearch: MODERATE_SAFE_SEARCH,
       }),
@@ -62,9 +62,12 @@ export function createWebSearch(serverUrl: string, timeoutMs: number): WebSearch
 
   return {
     async searchWeb(query, signal) {
+      const plainQuery = removeCommandPrefixes(query);
+      // SearXNG answers 400 to an empty query.
+      if (!plainQuery.trim()) return [];
       try {
         return await runWithTimeout(timeoutMs, signal, (timeoutSignal) =>
-          requestResults(query, timeoutSignal),
+          requestResults(plainQuery, timeoutSignal),
         );
       } catch (cause) {
         signal.throwIfAborted();
