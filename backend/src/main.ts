@@ -1,4 +1,4 @@
 import { isPublicAddress } from './integrations/pages/addressRules';
 import { runServer } from './runServer';
 
-await runServer(isPublicAddress);
+await runServer({ isAddressAllowed: isPublicAddress, allowedOrigins: [] });

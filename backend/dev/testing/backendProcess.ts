@@ -7,6 +7,12 @@ type Command = [program: string, ...programArguments: string[]];
 
 const BACKEND_DIRECTORY = new URL('../..', import.meta.url);
 const SOURCE_COMMAND: Command = [process.execPath, '--import', 'tsx', 'src/main.ts'];
+export const PREVIEW_SERVER_COMMAND: Command = [
+  process.execPath,
+  '--import',
+  'tsx',
+  'dev/testing/serverMain.ts',
+];
 const HOST = '127.0.0.1';
 const READY_POLL_INTERVAL_MS = 100;
 
