@@ -25,7 +25,7 @@ create table status_views (
   is_reported boolean not null,
   primary key (status_id, viewer_id)
 );
-create index on status_views (viewer_id);
+create index on status_views (viewer_id, status_id);
 
 create function update_status_view_count() returns trigger language plpgsql as $$
 begin

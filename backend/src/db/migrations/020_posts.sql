@@ -39,7 +39,7 @@ create table poll_votes (
   option_index smallint not null,
   primary key (user_id, post_id)
 );
-create index on poll_votes (post_id);
+create index on poll_votes (post_id, user_id);
 
 create table post_reactions (
   user_id uuid not null references users on delete cascade,
@@ -67,7 +67,7 @@ create table comment_dismissals (
   user_id uuid not null references users on delete cascade,
   primary key (comment_id, user_id)
 );
-create index on comment_dismissals (user_id);
+create index on comment_dismissals (user_id, comment_id);
 
 create function update_like_count() returns trigger language plpgsql as $$
 declare

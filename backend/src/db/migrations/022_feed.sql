@@ -18,7 +18,7 @@ create table author_affinities (
   is_followed boolean not null default false,
   primary key (user_id, author_id)
 );
-create index on author_affinities (author_id);
+create index on author_affinities (author_id, user_id);
 create index on author_affinities (user_id, author_id) include (signal_sum, not_interested_count) where is_followed;
 create index on author_affinities (user_id, signal_sum) where not is_followed;
 
@@ -41,7 +41,7 @@ create table hashtag_affinities (
   signal_sum double precision not null,
   primary key (user_id, hashtag)
 );
-create index on hashtag_affinities (user_id, signal_sum);
+create index on hashtag_affinities (user_id, signal_sum) where signal_sum > 0;
 
 -- The time of each author's newest post that is not deleted, or null when none is left.
 create table latest_posts (

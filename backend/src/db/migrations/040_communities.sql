@@ -24,7 +24,7 @@ create table community_members (
   primary key (community_id, user_id),
   check (role = 'member' or status = 'approved')
 );
-create index on community_members (user_id);
+create index on community_members (user_id, community_id);
 create index on community_members (community_id) where role = 'admin';
 -- The order of the member list.
 create index on community_members (

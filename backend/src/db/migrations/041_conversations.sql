@@ -32,7 +32,7 @@ create table conversation_members (
   joined_at timestamptz not null,
   primary key (conversation_id, user_id)
 ) with (fillfactor = 70);
-create index on conversation_members (user_id);
+create index on conversation_members (user_id, conversation_id);
 
 -- The thresholds delay statistics until an index scan is cheapest. A statement that was prepared while the table was
 -- known to be tiny would keep its sequential scan through a burst of messages.
@@ -66,4 +66,4 @@ create table view_once_recipients (
   is_closed boolean not null default false,
   primary key (message_id, user_id)
 );
-create index on view_once_recipients (user_id);
+create index on view_once_recipients (user_id, message_id);

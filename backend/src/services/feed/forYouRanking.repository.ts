@@ -36,11 +36,11 @@ function selectBatch(scoredPosts: RawBuilder<unknown>): RankingQuery {
 /** The most popular of the newest posts, and the newest of the authors and hashtags with the viewer's highest sums. */
 function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
   const { viewerId } = request;
-  const isEligibleAuthor = sql`author_id <> ${viewerId} and ${isVisibleTo(viewerId, 'authorId')}`;
-  const isNotFollowed = sql`author_id not in (select followee_id from follows where follower_id = ${viewerId})`;
+  const isOutsideHome = sql`author_id <> ${viewerId}
+    and author_id not in (select followee_id from follows where follower_id = ${viewerId})`;
   const newestPosts = sql`
     select *, ln(popularity) / ln(2::float8) + ${getLogFreshness(request)} as base_log_score from (
-      ${ORIGINAL_POSTS} and ${isEligibleAuthor} and ${isNotFollowed} and ${isUnrankedPost(request)}
+      ${ORIGINAL_POSTS} and ${isOutsideHome} and ${isVisibleTo(viewerId, 'authorId')} and ${isUnrankedPost(request)}
       order by created_at desc limit ${NEWEST_POST_COUNT}
     ) posts`;
 
@@ -49,7 +49,7 @@ function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
     union
     select author_posts.* from (
       select author_id from author_affinities
-      where user_id = ${viewerId} and not is_followed and signal_sum > 0 and ${isEligibleAuthor}
+      where user_id = ${viewerId} and not is_followed and signal_sum > 0 and author_id <> user_id
       order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
     ) top_authors, lateral (
       ${ORIGINAL_POSTS} and author_id = top_authors.author_id and ${isUnrankedPost(request)}
@@ -63,8 +63,7 @@ function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
         order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
       ) top_hashtags, lateral (
         select post_id from post_hashtags
-        where hashtag = top_hashtags.hashtag
-          and ${isEligibleAuthor} and ${isNotFollowed} and ${isUnrankedPost(request, 'postId')}
+        where hashtag = top_hashtags.hashtag and ${isOutsideHome} and ${isUnrankedPost(request, 'postId')}
         order by created_at desc limit ${CANDIDATE_COUNT_PER_AFFINITY}
       ) hashtag_posts
     ))`;

@@ -48,21 +48,23 @@ function selectLeadingAuthors(request: RankingRequest): RawBuilder<unknown> {
 export function selectHomeRanking(request: RankingRequest): RankingQuery {
   const logScore = sql`log_weight + ${getLogFreshness(request)}`;
   const unrankedPosts = sql`select id, created_at from ${AUTHOR_POSTS} and ${isUnrankedPost(request)}`;
-  // With a full batch of authors, no post below the last author's best qualifies. The second covers rounding.
-  const earliestTime = sql`${request.rankedAt}::timestamptz - interval '1 second' * (1 + (
-    log_weight - (select log_score from batch_authors where rank = ${BATCH_SIZE})
-  ) * ${sql.lit(FRESHNESS_HALF_LIFE_SECONDS)})`;
+  // The sample takes the next post of every leading author, and more from the first ones. When it fills a batch,
+  // its lowest score becomes an earliest time for each author, less one second for rounding.
+  const minLogScore = sql`(select min(log_score) from sample having count(*) = ${BATCH_SIZE})`;
+  const earliestTime = sql`${request.rankedAt}::timestamptz
+    - make_interval(secs => (log_weight - ${minLogScore}) * ${sql.lit(FRESHNESS_HALF_LIFE_SECONDS)} + 1)`;
 
   return sql`
-    with batch_authors as (
-      select author_id, log_weight, ${logScore} as log_score, row_number() over (order by ${logScore} desc) as rank
-      from (${selectLeadingAuthors(request)}) authors, lateral (${unrankedPosts} order by created_at desc limit 1) posts
-      order by rank limit ${BATCH_SIZE}
+    with sample as (
+      select author_id, log_weight, ${logScore} as log_score
+      from (select *, row_number() over () as rank from (${selectLeadingAuthors(request)}) leading_authors) authors,
+        lateral (${unrankedPosts} order by created_at desc limit greatest(${BATCH_SIZE} / rank, 1)) posts
+      order by log_score desc limit ${BATCH_SIZE}
     )
     select id, ${logScore} as log_score
-    from batch_authors authors, lateral (
+    from (select distinct author_id, log_weight from sample) authors, lateral (
       ${unrankedPosts} and created_at >= coalesce(${earliestTime}, '-infinity')
-      order by created_at desc limit ${BATCH_SIZE} - rank + 1
+      order by created_at desc limit ${BATCH_SIZE}
     ) posts
     order by log_score desc, id
     limit ${BATCH_SIZE}`;
