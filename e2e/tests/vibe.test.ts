@@ -49,7 +49,7 @@ test('a citation marker never starts a line', async ({ backend, openPhone }) => 
 
   await askVibeOnPhone(phone, 'How can I sleep better?');
 
-  const lineStartX = await phone.getText(/^zz$/).evaluate((firstWord) => firstWord.getBoundingClientRect().x);
+  const lineStartX = await phone.getText(/^zz/).evaluate((paragraph) => paragraph.getBoundingClientRect().x);
   const minMarkerX = await phone
     .getButton(/^Source 1/)
     .evaluateAll((markers) => Math.min(...markers.map((marker) => marker.getBoundingClientRect().x)));
@@ -130,6 +130,15 @@ test('Stop cancels the model request and keeps the text so far', async ({ backen
 
   await expect.poll(() => backend.fakes.state.cancelledModelResponseCount).toBe(1);
   await expect(phone.getText('First line.')).toBeVisible();
+});
+
+test('an answer offers Retry once when search is down', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createUser());
+  backend.fakes.state.faults.search = 'unavailable';
+
+  await askVibeOnPhone(phone, 'What is the best time to visit Hampi?');
+
+  await expect(phone.getButton('Retry')).toHaveText(['Retry']);
 });
 
 test('Retry replaces the answer', async ({ backend, openPhone }) => {

@@ -47,6 +47,16 @@ body > [style*='safe-area-inset'] {
   visibility: hidden;
 }
 
+/* Yoga lays out only the block that grew. Below an unbroken chain of flex containers, Chromium lays out every block. */
+[data-testid='markdown'] {
+  display: block;
+}
+
+/* A phone runs these animations off the JavaScript thread. Without this hint, Chromium does not for one out of view. */
+[style*='animation-name'] {
+  will-change: transform, opacity;
+}
+
 #home-bar {
   position: fixed;
   z-index: 99999;

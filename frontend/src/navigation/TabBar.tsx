@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import type { TabRoutes } from './routes';
@@ -8,11 +8,14 @@ import { TabBarItem } from './TabBarItem';
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { tw } = useTheme();
 
-  function selectTab({ key, name }: { key: string; name: string }): void {
-    // useScrollToTop listens for this event.
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+  const selectTab = useCallback(
+    (routeKey: string, name: string) => {
+      // useScrollToTop listens for this event.
+      navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <View
@@ -22,10 +25,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       {state.routes.map((route, index) => (
         <TabBarItem
           key={route.key}
+          routeKey={route.key}
           name={route.name as keyof TabRoutes}
           isSelected={index === state.index}
           unreadCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
-          onPress={() => selectTab(route)}
+          onSelect={selectTab}
         />
       ))}
     </View>

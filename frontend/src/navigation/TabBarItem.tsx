@@ -3,7 +3,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GradientFill } from '../components/artwork/GradientFill';
@@ -23,13 +23,20 @@ const TABS = {
 } as const;
 
 interface TabBarItemProps {
+  routeKey: string;
   name: keyof TabRoutes;
   isSelected: boolean;
   unreadCount: number;
-  onPress(): void;
+  onSelect(routeKey: string, name: string): void;
 }
 
-export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarItemProps): ReactNode {
+export const TabBarItem = memo(function TabBarItem({
+  routeKey,
+  name,
+  isSelected,
+  unreadCount,
+  onSelect,
+}: TabBarItemProps): ReactNode {
   const { tw, gradient } = useTheme();
   const { t } = useTranslation();
   const label = t(TABS[name].labelKey);
@@ -42,7 +49,7 @@ export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarIte
       aria-label={unreadCount > 0 ? t('common.unreadCount', { label, amount: unreadCount }) : label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(routeKey, name)}
       style={tw`flex-1 items-center gap-1 pb-0.5 pt-2`}
     >
       <View>
@@ -65,4 +72,4 @@ export function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarIte
       </Text>
     </Touchable>
   );
-}
+});

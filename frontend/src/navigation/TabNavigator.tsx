@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { DeferredContent } from '../components/layout/DeferredContent';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ChronicleScreen } from '../screens/chronicle/ChronicleScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
@@ -16,10 +17,12 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Discover" component={DiscoverScreen} />
-      <Tab.Screen name="Vibe" component={VibeScreen} />
-      <Tab.Screen name="Chronicle" component={ChronicleScreen} />
-      <Tab.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: unreadConversationCount }} />
+      <Tab.Group screenLayout={({ children }) => <DeferredContent>{children}</DeferredContent>}>
+        <Tab.Screen name="Discover" component={DiscoverScreen} />
+        <Tab.Screen name="Vibe" component={VibeScreen} />
+        <Tab.Screen name="Chronicle" component={ChronicleScreen} />
+        <Tab.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: unreadConversationCount }} />
+      </Tab.Group>
     </Tab.Navigator>
   );
 }

@@ -1,12 +1,13 @@
 import { memo, useId, type ReactNode } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Circle, Defs, LinearGradient, RadialGradient, Stop } from 'react-native-svg';
-import { usePulse } from '../../hooks/usePulse';
+import { usePulseStyle } from '../../hooks/usePulseStyle';
+import { SUN_PULSE_GROWTH } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
 import { renderGradientStops } from './gradientStops';
 import { SvgBackground } from './SvgBackground';
 
-const PULSE_GROWTH = 0.1;
+const PULSE_KEYFRAMES = { to: { transform: [{ scale: 1 + SUN_PULSE_GROWTH }] } };
 
 interface AssistantIndicatorProps {
   /** The diameter, halo included. */
@@ -25,12 +26,11 @@ export const AssistantIndicator = memo(function AssistantIndicator({
   const { gradient, colors } = useTheme();
   const fillId = useId();
   const glowId = useId();
-  const pulse = usePulse(isWorking);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + pulse.get() * PULSE_GROWTH }] }));
+  const pulseStyle = usePulseStyle(PULSE_KEYFRAMES);
   const radius = hasHalo ? 34 : 50;
 
   return (
-    <Animated.View style={[{ width: size, height: size }, pulseStyle]}>
+    <Animated.View style={[{ width: size, height: size }, isWorking && pulseStyle]}>
       <SvgBackground viewBox="0 0 100 100">
         <Defs>
           <LinearGradient id={fillId} x1={0.3} y1={0} x2={0.7} y2={1}>

@@ -30,6 +30,22 @@ function IndentedBlocks({ marker, blocks }: { marker: ReactNode; blocks: Block[]
   );
 }
 
+const ListItem = memo(function ListItem({ marker, blocks }: { marker: string; blocks: Block[] }): ReactNode {
+  const { tw } = useTheme();
+  const { variant } = useContext(MarkdownContext);
+
+  return (
+    <IndentedBlocks
+      blocks={blocks}
+      marker={
+        <Text variant={variant} weight="semibold" color="textSecondary" align="center" style={tw`min-w-4`}>
+          {marker}
+        </Text>
+      }
+    />
+  );
+});
+
 export const MarkdownBlock = memo(function MarkdownBlock({ block }: { block: Block }): ReactNode {
   const { tw, isRightToLeft } = useTheme();
   const { variant, ImageListComponent } = useContext(MarkdownContext);
@@ -50,21 +66,7 @@ export const MarkdownBlock = memo(function MarkdownBlock({ block }: { block: Blo
       return (
         <View style={tw`gap-1.5`}>
           {block.items.map((item, index) => (
-            <IndentedBlocks
-              key={index}
-              blocks={item}
-              marker={
-                <Text
-                  variant={variant}
-                  weight="semibold"
-                  color="textSecondary"
-                  align="center"
-                  style={tw`min-w-4`}
-                >
-                  {getListMarker(block, index)}
-                </Text>
-              }
-            />
+            <ListItem key={index} marker={getListMarker(block, index)} blocks={item} />
           ))}
         </View>
       );

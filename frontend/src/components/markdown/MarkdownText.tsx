@@ -29,7 +29,9 @@ export function MarkdownText({
         </Text>
       );
     }
-    const { text, isBold, isItalic, isStruck, isCode } = span;
+    const { isBold, isItalic, isStruck, isCode } = span;
+    const text = spans[index + 1]?.type === 'citation' ? span.text.trimEnd() : span.text;
+    if (!isBold && !isItalic && !isStruck && !isCode) return text;
     return (
       <Text
         key={index}
@@ -39,7 +41,7 @@ export function MarkdownText({
           isCode && CODE_FONT,
         ]}
       >
-        {spans[index + 1]?.type === 'citation' ? text.trimEnd() : text}
+        {text}
       </Text>
     );
   }

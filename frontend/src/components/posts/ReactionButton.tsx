@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -26,6 +26,16 @@ interface ReactionButtonProps extends Pick<IconProps, 'icon' | 'isFilled'> {
   onPress(): void;
 }
 
+/** Enlarges `children` for a moment when it mounts. */
+function PopAnimation({ children }: { children: ReactNode }): ReactNode {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withSequence(withTiming(POP_SCALE, { duration: POP_DURATION_MS }), withSpring(1, FIRM_SPRING)));
+  }, [scale]);
+  return <Animated.View style={scaleStyle}>{children}</Animated.View>;
+}
+
 export function ReactionButton({
   icon,
   isFilled,
@@ -36,15 +46,13 @@ export function ReactionButton({
   onPress,
 }: ReactionButtonProps): ReactNode {
   const { tw } = useTheme();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [popCount, setPopCount] = useState(0);
   const color = isActive ? 'primary' : 'textSecondary';
+  const iconElement = <Icon icon={icon} color={color} isFilled={isFilled} />;
 
   function handlePress(): void {
     if (hasPopAnimation) {
-      scale.set(
-        withSequence(withTiming(POP_SCALE, { duration: POP_DURATION_MS }), withSpring(1, FIRM_SPRING)),
-      );
+      setPopCount(popCount + 1);
       getPlatform().haptics.playHaptic('impact');
     }
     onPress();
@@ -56,9 +64,8 @@ export function ReactionButton({
       onPress={handlePress}
       style={tw`min-h-11 min-w-11 flex-row items-center gap-1.5 px-3`}
     >
-      <Animated.View style={scaleStyle}>
-        <Icon icon={icon} color={color} isFilled={isFilled} />
-      </Animated.View>
+      {/* An animated view is slow to mount, and a post has four buttons, so it waits for the first press. */}
+      {popCount > 0 ? <PopAnimation key={popCount}>{iconElement}</PopAnimation> : iconElement}
       {count > 0 && (
         <Text variant="secondary" color={color} maxScale={1.3}>
           {formatNumber(count)}

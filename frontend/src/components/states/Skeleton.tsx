@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { usePulse } from '../../hooks/usePulse';
+import Animated from 'react-native-reanimated';
+import { usePulseStyle } from '../../hooks/usePulseStyle';
 import { useTheme } from '../../theme/ThemeProvider';
 
+const PULSE_KEYFRAMES = { to: { opacity: 0.65 } };
 const ROW_TITLE_WIDTHS = ['w-2/5', 'w-3/5', 'w-1/3', 'w-1/2', 'w-2/5', 'w-3/5'];
 
 /** Pulses its children, which are `SkeletonShape`s laid out like the content that is loading. */
@@ -16,8 +17,7 @@ export function Skeleton({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation();
-  const pulse = usePulse(true);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - pulse.get() * 0.35 }));
+  const pulseStyle = usePulseStyle(PULSE_KEYFRAMES);
   return (
     <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[style, pulseStyle]}>
       {children}

@@ -57,7 +57,11 @@ export function Text({
       {...props}
       style={[getFontStyle(theme, font), paragraphStyle, color && { color: theme.colors[color] }, style]}
     >
-      <ParentFontContext value={font}>{children}</ParentFontContext>
+      {typeof children === 'string' ? (
+        children
+      ) : (
+        <ParentFontContext value={font}>{children}</ParentFontContext>
+      )}
       {props['aria-live'] && typeof children === 'string' && <Announcement message={children} />}
     </NativeText>
   );

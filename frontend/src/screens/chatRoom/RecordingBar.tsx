@@ -4,23 +4,24 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Icon } from '../../components/artwork/Icon';
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/text/Text';
-import { usePulse } from '../../hooks/usePulse';
+import { usePulseStyle } from '../../hooks/usePulseStyle';
 import { formatDuration } from '../../i18n/dates';
 import { finishRecording, useRecordingStore } from '../../services/chat/voiceRecording';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Waveform } from './Waveform';
+
+const DOT_KEYFRAMES = { to: { opacity: 0.3 } };
 
 /** Covers the text field while a recording is active. */
 export function RecordingBar({ isHeld }: { isHeld: boolean }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const recording = useRecordingStore((state) => state.recording);
-  const pulse = usePulse(true);
-  const dotStyle = useAnimatedStyle(() => ({ opacity: 1 - pulse.get() * 0.7 }));
+  const dotStyle = usePulseStyle(DOT_KEYFRAMES);
   if (!recording) return null;
   const recentLevels = recording.levels
     .slice(-WAVEFORM_SAMPLE_COUNT)

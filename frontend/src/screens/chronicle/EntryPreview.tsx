@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinMemberText, MOOD_NAMES } from '@saanjh/contracts/journal/entries';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/artwork/Icon';
@@ -21,7 +21,7 @@ interface EntryPreviewProps {
   query?: string;
 }
 
-export function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNode {
+export const EntryPreview = memo(function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNode {
   const theme = useTheme();
   const { tw, isLargeText } = theme;
   const { t } = useTranslation();
@@ -70,4 +70,4 @@ export function EntryPreview({ entry, query = '' }: EntryPreviewProps): ReactNod
       />
     </Touchable>
   );
-}
+});

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { Skeleton, SkeletonShape } from '../../components/states/Skeleton';
 import { syncJournalInBackground, useJournalSyncStore } from '../../services/journal/journalSync';
+import { useDeferredStore } from '../../store/deferredStore';
 import { useTheme } from '../../theme/ThemeProvider';
 
 function CardsSkeleton(): ReactNode {
@@ -31,7 +32,7 @@ interface JournalBoundaryProps {
 
 /** Shows `children` once the phone has a copy of the journal, so that a failed first sync never looks empty. */
 export function JournalBoundary({ children, waitsForSync }: JournalBoundaryProps): ReactNode {
-  const { copy, isLoaded, isFetching, error } = useJournalSyncStore();
+  const { copy, isLoaded, isFetching, error } = useDeferredStore(useJournalSyncStore);
   if (!isLoaded) return <CardsSkeleton />;
   const isWaiting = waitsForSync && (isFetching || error !== null);
   if (copy.changeNumber !== null && !isWaiting) return children;

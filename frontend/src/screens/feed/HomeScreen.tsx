@@ -40,11 +40,9 @@ function FeedHeader(): ReactNode {
   );
 }
 
-export function HomeScreen(): ReactNode {
-  const { tw } = useTheme();
+function HomeFeed(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useAccount();
   const feed = useHomeFeedQuery();
   const listRef = useFeedRefresh(feed);
   const hasBanner = useNotificationReminder().isDue;
@@ -59,6 +57,34 @@ export function HomeScreen(): ReactNode {
   }, [feed.isRefetching]);
 
   return (
+    <PostList
+      ref={listRef}
+      testID="home-feed"
+      query={feed}
+      ListHeaderComponent={FeedHeader}
+      emptyState={
+        <EmptyState
+          isCompact={hasBanner}
+          icon={Users}
+          title={t('posts.home.emptyTitle')}
+          message={t('posts.home.emptyMessage')}
+          action={{
+            label: t('posts.home.explore'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+          }}
+        />
+      }
+    />
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+
+  return (
     <Screen>
       <TabHeader title={t('common.appName')}>
         <ActivityBell />
@@ -71,24 +97,7 @@ export function HomeScreen(): ReactNode {
         </Touchable>
       </TabHeader>
       <OfflineNotice />
-      <PostList
-        ref={listRef}
-        testID="home-feed"
-        query={feed}
-        ListHeaderComponent={FeedHeader}
-        emptyState={
-          <EmptyState
-            isCompact={hasBanner}
-            icon={Users}
-            title={t('posts.home.emptyTitle')}
-            message={t('posts.home.emptyMessage')}
-            action={{
-              label: t('posts.home.explore'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
-            }}
-          />
-        }
-      />
+      <HomeFeed />
       <ComposeButton />
     </Screen>
   );

@@ -81,7 +81,7 @@ function StoryAttempt(options: NewStoryOptions): ReactNode {
   }
 
   return (
-    <Screen>
+    <>
       <ScreenHeader title={t('studio.title')}>
         {text !== '' && !isWriting && (
           <IconButton icon={Ellipsis} label={t('common.moreOptions')} onPress={showOptions} />
@@ -97,18 +97,20 @@ function StoryAttempt(options: NewStoryOptions): ReactNode {
           </StoryActionBar>
         </>
       )}
-    </Screen>
+    </>
   );
 }
 
 export function NewStoryScreen({ route }: ScreenProps<'NewStory'>): ReactNode {
   const [storyId, setStoryId] = useState(createId);
   return (
-    <StoryAttempt
-      key={storyId}
-      storyId={storyId}
-      prompt={route.params.prompt}
-      onRestart={() => setStoryId(createId())}
-    />
+    <Screen>
+      <StoryAttempt
+        key={storyId}
+        storyId={storyId}
+        prompt={route.params.prompt}
+        onRestart={() => setStoryId(createId())}
+      />
+    </Screen>
   );
 }

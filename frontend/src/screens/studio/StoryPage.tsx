@@ -1,4 +1,4 @@
-import type { NewStory } from '@saanjh/contracts/studio/stories';
+import type { NewStory, StoryPrompt } from '@saanjh/contracts/studio/stories';
 import { parseStoryText } from '@saanjh/contracts/studio/storyText';
 import Flower from 'lucide-react-native/icons/flower';
 import { memo, type ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { Text } from '../../components/text/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { StoryArtwork } from './StoryArtwork';
 
-// Memoised, so that a new token renders only the last paragraph.
+// The parts of the page are memoised, so that a new token renders only the last paragraph.
 const Paragraph = memo(function Paragraph({ text }: { text: string }): ReactNode {
   return <MemberText selectable variant="reading" text={text} />;
 });
@@ -31,7 +31,7 @@ function Divider(): ReactNode {
   );
 }
 
-function WritingIndicator(): ReactNode {
+const WritingIndicator = memo(function WritingIndicator(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
@@ -49,7 +49,34 @@ function WritingIndicator(): ReactNode {
       </Skeleton>
     </View>
   );
-}
+});
+
+const StoryHeading = memo(function StoryHeading({
+  tradition,
+  title,
+}: Pick<StoryPrompt, 'tradition'> & { title: string }): ReactNode {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={tw`aspect-video w-full overflow-hidden rounded-card`}>
+        <StoryArtwork sceneName={tradition} />
+        <MediaLabel label={t('studio.story.label')} style={tw`bottom-2.5 start-2.5`} />
+      </View>
+      <View style={tw`gap-1.5 px-2`}>
+        <Text variant="secondary" weight="semibold" color="primary" align="center" maxScale={1.4}>
+          {t(`studio.traditions.${tradition ?? 'custom'}`)}
+        </Text>
+        {title !== '' && (
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+        )}
+      </View>
+      <Divider />
+    </>
+  );
+});
 
 interface StoryPageProps extends NewStory {
   isWriting?: boolean;
@@ -59,25 +86,10 @@ interface StoryPageProps extends NewStory {
 
 export function StoryPage({ prompt, text, isWriting, errorNotice }: StoryPageProps): ReactNode {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const { title, paragraphs } = parseStoryText(text);
   return (
     <ScrollContent contentContainerStyle={tw`gap-5`}>
-      <View style={tw`aspect-video w-full overflow-hidden rounded-card`}>
-        <StoryArtwork sceneName={prompt.tradition} />
-        <MediaLabel label={t('studio.story.label')} style={tw`bottom-2.5 start-2.5`} />
-      </View>
-      <View style={tw`gap-1.5 px-2`}>
-        <Text variant="secondary" weight="semibold" color="primary" align="center" maxScale={1.4}>
-          {t(`studio.traditions.${prompt.tradition ?? 'custom'}`)}
-        </Text>
-        {title !== '' && (
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
-        )}
-      </View>
-      <Divider />
+      <StoryHeading tradition={prompt.tradition} title={title} />
       <View style={tw`gap-4 px-2`}>
         {paragraphs.map((paragraph, index) => (
           <Paragraph key={index} text={paragraph} />

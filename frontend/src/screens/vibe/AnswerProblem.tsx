@@ -12,6 +12,7 @@ import { InlineNotice } from '../../components/states/InlineNotice';
 import { getErrorCodeMessage } from '../../i18n/errorMessages';
 import type { AnsweredTurn } from '../../services/vibe/turns';
 import { editUnsentQuestion } from '../../services/vibe/unsentQuestions';
+import { getProblemKind } from './problemKinds';
 
 interface AnswerProblemProps {
   turn: AnsweredTurn;
@@ -23,48 +24,40 @@ export function AnswerProblem({ turn, onRetry }: AnswerProblemProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { answer, sendErrorCode } = turn;
+  const kind = getProblemKind(turn);
   const retryButton = onRetry && answer.state !== 'streaming' && (
     <Button isCompact variant="outlined" label={t('common.retry')} onPress={onRetry} />
   );
 
-  if (sendErrorCode) {
-    return (
-      <InlineNotice
-        icon={sendErrorCode === 'offline' ? WifiOff : undefined}
-        message={getErrorCodeMessage(sendErrorCode)}
-      >
-        {onRetry && (
-          <Button
-            isCompact
-            variant="plain"
-            label={t('common.edit')}
-            onPress={() => editUnsentQuestion(turn)}
-          />
-        )}
-        {retryButton}
-      </InlineNotice>
-    );
-  }
-  if (answer.state === 'failed') {
-    return (
-      <InlineNotice message={getErrorCodeMessage(answer.errorCode ?? 'internal_error')}>
-        {retryButton}
-      </InlineNotice>
-    );
-  }
-  if (answer.state === 'blocked')
-    return <InlineNotice tone="warning" icon={ShieldAlert} message={t('common.aiBlocked')} />;
-  if (answer.citations.some(({ supportStatus }) => supportStatus === 'unsupported')) {
-    return <InlineNotice tone="warning" icon={TriangleAlert} message={t('vibe.answer.hasUnsupported')} />;
-  }
-
-  switch (answer.notice) {
+  switch (kind) {
+    case 'unsent':
+    case 'failed':
+      return (
+        <InlineNotice
+          icon={sendErrorCode === 'offline' ? WifiOff : undefined}
+          message={getErrorCodeMessage(sendErrorCode ?? answer.errorCode ?? 'internal_error')}
+        >
+          {kind === 'unsent' && onRetry && (
+            <Button
+              isCompact
+              variant="plain"
+              label={t('common.edit')}
+              onPress={() => editUnsentQuestion(turn)}
+            />
+          )}
+          {retryButton}
+        </InlineNotice>
+      );
+    case 'blocked':
+      return <InlineNotice tone="warning" icon={ShieldAlert} message={t('common.aiBlocked')} />;
+    case 'unsupported_citation':
+      return <InlineNotice tone="warning" icon={TriangleAlert} message={t('vibe.answer.hasUnsupported')} />;
     case 'nothing_found':
       return <InlineNotice tone="warning" icon={SearchX} message={t('vibe.notices.nothing_found')} />;
     case 'search_unavailable':
     case 'pages_unreadable':
       return (
-        <InlineNotice tone="warning" icon={CloudOff} message={t(`vibe.notices.${answer.notice}`)}>
+        <InlineNotice tone="warning" icon={CloudOff} message={t(`vibe.notices.${kind}`)}>
           {retryButton}
         </InlineNotice>
       );

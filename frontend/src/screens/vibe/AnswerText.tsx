@@ -2,6 +2,7 @@ import type { VibeAnswer } from '@saanjh/contracts/vibe/messages';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Markdown } from '../../components/markdown/Markdown';
 import type { CitationSpan } from '../../services/markdown/markdownTypes';
+import { useAnswerContent } from '../../services/vibe/liveTurns';
 import { findCitation } from '../../services/vibe/sources';
 import { isTextPartial } from '../../services/vibe/turns';
 import { AnswerSourcesContext } from './sources/answerSourcesContext';
@@ -12,6 +13,7 @@ import { SourceImageList } from './sources/SourceImageList';
 /** An answer's markdown, with its citation markers, image lists and citation sheet. */
 export function AnswerText({ answer }: { answer: VibeAnswer }): ReactNode {
   const { sources, images, citations } = answer;
+  const content = useAnswerContent(answer);
   const [selectedCitation, setSelectedCitation] = useState<CitationSpan | null>(null);
   const references = useMemo(() => ({ sources, images }), [sources, images]);
   const answerSources = useMemo(
@@ -24,7 +26,7 @@ export function AnswerText({ answer }: { answer: VibeAnswer }): ReactNode {
     <AnswerSourcesContext value={answerSources}>
       <Markdown
         hasCards
-        text={answer.content}
+        text={content}
         isPartial={isTextPartial(answer)}
         references={references}
         CitationComponent={CitationButton}

@@ -21,6 +21,7 @@ import { AnswerProblem } from './AnswerProblem';
 import { AnswerStatus } from './AnswerStatus';
 import { AnswerText } from './AnswerText';
 import { AnswerToolbar } from './AnswerToolbar';
+import { hasRetryableProblem } from './problemKinds';
 import { SourceChips } from './sources/SourceChips';
 
 interface AnswerViewProps {
@@ -106,7 +107,9 @@ export function AnswerView({ turn, canRetry }: AnswerViewProps): ReactNode {
         <AnswerProblem turn={turn} onRetry={onRetry} />
         {answer.savedMemories.length > 0 && <SavedMemoriesLink memories={answer.savedMemories} />}
       </View>
-      {hasToolbar && !answer.action && <AnswerToolbar answer={answer} onRetry={onRetry} />}
+      {hasToolbar && !answer.action && (
+        <AnswerToolbar answer={answer} onRetry={hasRetryableProblem(turn) ? undefined : onRetry} />
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssistantIndicator } from '../../components/artwork/AssistantIndicator';
@@ -61,7 +61,7 @@ function StarterCard({ name, onPress }: { name: keyof typeof STARTER_ICONS; onPr
 }
 
 /** What a new thread shows: what Vibe can do, and questions to ask with one tap. */
-export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNode {
+export const Greeting = memo(function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -106,4 +106,4 @@ export function Greeting({ onStartTyping }: { onStartTyping(): void }): ReactNod
       </HorizontalList>
     </ScrollContent>
   );
-}
+});

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/controls/IconButton';
 import { ImageSheet } from '../../components/images/ImageSheet';
 
 /** Opens the image sheet. Use starts a post with the result. */
-export function VibeImageButton(): ReactNode {
+export const VibeImageButton = memo(function VibeImageButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -27,4 +27,4 @@ export function VibeImageButton(): ReactNode {
       />
     </>
   );
-}
+});

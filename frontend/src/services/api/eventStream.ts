@@ -4,11 +4,10 @@ import { getPlatform } from '../../platform/platformServices';
 import { isOnline, subscribeToOnlineChange } from '../../store/deviceStatus';
 import { runWithAccessToken } from './credentials';
 import { createResponseError, RequestError } from './requestError';
+import { flushStreamUpdates, queueStreamUpdate } from './streamUpdates';
 
 // The server sends a keep-alive comment every 10 seconds.
 const IDLE_TIMEOUT_MS = 30_000;
-// Tokens that arrive within this interval share one render, which limits the render rate for a fast model.
-const PARSE_INTERVAL_MS = 100;
 
 export interface EventStreamRequest<Event> {
   url: string;
@@ -39,14 +38,13 @@ function sendStreamRequest<Event>(
     });
     const unsubscribeFromNetwork = subscribeToOnlineChange(() => endStream(new RequestError('offline')));
     let idleTimer: ReturnType<typeof setTimeout> | undefined;
-    let parseTimer: ReturnType<typeof setTimeout> | undefined;
-    let parsedLength = 0;
+    let queuedLength = 0;
 
     function endStream(error?: RequestError): void {
       clearTimeout(idleTimer);
-      clearTimeout(parseTimer);
       unsubscribeFromNetwork();
       request.abort();
+      flushStreamUpdates();
       if (error) reject(error);
       else resolve();
     }
@@ -56,11 +54,11 @@ function sendStreamRequest<Event>(
       idleTimer = setTimeout(() => endStream(new RequestError('timeout')), IDLE_TIMEOUT_MS);
     }
 
-    function parseNewText(): void {
-      parseTimer = undefined;
-      const newText = request.responseText.slice(parsedLength);
-      parsedLength += newText.length;
-      parser.feed(newText);
+    // The text is read now, because `responseText` is empty once the connection has failed.
+    function queueNewText(): void {
+      const newText = request.responseText.slice(queuedLength);
+      queuedLength += newText.length;
+      queueStreamUpdate(() => parser.feed(newText));
     }
 
     request.open('POST', getPlatform().apiUrl + url);
@@ -68,12 +66,12 @@ function sendStreamRequest<Event>(
     request.setRequestHeader('Content-Type', 'application/json');
     request.onprogress = () => {
       restartIdleTimer();
-      parseTimer ??= setTimeout(parseNewText, PARSE_INTERVAL_MS);
+      queueNewText();
     };
     request.onerror = () => endStream(new RequestError('unreachable'));
     request.onload = () => {
       if (request.status !== 200) return endStream(createStreamError(request));
-      parseNewText();
+      queueNewText();
       endStream();
     };
     signal?.addEventListener('abort', () => endStream());

@@ -1,5 +1,6 @@
 import { createPageSchema, type Page } from '@saanjh/contracts/common';
 import {
+  replaceEqualDeep,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -15,7 +16,7 @@ import { queryClient } from './queryClient';
 export type PagedData<Item> = InfiniteData<Page<Item>>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
 
-interface PagedQueryOptions<Item> {
+export interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   url: string;
   params?: Record<string, string | number | undefined>;
@@ -66,4 +67,17 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
 
 export function getPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Keeps the identity of each unchanged item. The default compares by index, so a prepended item replaces them all. */
+export function shareItemsById<Item extends { id: string }>(
+  previousData: PagedData<Item> | undefined,
+  data: PagedData<Item>,
+): PagedData<Item> {
+  const previousItemsById = new Map(getPagedItems(previousData).map((item) => [item.id, item]));
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => replaceEqualDeep(previousItemsById.get(item.id), item)),
+  }));
+  return { ...data, pages };
 }

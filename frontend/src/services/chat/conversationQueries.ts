@@ -5,7 +5,7 @@ import {
   type Conversation,
   type ConversationMember,
 } from '@saanjh/contracts/chat/conversations';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '../api/apiClient';
 import {
   createPagedQueryOptions,
@@ -13,27 +13,28 @@ import {
   usePagedQuery,
   type PagedData,
   type PagedQuery,
+  type PagedQueryOptions,
 } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { CHAT_KEYS } from './chatKeys';
 
-function createListQuery(query: string) {
-  return createPagedQueryOptions({
+function getListOptions(query: string): PagedQueryOptions<Conversation> {
+  return {
     queryKey: CHAT_KEYS.list(query),
     url: '/conversations',
     params: { query },
     itemSchema: conversationSchema,
     staleTime: 0,
     meta: { isPersisted: query === '' },
-  });
+  };
 }
 
 export function useConversationsQuery(query: string): PagedQuery<Conversation> {
-  return useInfiniteQuery(createListQuery(query));
+  return usePagedQuery(getListOptions(query));
 }
 
 export async function fetchConversations(): Promise<Conversation[]> {
-  return getPagedItems(await queryClient.fetchInfiniteQuery(createListQuery('')));
+  return getPagedItems(await queryClient.fetchInfiniteQuery(createPagedQueryOptions(getListOptions(''))));
 }
 
 /** The conversations in the phone's copy of the list. */

@@ -167,6 +167,28 @@ describe('a growing text', { timeout: 60_000 }, () => {
     });
   });
 
+  it('parses each prefix as a new parser would', () => {
+    const multiParagraphBlock = fc.constantFrom(
+      '```\nrain\n\ntoday\n```',
+      '1. rain\n\n1. today [1]',
+      '- rain\n\n  today',
+      '<pre>rain\n\ntoday</pre>',
+      '    rain\n\n    today',
+      '![Hill](image:1)\n\n![River](image:2)',
+    );
+
+    fc.assert(
+      fc.property(joinParts(fc.oneof(block, multiParagraphBlock), '\n\n'), (markdown) => {
+        const expectedResults = markdown
+          .split('')
+          .map((_, index) => createMarkdownParser(REFERENCES)(markdown.slice(0, index + 1), true));
+
+        expect(parseEveryPrefix(markdown).slice(0, -1)).toEqual(expectedResults);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   it('replaces no block before the last one', () => {
     assertForEveryDocument((markdown) => {
       parseEveryPrefix(markdown).forEach((blocks, index, results) => {

@@ -1,106 +1,66 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { Lexer, type MarkedToken, type Token } from 'marked';
-import type { Block, MarkdownImage, MarkdownReferences } from './markdownTypes';
-import { closeInlineSyntax, removeAmbiguousEnding } from './partialMarkdown';
-import { insertCitationPlaceholders, parseSpans, restoreCitationMarkers } from './spans';
+import type { Token } from 'marked';
+import { convertToBlocks, lexBlocks } from './blocks';
+import type { Block, MarkdownReferences } from './markdownTypes';
+import { closeInlineSyntax, getStablePrefix, removeAmbiguousEnding } from './partialMarkdown';
+import { insertCitationPlaceholders, parseInlineContent, type InlineContent } from './spans';
 
 const NO_REFERENCES: MarkdownReferences = { sources: [], images: [] };
+const EMPTY_PREFIX = { markdown: '', blockCount: 0 };
 
 /** `isPartial` means that `markdown` was cut at an arbitrary character, as a stream or Stop cuts it. */
 export type MarkdownParser = (markdown: string, isPartial: boolean) => Block[];
 
-/** Finds the blocks only. Inline parsing, which costs most of the time, is left to `parseSpans`. */
-function lexBlocks(markdown: string): Token[] {
-  return new Lexer().blockTokens(markdown.replace(/\r\n?/g, '\n')).filter(({ type }) => type !== 'space');
-}
-
-function convertTokens(tokens: Token[], images: MarkdownImage[]): Block[] {
-  return (tokens as MarkedToken[]).flatMap((token) => convertToken(token, images) ?? []);
-}
-
-function convertToken(token: MarkedToken, images: MarkdownImage[]): Block | null {
-  switch (token.type) {
-    case 'heading':
-      return { type: 'heading', level: token.depth, spans: parseSpans(token.text, images) };
-    case 'paragraph':
-    case 'text':
-    case 'html': {
-      const spans = parseSpans(token.text, images);
-      return spans.length > 0 ? { type: 'paragraph', spans } : null;
-    }
-    case 'list': {
-      const items = token.items
-        .map((item) => convertTokens(item.tokens, images))
-        .filter((item) => item.length > 0);
-      return items.length > 0
-        ? { type: 'list', firstNumber: token.ordered ? Number(token.start) : null, items }
-        : null;
-    }
-    case 'blockquote':
-      return { type: 'quote', blocks: convertTokens(token.tokens, images) };
-    case 'code':
-      return { type: 'code', text: restoreCitationMarkers(token.text) };
-    case 'table': {
-      const rows = [token.header, ...token.rows].map((row) =>
-        row.map((cell) => parseSpans(cell.text, images)),
-      );
-      return { type: 'table', rows };
-    }
-    case 'hr':
-      return { type: 'rule' };
-    default:
-      return null;
-  }
-}
-
-/** The images of a block, at any depth, follow it as one image list. */
-function convertTopLevelTokens(tokens: Token[], references: MarkdownReferences): Block[] {
-  const writtenImages: MarkdownImage[] = [];
-  const blocks = convertTokens(tokens, writtenImages);
-  const images = writtenImages.filter((image) =>
-    references.images.some(({ reference }) => reference === image.reference),
-  );
-  return images.length > 0 ? [...blocks, { type: 'images', images }] : blocks;
-}
-
-function mergeImageLists(blocks: Block[]): Block[] {
-  const mergedBlocks: Block[] = [];
-  for (const block of blocks) {
-    const previousBlock = mergedBlocks.at(-1);
-    if (block.type === 'images' && previousBlock?.type === 'images') {
-      mergedBlocks.splice(-1, 1, { type: 'images', images: [...previousBlock.images, ...block.images] });
-    } else {
-      mergedBlocks.push(block);
-    }
-  }
-  return mergedBlocks;
+function closeLastToken(tokens: Token[]): Token[] {
+  const lastToken = tokens.at(-1);
+  if (!lastToken) return tokens;
+  return [...tokens.slice(0, -1), ...lexBlocks(closeInlineSyntax(lastToken.raw, lastToken.type))];
 }
 
 /**
- * Creates a parser for one growing text. A block that has not changed since the previous call is neither parsed
- * again nor replaced, so a memoized component skips it.
+ * Creates a parser for one growing text. A partial text is parsed only after its stable prefix, and a complete text
+ * in one pass. A block that has not changed since the previous call keeps its identity, so a memoized component skips it.
  */
 export function createMarkdownParser(references = NO_REFERENCES): MarkdownParser {
-  const blocksBySource = new Map<string, Block[]>();
-  let currentBlocks: Block[] = [];
+  const inlineCache = new Map<string, InlineContent>();
+  let stablePrefix = EMPTY_PREFIX;
+  let blocks: Block[] = [];
 
-  function convertClosedBlock(token: Token): Block[] {
-    const blocks = blocksBySource.get(token.raw) ?? convertTopLevelTokens([token], references);
-    blocksBySource.set(token.raw, blocks);
-    return blocks;
+  function parseInline(inlineMarkdown: string): InlineContent {
+    const content = inlineCache.get(inlineMarkdown) ?? parseInlineContent(inlineMarkdown, references.images);
+    inlineCache.set(inlineMarkdown, content);
+    return content;
   }
 
-  function convertOpenBlock({ raw, type }: Token): Block[] {
-    return convertTopLevelTokens(lexBlocks(closeInlineSyntax(raw, type)), references);
+  /** `suffix` starts at the end of `stablePrefix`. */
+  function parseSuffix(suffix: string, isPartial: boolean): Block[] {
+    const tokens = lexBlocks(
+      insertCitationPlaceholders(suffix, stablePrefix.markdown.length, references.sources),
+    );
+    return convertToBlocks(isPartial ? closeLastToken(tokens) : tokens, parseInline);
+  }
+
+  function extendStablePrefix(suffix: string): void {
+    const stableMarkdown = getStablePrefix(suffix);
+    const stableBlocks = parseSuffix(stableMarkdown, false);
+    // An image that follows would join this list.
+    if (stableBlocks.at(-1)?.type === 'images') return;
+    stablePrefix = {
+      markdown: stablePrefix.markdown + stableMarkdown,
+      blockCount: stablePrefix.blockCount + stableBlocks.length,
+    };
   }
 
   return (markdown, isPartial) => {
-    const visibleMarkdown = isPartial ? removeAmbiguousEnding(markdown) : markdown;
-    const tokens = lexBlocks(insertCitationPlaceholders(visibleMarkdown, references.sources));
-    const blocks = tokens.flatMap((token) =>
-      isPartial && token === tokens.at(-1) ? convertOpenBlock(token) : convertClosedBlock(token),
-    );
-    currentBlocks = replaceEqualDeep(currentBlocks, mergeImageLists(blocks));
-    return currentBlocks;
+    if (!isPartial || !markdown.startsWith(stablePrefix.markdown)) stablePrefix = EMPTY_PREFIX;
+    const suffix = markdown.slice(stablePrefix.markdown.length);
+    const visibleSuffix = isPartial ? removeAmbiguousEnding(suffix) : suffix;
+    blocks = [
+      ...blocks.slice(0, stablePrefix.blockCount),
+      ...replaceEqualDeep(blocks.slice(stablePrefix.blockCount), parseSuffix(visibleSuffix, isPartial)),
+    ];
+    if (isPartial) extendStablePrefix(visibleSuffix);
+    else inlineCache.clear();
+    return blocks;
   };
 }

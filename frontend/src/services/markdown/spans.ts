@@ -18,7 +18,12 @@ const ENTITIES: Record<string, string> = {
   '&nbsp;': '\u00A0',
 };
 
-export function insertCitationPlaceholders(markdown: string, sources: MarkdownReferences['sources']): string {
+/** `startOffset` is the index of `markdown` in the whole text. */
+export function insertCitationPlaceholders(
+  markdown: string,
+  startOffset: number,
+  sources: MarkdownReferences['sources'],
+): string {
   const hasSource = (sourceIndex: number): boolean => sources.some(({ index }) => index === sourceIndex);
 
   return replaceCitationMarkers(
@@ -26,7 +31,7 @@ export function insertCitationPlaceholders(markdown: string, sources: MarkdownRe
     ({ start, end, sourceIndexes }) =>
       sourceIndexes.some(hasSource)
         ? sourceIndexes
-            .map((index) => (hasSource(index) ? `{\uE000${start},${index}}` : `[${index}]`))
+            .map((index) => (hasSource(index) ? `{\uE000${startOffset + start},${index}}` : `[${index}]`))
             .join('')
         : markdown.slice(start, end),
   );
@@ -67,8 +72,18 @@ function trimSpans(spans: Span[]): Span[] {
     });
 }
 
-/** Parses inline markdown, and appends its images to `images`. A link keeps its label and loses its URL. */
-export function parseSpans(markdown: string, images: MarkdownImage[]): Span[] {
+export interface InlineContent {
+  spans: Span[];
+  images: MarkdownImage[];
+}
+
+/** Parses the markdown inside one paragraph, heading or table cell. A link keeps its label and loses its URL. */
+export function parseInlineContent(
+  markdown: string,
+  allowedImages: MarkdownReferences['images'],
+): InlineContent {
+  const images: MarkdownImage[] = [];
+
   function convertTokens(tokens: Token[], style: SpanStyle): Span[] {
     return (tokens as MarkedToken[]).flatMap((token) => convertToken(token, style));
   }
@@ -86,7 +101,8 @@ export function parseSpans(markdown: string, images: MarkdownImage[]): Span[] {
       case 'codespan':
         return [{ type: 'text', text: restoreCitationMarkers(token.text), ...style, isCode: true }];
       case 'image':
-        images.push({ reference: token.href, caption: restoreCitationMarkers(token.text) });
+        if (allowedImages.some(({ reference }) => reference === token.href))
+          images.push({ reference: token.href, caption: restoreCitationMarkers(token.text) });
         return [];
       case 'br':
         return [{ type: 'text', text: '\n' }];
@@ -103,5 +119,5 @@ export function parseSpans(markdown: string, images: MarkdownImage[]): Span[] {
     }
   }
 
-  return trimSpans(convertTokens(Lexer.lexInline(markdown), {}));
+  return { spans: trimSpans(convertTokens(Lexer.lexInline(markdown), {})), images };
 }

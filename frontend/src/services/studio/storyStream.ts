@@ -1,6 +1,6 @@
 import type { StoryPrompt } from '@saanjh/contracts/studio/stories';
 import { textStreamEventSchema } from '@saanjh/contracts/textStream';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { readEventStream } from '../api/eventStream';
 import { getErrorCode, type AppErrorCode } from '../api/requestError';
 
@@ -43,10 +43,12 @@ export function useStoryStream(prompt: StoryPrompt): StoryStream {
   useEffect(() => {
     const controller = new AbortController();
     controllerRef.current = controller;
-    void streamStory(prompt, controller.signal, (token) => setText((previousText) => previousText + token))
+    void streamStory(prompt, controller.signal, (token) =>
+      startTransition(() => setText((previousText) => previousText + token)),
+    )
       .catch(getErrorCode)
       .then((errorCode) => {
-        if (controllerRef.current === controller) setOutcome({ errorCode });
+        if (controllerRef.current === controller) startTransition(() => setOutcome({ errorCode }));
       });
     return () => controller.abort();
   }, [prompt]);

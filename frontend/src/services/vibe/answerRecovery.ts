@@ -4,6 +4,7 @@ import { applyStreamEvent, type VibeStreamEvent } from '@saanjh/contracts/vibe/s
 import type { Unsubscribe } from '../../platform/device';
 import { callApi } from '../api/apiClient';
 import { getErrorCode } from '../api/requestError';
+import { queueStreamUpdate } from '../api/streamUpdates';
 import { reportUnexpectedError } from '../errorReports';
 import { subscribeToServerEvent } from '../realtime/serverEvents';
 import { combineSubscriptions } from '../subscriptions';
@@ -89,7 +90,9 @@ export function startAnswerRecovery(): Unsubscribe {
 
   return combineSubscriptions([
     () => clearInterval(pollTimer),
-    subscribeToServerEvent('vibe.token', (event) => applyLiveEvent(event, { event: 'token', data: event })),
+    subscribeToServerEvent('vibe.token', (event) =>
+      queueStreamUpdate(() => applyLiveEvent(event, { event: 'token', data: event })),
+    ),
     subscribeToServerEvent('vibe.done', (event) =>
       getLiveTurn(event) ? fetchStoredAnswer(event) : refreshMessages(event.threadId),
     ),

@@ -1,10 +1,11 @@
 import type { VibeAnswer } from '@saanjh/contracts/vibe/messages';
-import type { VibeStreamEvent } from '@saanjh/contracts/vibe/stream';
+import type { Token, VibeStreamEvent } from '@saanjh/contracts/vibe/stream';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { installTestPlatform } from '../../../dev/testing/testPlatform';
 import { callApi } from '../api/apiClient';
 import { readEventStream } from '../api/eventStream';
 import { RequestError } from '../api/requestError';
+import { flushStreamUpdates } from '../api/streamUpdates';
 import { dispatchServerEvent } from '../realtime/serverEvents';
 import { startAnswerRecovery } from './answerRecovery';
 import { startNewThread } from './currentThread';
@@ -19,6 +20,11 @@ let lastTurn: LiveTurn;
 
 function sendOverResponse(event: VibeStreamEvent): void {
   vi.mocked(readEventStream).mock.lastCall?.[0].onEvent(event);
+}
+
+function sendOverSocket(address: AnswerAddress, token: Token): void {
+  dispatchServerEvent({ type: 'vibe.token', ...address, ...token });
+  flushStreamUpdates();
 }
 
 async function dropResponse(): Promise<void> {
@@ -56,7 +62,7 @@ describe('an answer in progress', () => {
   it('holds a token once when both the response and the socket deliver it', () => {
     const address = startAnswer('Rain');
 
-    dispatchServerEvent({ type: 'vibe.token', ...address, text: 'Rain', offset: 0 });
+    sendOverSocket(address, { text: 'Rain', offset: 0 });
 
     expect(lastTurn.answer.content).toBe('Rain');
   });
@@ -65,7 +71,7 @@ describe('an answer in progress', () => {
     const address = startAnswer('Rain');
     await dropResponse();
 
-    dispatchServerEvent({ type: 'vibe.token', ...address, text: ' today', offset: 4 });
+    sendOverSocket(address, { text: ' today', offset: 4 });
 
     expect(lastTurn.answer).toMatchObject({ state: 'streaming', content: 'Rain today' });
   });

@@ -2,14 +2,14 @@ import type { VibeMessage } from '@saanjh/contracts/vibe/messages';
 import { useEffect, useMemo } from 'react';
 import { getPagedItems, type PagedQuery } from '../api/pagedQuery';
 import { followStoredTurn } from './answerRecovery';
-import { useLiveTurns } from './liveTurns';
+import { useLiveTurn } from './liveTurns';
 import { groupIntoTurns, removeSupersededMessages, type Turn } from './turns';
 import { useMessagesQuery } from './vibeQueries';
 
 /** The stored turns of a thread, oldest first, followed by its live turn. */
 export function useThreadTurns(threadId: string): { turns: Turn[]; query: PagedQuery<VibeMessage> } {
   const query = useMessagesQuery(threadId);
-  const liveTurn = useLiveTurns((turns) => turns[threadId]);
+  const liveTurn = useLiveTurn(threadId);
   const messages = useMemo(() => getPagedItems(query.data), [query.data]);
 
   useEffect(() => {

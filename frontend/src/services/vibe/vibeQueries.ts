@@ -5,7 +5,13 @@ import { vibeThreadSchema, type VibeThread } from '@saanjh/contracts/vibe/thread
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { callApi } from '../api/apiClient';
 import { updateCachedItems } from '../api/cacheUpdates';
-import { getPagedItems, usePagedQuery, type PagedData, type PagedQuery } from '../api/pagedQuery';
+import {
+  getPagedItems,
+  shareItemsById,
+  usePagedQuery,
+  type PagedData,
+  type PagedQuery,
+} from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { getErrorCode } from '../api/requestError';
 import { removeSupersededMessages, type AnsweredTurn } from './turns';
@@ -42,6 +48,8 @@ export function useMessagesQuery(threadId: string): PagedQuery<VibeMessage> {
       ).catch((error: unknown) => (getErrorCode(error) === 'not_found' ? EMPTY_PAGE : Promise.reject(error))),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    structuralSharing: (previousData, data) =>
+      shareItemsById(previousData as PagedData<VibeMessage> | undefined, data as PagedData<VibeMessage>),
     meta: { isPersisted: true },
   });
 }

@@ -10,6 +10,8 @@ import { subscribeToStop } from '../threads/threadEvents';
 import type { SendEvent } from './turn';
 
 const CHECKPOINT_INTERVAL_MS = 2 * SECOND_MS;
+// The phone that asked reads the response, so its socket's copy of each token would only wake it a second time.
+const SOCKET_TOKEN_INTERVAL_MS = 250;
 
 /** Forwards the pipeline's events to the response, to the member's sockets and to the database. */
 export interface AnswerWriter {
@@ -28,9 +30,16 @@ export function startAnswerWriter(
   const { id: answerId, threadId } = emptyAnswer;
   const controller = new AbortController();
   let answer = emptyAnswer;
+  let publishedLength = 0;
 
   function publishToken(token: Token): void {
     sendToUsers(context.eventBus, [userId], { type: 'vibe.token', threadId, answerId, ...token });
+  }
+
+  function publishNewText(): void {
+    const text = answer.content.slice(publishedLength);
+    if (text) publishToken({ text, offset: publishedLength });
+    publishedLength = answer.content.length;
   }
 
   async function saveCheckpoint(): Promise<void> {
@@ -45,6 +54,7 @@ export function startAnswerWriter(
     () => context.backgroundTasks.startTask('save_vibe_checkpoint', saveCheckpoint),
     CHECKPOINT_INTERVAL_MS,
   );
+  const tokenTimer = setInterval(publishNewText, SOCKET_TOKEN_INTERVAL_MS);
   const unsubscribe = subscribeToStop(context, userId, (targetId) => {
     if (targetId === answerId || targetId === threadId) controller.abort();
   });
@@ -61,11 +71,12 @@ export function startAnswerWriter(
         return;
       }
       sendToResponse(event);
-      if (event.event === 'token') publishToken(event.data);
     },
     async finishAnswer() {
       clearInterval(checkpointTimer);
+      clearInterval(tokenTimer);
       unsubscribe();
+      publishNewText();
       if (answer.state === 'streaming')
         answer = { ...answer, state: controller.signal.aborted ? 'stopped' : 'complete' };
       await runInUserScope(context, userId, async (scope) => {

@@ -21,6 +21,7 @@ import { deleteEntry } from '../../../services/journal/journalActions';
 import { useJournalStore } from '../../../services/journal/journalStore';
 import { createEmptyEntry, type LocalEntry } from '../../../services/journal/journalWrite';
 import { useToday } from '../../../services/journal/localDates';
+import { useDeferredStore } from '../../../store/deferredStore';
 import { askConfirmation, showMenu } from '../../../store/dialogs';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { JournalBoundary } from '../JournalBoundary';
@@ -68,12 +69,12 @@ export function EntryScreen({ route, navigation }: ScreenProps<'JournalEntry'>):
   // Fixed when the screen opens, so that the composer stays through midnight.
   const [openingDate] = useState(useToday());
   const isCheckIn = localDate >= openingDate;
-  const storedEntry = useJournalStore((journal) => journal.entriesByDate.get(localDate));
+  const storedEntry = useDeferredStore(useJournalStore).entriesByDate.get(localDate);
   const { scrollProps, setFollowing } = useFollowScroll();
 
   function showSentMessage(sentDate: string): void {
     setFollowing(true);
-    navigation.setParams({ localDate: sentDate });
+    if (sentDate !== localDate) navigation.setParams({ localDate: sentDate });
   }
 
   return (

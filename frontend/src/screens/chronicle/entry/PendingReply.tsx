@@ -6,6 +6,7 @@ import { Button } from '../../../components/controls/Button';
 import { InlineNotice } from '../../../components/states/InlineNotice';
 import { getReplyKey, retryFailedReply, useLiveReplyStore } from '../../../services/journal/companionReplies';
 import { useJournalStore } from '../../../services/journal/journalStore';
+import { useDeferredStore } from '../../../store/deferredStore';
 import { useIsOnline } from '../../../store/deviceStatus';
 import { CompanionReply } from './CompanionReply';
 
@@ -20,7 +21,7 @@ export function PendingReply({ localDate, message, isLastMessage }: PendingReply
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const aiEnabled = useJournalStore((journal) => journal.settings.aiEnabled);
-  const reply = useLiveReplyStore((replies) => replies[getReplyKey(message)]);
+  const reply = useDeferredStore(useLiveReplyStore)[getReplyKey(message)];
 
   if (reply?.status === 'streaming') return <CompanionReply isStreaming text={reply.text} />;
   if (!isLastMessage || !aiEnabled) return null;

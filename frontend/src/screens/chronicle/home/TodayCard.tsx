@@ -18,6 +18,7 @@ import { useJournalStore } from '../../../services/journal/journalStore';
 import { useToday } from '../../../services/journal/localDates';
 import { useDraftStore } from '../../../services/storage/drafts';
 import { useTimeValue } from '../../../store/currentTime';
+import { useDeferredStore, useDeferredStoreValue } from '../../../store/deferredStore';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MoodPicker } from '../MoodPicker';
 import { PrivateLabel } from '../PrivateLabel';
@@ -44,14 +45,18 @@ function CornerArtwork(): ReactNode {
   );
 }
 
+function hasCheckInDraft(drafts: Record<string, unknown>): boolean {
+  return drafts[CHECK_IN_DRAFT_NAME] !== undefined;
+}
+
 export function TodayCard(): ReactNode {
   const { tw, isLargeText } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const firstName = getFirstName(useAccount().displayName);
   const today = useToday();
-  const entry = useJournalStore((journal) => journal.entriesByDate.get(today));
-  const hasDraft = useDraftStore((drafts) => drafts[CHECK_IN_DRAFT_NAME] !== undefined);
+  const entry = useDeferredStore(useJournalStore).entriesByDate.get(today);
+  const hasDraft = useDeferredStoreValue(useDraftStore, hasCheckInDraft);
   const greetingKey = useTimeValue(getDayPeriod) === 'morning' ? 'morningGreeting' : 'greeting';
   const hasWritten = entry !== undefined && hasMessages(entry);
 

@@ -7,6 +7,7 @@ import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/text/Text';
 import { useJournalStore } from '../../../services/journal/journalStore';
 import { useToday } from '../../../services/journal/localDates';
+import { useDeferredStore } from '../../../store/deferredStore';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CalendarCard } from '../CalendarCard';
 import { CalendarRow, WeekdayLabels } from '../CalendarRow';
@@ -53,7 +54,7 @@ export function LatestRecap(): ReactNode {
 export function RecentEntries(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const entries = useJournalStore((journal) => journal.entries);
+  const { entries } = useDeferredStore(useJournalStore);
   return (
     <View>
       <CalendarLinkHeader title={t('journal.home.recentEntries')} linkLabel={t('journal.home.seeAll')} />

@@ -5,8 +5,9 @@ import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native
 import { AssistantIndicator } from '../../../components/artwork/AssistantIndicator';
 import { Touchable } from '../../../components/controls/Touchable';
 import { useVoiceState } from '../../../services/voice/voiceState';
-import { FADE_DURATION_MS, FIRM_SPRING } from '../../../theme/motion';
+import { FADE_DURATION_MS, FIRM_SPRING, SUN_PULSE_GROWTH } from '../../../theme/motion';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useSunPulse } from './useSunPulse';
 
 const MAX_DIAMETER = 280;
 const HEIGHT_FRACTION = 0.9;
@@ -21,6 +22,8 @@ export function VoiceSun({ onPress }: { onPress(): unknown }): ReactNode {
   const inputLevel = useVoiceState((state) => (state.phase === 'listening' ? state.inputLevel : 0));
   const [diameter, setDiameter] = useState(0);
   const isAnswering = phase === 'thinking' || phase === 'speaking';
+  const pulse = useSunPulse(isAnswering);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + pulse.get() * SUN_PULSE_GROWTH }] }));
   const sunStyle = useAnimatedStyle(() => ({
     opacity: withTiming(phase === 'paused' ? PAUSED_OPACITY : 1, { duration: FADE_DURATION_MS }),
     transform: [{ scale: withSpring(1 + inputLevel * MAX_LEVEL_GROWTH, FIRM_SPRING) }],
@@ -40,7 +43,9 @@ export function VoiceSun({ onPress }: { onPress(): unknown }): ReactNode {
         style={tw`absolute`}
       >
         <Animated.View style={sunStyle}>
-          <AssistantIndicator size={diameter} hasHalo isWorking={isAnswering} />
+          <Animated.View style={pulseStyle}>
+            <AssistantIndicator size={diameter} hasHalo />
+          </Animated.View>
         </Animated.View>
       </Touchable>
     </View>

@@ -6,10 +6,10 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { FADE_DURATION_MS, PULSE_HALF_PERIOD_MS } from '../theme/motion';
+import { FADE_DURATION_MS, PULSE_HALF_PERIOD_MS } from '../../../theme/motion';
 
-/** A value that moves slowly between 0 and 1 while `isActive`, and rests at 0 otherwise. */
-export function usePulse(isActive: boolean): SharedValue<number> {
+/** Moves slowly between 0 and 1 while `isActive`, and then eases to 0, where `usePulseStyle` would jump. */
+export function useSunPulse(isActive: boolean): SharedValue<number> {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
