@@ -53,7 +53,7 @@ async function streamChunks(state: FakeState, chunks: string[], response: Respon
 
   if (failure === undefined) response.end(encodeChunk({}, 'stop') + DONE_FRAME);
   else if (failure === 'error_frame') response.end(encodeErrorFrame(modelBehavior, chunks.join('')));
-  else if (failure === 'abort') response.end(encodeChunk({}, 'abort') + DONE_FRAME);
+  else if (failure === 'abort' || failure === 'length') response.end(encodeChunk({}, failure) + DONE_FRAME);
   else if (failure === 'no_finish_reason') response.end();
 }
 

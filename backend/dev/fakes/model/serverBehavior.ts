@@ -10,11 +10,11 @@ export interface ServerBehavior {
   /** Where a reasoning model's thoughts appear. */
   reasoning?: 'field' | 'think_tag';
   /** Happens after the first chunk of a free-text answer. */
-  streamFailure?: 'error_frame' | 'no_finish_reason' | 'abort' | 'stall';
+  streamFailure?: 'error_frame' | 'no_finish_reason' | 'abort' | 'length' | 'stall';
   contextTokenCount?: number;
 }
 
-export function encodeChunk(delta: object, finishReason: 'stop' | 'abort' | null = null): string {
+export function encodeChunk(delta: object, finishReason: 'stop' | 'abort' | 'length' | null = null): string {
   const chunk = {
     object: 'chat.completion.chunk',
     choices: [{ index: 0, delta, finish_reason: finishReason }],

@@ -24,7 +24,14 @@ export interface ObjectRequest<Value> extends TextRequest {
   schema: z.ZodType<Value>;
 }
 
-/** Every failure other than cancellation is an `UpstreamError` with the code `model_unavailable`. */
+/** Thrown after the last text of a response that `maxOutputTokens` cut short. */
+export class OutputLimitError extends UpstreamError {
+  constructor(maxOutputTokens: number) {
+    super('answer_interrupted', `output reached maxOutputTokens of ${maxOutputTokens}`);
+  }
+}
+
+/** Every failure other than cancellation and `OutputLimitError` is an `UpstreamError` with the code `model_unavailable`. */
 export interface ChatModel {
   /** The limit on input plus output. Callers must stay within it: some servers silently drop older messages. */
   contextTokenCount: number;
@@ -53,6 +60,7 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
     const signal = request.signal
       ? AbortSignal.any([request.signal, idleController.signal])
       : idleController.signal;
+    let finishReason: string | null | undefined;
     try {
       const response = client.chat.completions.create(
         {
@@ -71,7 +79,6 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
       );
       let receivedText = '';
       let yieldedLength = 0;
-      let finishReason: string | null | undefined;
       for await (const {
         choices: [choice],
       } of await waitForResponse(response, signal)) {
@@ -94,6 +101,8 @@ export function createChatModel(settings: ChatModelSettings): ChatModel {
     } finally {
       clearTimeout(idleTimer);
     }
+    // Some servers pad a complete object with whitespace up to the limit, so only parsing can judge an object.
+    if (finishReason === 'length' && !jsonSchema) throw new OutputLimitError(request.maxOutputTokens);
   }
 
   return {

@@ -8,6 +8,8 @@ import type { Context } from '../../../context';
 import { runInUserScope } from '../../../db/userScope';
 import { convertToHttpError } from '../../../errorConversion';
 import { NotFoundError } from '../../../errors';
+import { OutputLimitError } from '../../../integrations/model/chatModel';
+import { isRefusal, REFUSAL_PREFIX_LENGTH } from '../../../integrations/model/refusal';
 import type { EventStream } from '../../../realtime/eventStream';
 import { consumeAiQuota } from '../../aiQuota/aiQuota.service';
 import { refreshEntry } from '../entries/entry.repository';
@@ -17,7 +19,6 @@ import { getJournal } from '../journal.repository';
 import { assertOwner, claimWriteId, writeJournal, type JournalWriteScope } from '../journalScope';
 import { recordAccess } from '../privacy/accessRecord.service';
 import { assertAiEnabled } from '../privacy/settings.service';
-import { isRefusal, REFUSAL_PREFIX_LENGTH } from '../../../integrations/model/refusal';
 import { createReplyRequest } from './reply.prompt';
 import { acquireLease, releaseLease } from './replyLease.repository';
 
@@ -73,10 +74,16 @@ async function streamModelText(
     sentLength = text.length;
   }
 
-  for await (const token of chatModel.streamText(createReplyRequest(entry, chatModel.contextTokenCount))) {
-    text += token;
-    if (isRefusal(text)) return null;
-    if (text.length >= REFUSAL_PREFIX_LENGTH) sendUnsentText();
+  try {
+    for await (const token of chatModel.streamText(createReplyRequest(entry, chatModel.contextTokenCount))) {
+      text += token;
+      if (isRefusal(text)) return null;
+      if (text.length >= REFUSAL_PREFIX_LENGTH) sendUnsentText();
+    }
+  } catch (error) {
+    // A retry would probably reach the limit again, so the reply is kept, visibly unfinished.
+    if (!(error instanceof OutputLimitError)) throw error;
+    text += '…';
   }
   if (sentLength < text.length) sendUnsentText();
   return text.trim();

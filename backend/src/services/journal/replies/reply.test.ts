@@ -23,6 +23,17 @@ async function startSlowReply(user: TestUser, messageId: string, apiUrl = backen
 }
 
 describe('POST /journal/messages/{id}/reply', () => {
+  it('ends a reply that reached the output limit with an ellipsis', async () => {
+    const user = await backend.createUser();
+    const message = await saveJournalMessage(user);
+    fakeState.modelBehavior.streamFailure = 'length';
+    fakeState.nextModelResponse = 'First second';
+
+    await requestJournalReply(user, message.id);
+
+    expect(await listEntryTexts(user, message.entryId)).toEqual([message.text, 'First…']);
+  });
+
   it('stores the text that it streamed', async () => {
     const user = await backend.createUser();
     const message = await saveJournalMessage(user);

@@ -147,6 +147,13 @@ describe('failures', () => {
     expect(await askVibe(user, 'Hello')).toMatchObject({ state: 'failed', content: 'First' });
   });
 
+  it('marks an answer that reached the output limit as cut off', async () => {
+    state.modelBehavior.streamFailure = 'length';
+    state.nextModelResponse = 'First second';
+
+    expect(await askVibe(user, 'Hello')).toMatchObject({ errorCode: 'answer_interrupted', content: 'First' });
+  });
+
   it('logs no text of a message whose request failed', async () => {
     state.faults.model = 'unavailable';
 
