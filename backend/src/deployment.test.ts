@@ -12,7 +12,7 @@ import {
   transferToPlainOwner,
 } from '../dev/testing/databaseRoles';
 import { startTestBackend } from '../dev/testing/testBackend';
-import { saveJournalMessage } from '../dev/testing/testJournal';
+import { getJournalChanges, saveJournalMessage } from '../dev/testing/testJournal';
 
 const BUILD_SCRIPT = fileURLToPath(new URL('../scripts/build.ts', import.meta.url));
 
@@ -60,11 +60,8 @@ describe.runIf(canDump)('a backup', () => {
   const dumpPath = path.join(backend.storageDirectory, 'saanjh.dump');
   const dumpArguments = ['--format=custom', `--file=${dumpPath}`, backend.databaseUrl];
 
-  it('restores a journal that its owner can read', async () => {
-    const user = await backend.createUser();
-    const { entryId, text } = await saveJournalMessage(user);
+  async function startRestoredBackend(): Promise<supertest.Agent> {
     const databaseUrl = await createProductionDatabase();
-
     await runProgram('pg_dump', dumpArguments);
     await runProgram('pg_restore', [
       '--no-owner',
@@ -72,12 +69,29 @@ describe.runIf(canDump)('a backup', () => {
       `--dbname=${databaseUrl}`,
       dumpPath,
     ]);
+    return startBuiltBackend(databaseUrl);
+  }
 
-    const client = await startBuiltBackend(databaseUrl);
+  it('restores a journal that its owner can read', async () => {
+    const user = await backend.createUser();
+    const { entryId, text } = await saveJournalMessage(user);
+
+    const client = await startRestoredBackend();
+
     const response = await client
       .get(`/journal/entries/${entryId}`)
       .auth(user.session.accessToken, { type: 'bearer' });
     expect(response.body.messages).toMatchObject([{ text }]);
+  });
+
+  it('has another databaseId once restored, by which phones notice the restore', async () => {
+    const user = await backend.createUser();
+    const { origin } = await getJournalChanges(user);
+
+    const client = await startRestoredBackend();
+
+    const response = await client.get('/journal/changes').auth(user.session.accessToken, { type: 'bearer' });
+    expect(response.body.origin.databaseId).not.toBe(origin.databaseId);
   });
 
   it('fails for the role that owns the tables', async () => {

@@ -84,3 +84,20 @@ test('an answer that a killed backend left unfinished offers Retry, which replac
   await expect(phone.getText('The second answer.')).toBeVisible();
   await expect(phone.getText('The first answer.')).toBeHidden();
 });
+
+test('a check-in that a restored database lacks is sent again', async ({ backend, openPhone }) => {
+  const user = await createJournalUser(backend);
+  const phone = await openPhone(user);
+  await openCheckIn(phone);
+  await sendCheckInMessage(phone, 'I walked by the lake.');
+  await expect.poll(() => listJournalRoles(user)).toEqual(['member', 'companion']);
+
+  await backend.context.pool.query(
+    'delete from journal_entries; delete from journal_write_ids; delete from journals',
+  );
+  await phone.launchApp();
+
+  await expect
+    .poll(async () => (await getJournalChanges(user)).entries[0]?.messages[0]?.text)
+    .toBe('I walked by the lake.');
+});

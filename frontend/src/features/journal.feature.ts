@@ -10,7 +10,7 @@ import { JournalPrivacyScreen } from '../screens/chronicle/privacy/JournalPrivac
 import { RecapScreen } from '../screens/chronicle/recaps/RecapScreen';
 import { RecapsScreen } from '../screens/chronicle/recaps/RecapsScreen';
 import { startCompanionReplies } from '../services/journal/companionReplies';
-import { JOURNAL_OUTBOX_KIND } from '../services/journal/journalOutbox';
+import { JOURNAL_OUTBOX_KIND, resendLostWrites } from '../services/journal/journalOutbox';
 import { startJournalView } from '../services/journal/journalStore';
 import { startJournalSync } from '../services/journal/journalSync';
 import { startReminders } from '../services/journal/reminder';
@@ -35,7 +35,7 @@ export const journalFeature: AppFeature = {
   startSession: ({ store }) =>
     combineSubscriptions([
       startJournalView(),
-      startJournalSync(store),
+      startJournalSync(store, resendLostWrites),
       startCompanionReplies(),
       startReminders(store),
     ]),

@@ -3,7 +3,7 @@ import { journalSettingsSchema } from '@saanjh/contracts/journal/privacy';
 import type { Context } from '../../context';
 import { runInUserScope } from '../../db/userScope';
 import { findChangeNumber, listChangedEntries } from './entries/entryList.repository';
-import { getJournal } from './journal.repository';
+import { getDatabaseId, getJournal } from './journal.repository';
 import { listChangedWeeks } from './recaps/recap.repository';
 
 export const CHANGES_PAGE_SIZE = 100;
@@ -25,6 +25,7 @@ export function listChanges(
     const pageEnd = (await findChangeNumber(scope, after, CHANGES_PAGE_SIZE)) ?? Infinity;
     const until = Math.min(pageEnd, journal.changeNumber);
     return {
+      origin: { databaseId: await getDatabaseId(scope.db), erasedChangeNumber: journal.erasedChangeNumber },
       isReset,
       entries: await listChangedEntries(scope, { after, until }),
       recapWeeks: await listChangedWeeks(scope, { after, until }),

@@ -13,6 +13,14 @@ export async function getJournal(db: Database, userId: string): Promise<JournalR
   return row ?? { ...DEFAULT_JOURNAL_SETTINGS, userId, changeNumber: 0, erasedChangeNumber: 0 };
 }
 
+/** The object id of the table `journals`. Restoring a dump creates the table again, with another id. */
+export async function getDatabaseId(db: Database): Promise<number> {
+  const row = await db
+    .selectNoFrom(sql<number>`'journals'::regclass::oid`.as('id'))
+    .executeTakeFirstOrThrow();
+  return row.id;
+}
+
 /** Increments the change number, which also locks the journal until the transaction ends. */
 export function lockJournal(db: Database, userId: string): Promise<JournalRow> {
   return db

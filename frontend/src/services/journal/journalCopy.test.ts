@@ -28,6 +28,7 @@ let copy: JournalCopy;
 
 function createChanges(fields: Partial<JournalChanges>): JournalChanges {
   return {
+    origin: { databaseId: 1, erasedChangeNumber: 0 },
     isReset: false,
     entries: [],
     recapWeeks: [],

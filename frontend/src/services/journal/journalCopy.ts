@@ -1,5 +1,9 @@
 import { getMonth } from '@saanjh/contracts/journal/calendarDays';
-import type { JournalChanges } from '@saanjh/contracts/journal/changes';
+import {
+  journalOriginSchema,
+  type JournalChanges,
+  type JournalOrigin,
+} from '@saanjh/contracts/journal/changes';
 import { isEntryEmpty, type JournalEntry } from '@saanjh/contracts/journal/entries';
 import {
   DEFAULT_JOURNAL_SETTINGS,
@@ -24,6 +28,7 @@ export const MAX_PART_LENGTH = 200_000;
 
 const manifestSchema = z.object({
   version: z.literal(COPY_VERSION),
+  origin: journalOriginSchema,
   changeNumber: z.number(),
   settings: journalSettingsSchema,
   partCountsByMonth: z.record(z.string(), z.number()),
@@ -31,8 +36,9 @@ const manifestSchema = z.object({
 
 type JournalRecords = Pick<JournalChanges, 'entries' | 'recapWeeks'>;
 
-/** The server's journal as of `changeNumber`, which is null before the first sync. */
+/** The server's journal as of `changeNumber`. That and `origin` are null before the first sync. */
 export interface JournalCopy {
+  origin: JournalOrigin | null;
   changeNumber: number | null;
   settings: JournalSettings;
   partCountsByMonth: Record<string, number>;
@@ -41,6 +47,7 @@ export interface JournalCopy {
 }
 
 export const EMPTY_COPY: JournalCopy = {
+  origin: null,
   changeNumber: null,
   settings: DEFAULT_JOURNAL_SETTINGS,
   partCountsByMonth: {},
@@ -66,7 +73,7 @@ function mergeRecords(copy: JournalCopy, batches: JournalRecords[]): JournalCopy
 export async function loadCopy(store: EncryptedStore): Promise<JournalCopy> {
   const manifest = manifestSchema.safeParse(await store.getItem(MANIFEST_NAME)).data;
   if (!manifest) return EMPTY_COPY;
-  const { changeNumber, settings, partCountsByMonth } = manifest;
+  const { origin, changeNumber, settings, partCountsByMonth } = manifest;
   const partsByName = await store.listItems(MONTH_PREFIX);
 
   // The records were checked when they arrived and are authenticated, so they are not validated again.
@@ -75,7 +82,7 @@ export async function loadCopy(store: EncryptedStore): Promise<JournalCopy> {
     if (parts.includes(undefined)) throw new Error(`month ${month} must have ${partCount} readable parts`);
     return JSON.parse(parts.join(''));
   });
-  return mergeRecords({ ...EMPTY_COPY, changeNumber, settings, partCountsByMonth }, months);
+  return mergeRecords({ ...EMPTY_COPY, origin, changeNumber, settings, partCountsByMonth }, months);
 }
 
 /** A month that shrank keeps its number of parts, so that the same write overwrites the surplus with empty text. */
@@ -103,8 +110,8 @@ async function writeMonths(
     partCountsByMonth[month] = parts.length;
     for (const [index, part] of parts.entries()) items.push([`${MONTH_PREFIX}${month}/${index}`, part]);
   }
-  const { changeNumber, settings } = copy;
-  items.push([MANIFEST_NAME, { version: COPY_VERSION, changeNumber, settings, partCountsByMonth }]);
+  const { origin, changeNumber, settings } = copy;
+  items.push([MANIFEST_NAME, { version: COPY_VERSION, origin, changeNumber, settings, partCountsByMonth }]);
   await store.setItems(items);
   return { ...copy, partCountsByMonth };
 }
@@ -122,7 +129,7 @@ export async function storeChanges(
   currentCopy: JournalCopy,
   changes: JournalChanges,
 ): Promise<JournalCopy> {
-  const { changeNumber, settings, entries, recapWeeks } = changes;
+  const { origin, changeNumber, settings, entries, recapWeeks } = changes;
   const copy = changes.isReset ? EMPTY_COPY : currentCopy;
   if (copy.changeNumber === null) await store.removeItemsWithPrefix(COPY_PREFIX);
   await store.removeItems(listReplacedCoverNames(copy, recapWeeks));
@@ -131,6 +138,6 @@ export async function storeChanges(
     ...entries.map((entry) => entry.localDate),
     ...recapWeeks.map((week) => week.weekStart),
   ];
-  const newCopy = mergeRecords({ ...copy, changeNumber, settings }, [changes]);
+  const newCopy = mergeRecords({ ...copy, origin, changeNumber, settings }, [changes]);
   return writeMonths(store, newCopy, new Set(changedDates.map(getMonth)));
 }

@@ -1,4 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
+import { getPlatform } from '../../platform/platformServices';
 import { callApi } from '../api/apiClient';
 import { createId } from '../ids';
 import { discardItem, enqueueItem } from '../outbox/outbox';
@@ -10,7 +11,9 @@ import {
   journalWriteSchema,
   type JournalOutboxItem,
   type JournalWrite,
+  type LocalEntry,
 } from './journalWrite';
+import { listLostWrites } from './lostWrites';
 
 function createRequest({ id, payload: write }: JournalOutboxItem): AxiosRequestConfig {
   switch (write.type) {
@@ -44,6 +47,12 @@ export const JOURNAL_OUTBOX_KIND: OutboxKind<JournalWrite> = {
 
 export function enqueueWrite(write: JournalWrite): void {
   enqueueItem(JOURNAL_OUTBOX_KIND, { id: createId(), queueName: JOURNAL_OUTBOX_NAME, payload: write });
+}
+
+export function resendLostWrites(serverEntries: LocalEntry[]): void {
+  const now = getPlatform().clock.getCurrentTime();
+  for (const write of listLostWrites(useJournalStore.getState().entries, serverEntries, now))
+    enqueueWrite(write);
 }
 
 /** Returns the items that it discarded. */

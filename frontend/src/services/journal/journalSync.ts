@@ -1,4 +1,5 @@
-import { journalChangesSchema } from '@saanjh/contracts/journal/changes';
+import { journalChangesSchema, type JournalChanges } from '@saanjh/contracts/journal/changes';
+import type { JournalEntry } from '@saanjh/contracts/journal/entries';
 import { create } from 'zustand';
 import type { Unsubscribe } from '../../platform/device';
 import { subscribeToForeground, subscribeToOnlineChange } from '../../store/deviceStatus';
@@ -8,6 +9,9 @@ import { subscribeToServerEvent } from '../realtime/serverEvents';
 import type { EncryptedStore } from '../storage/encryptedStore';
 import { combineSubscriptions } from '../subscriptions';
 import { EMPTY_COPY, loadCopy, storeChanges, type JournalCopy } from './journalCopy';
+
+/** Receives the whole journal of a server that was restored from a backup, before it replaces the copy. */
+type RestoredJournalHandler = (serverEntries: JournalEntry[]) => void;
 
 interface JournalSyncState {
   copy: JournalCopy;
@@ -26,6 +30,7 @@ export const useJournalSyncStore = create<JournalSyncState>(() => ({
 
 /** The store of the signed-in account. Work that finishes after it has changed belongs to an ended session. */
 let activeStore: EncryptedStore | undefined;
+let handleRestoredJournal: RestoredJournalHandler;
 let lastSync: Promise<unknown> = Promise.resolve();
 let queuedSync: Promise<void> | undefined;
 
@@ -33,14 +38,44 @@ function updateState(store: EncryptedStore, changes: Partial<JournalSyncState>):
   if (store === activeStore) useJournalSyncStore.setState(changes);
 }
 
+function fetchChanges(after: number | null): Promise<JournalChanges> {
+  return callApi({ url: '/journal/changes', params: { after } }, journalChangesSchema);
+}
+
+/** Every page as one, which replaces the copy. */
+async function fetchWholeJournal(): Promise<JournalChanges> {
+  let journal = await fetchChanges(null);
+  while (journal.hasMore) {
+    const page = await fetchChanges(journal.changeNumber);
+    journal = page.isReset
+      ? page
+      : {
+          ...page,
+          entries: [...journal.entries, ...page.entries],
+          recapWeeks: [...journal.recapWeeks, ...page.recapWeeks],
+        };
+  }
+  return { ...journal, isReset: true };
+}
+
+async function fetchNextChanges(
+  store: EncryptedStore,
+  { origin, changeNumber }: JournalCopy,
+): Promise<JournalChanges> {
+  const changes = await fetchChanges(changeNumber);
+  if (!origin || (!changes.isReset && changes.origin.databaseId === origin.databaseId)) return changes;
+
+  const journal = await fetchWholeJournal();
+  const isErased = journal.origin.erasedChangeNumber > origin.erasedChangeNumber;
+  if (!isErased && store === activeStore) handleRestoredJournal(journal.entries);
+  return journal;
+}
+
 async function fetchRemainingChanges(store: EncryptedStore): Promise<void> {
   let { copy } = useJournalSyncStore.getState();
   try {
     for (let hasMore = true; hasMore && store === activeStore;) {
-      const changes = await callApi(
-        { url: '/journal/changes', params: { after: copy.changeNumber } },
-        journalChangesSchema,
-      );
+      const changes = await fetchNextChanges(store, copy);
       if (store === activeStore) copy = await storeChanges(store, copy, changes);
       hasMore = changes.hasMore;
     }
@@ -84,8 +119,12 @@ async function restoreCopy(store: EncryptedStore): Promise<void> {
   updateState(store, { copy: copy ?? EMPTY_COPY, isLoaded: true });
 }
 
-export function startJournalSync(store: EncryptedStore): Unsubscribe {
+export function startJournalSync(
+  store: EncryptedStore,
+  onRestoredJournal: RestoredJournalHandler,
+): Unsubscribe {
   activeStore = store;
+  handleRestoredJournal = onRestoredJournal;
   queuedSync = undefined;
   lastSync = restoreCopy(store);
   syncJournalInBackground();
