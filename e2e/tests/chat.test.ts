@@ -157,6 +157,17 @@ test('an open room closes when its member is removed', async ({ backend, openPho
   await expect(phone.getText('This chat isn’t available')).toBeVisible();
 });
 
+test('a draft is deleted when its member is removed from the group', async ({ backend, openPhone }) => {
+  const { owner, member, groupId } = await setUpGroup(backend);
+  const phone = await openRoom(await openPhone(member), groupId);
+  await getMessageInput(phone).fill('See you there');
+  await expect.poll(() => phone.readStorage()).toContain('draft/message/');
+
+  await owner.delete(`/conversations/${groupId}/members/${member.id}`);
+
+  await expect.poll(() => phone.readStorage()).not.toContain('draft/message/');
+});
+
 test('the last message, five typed lines and Send fit above the keyboard at 360×640', async ({
   backend,
   openPhone,

@@ -220,6 +220,18 @@ test('a post header wraps at 200% text on a small phone, and keeps its menu', as
   await expect(phone.getButton('More options')).toBeInViewport({ ratio: 1 });
 });
 
+test('Home is fetched again after short absences that add up to an hour', async ({ openPhone }) => {
+  await createTestPost(author, { text: 'Earlier post' });
+  const phone = await openPhone(viewer);
+  await expect(getPostCard(phone, 'Earlier post')).toBeVisible();
+  await createTestPost(author, { text: 'Later post' });
+
+  for (const minuteCount of [25, 50, 75])
+    await phone.returnAt(new Date(Date.now() + minuteCount * MINUTE_MS));
+
+  await expect(getPostCard(phone, 'Later post')).toBeVisible();
+});
+
 test('the notification banner returns 7 days after Dismiss', async ({ openPhone }) => {
   const phone = await openPhone(viewer, { device: { permissions: { notifications: 'denied' } } });
   await phone.getButton('Dismiss').click();
