@@ -1,32 +1,18 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createTemporaryDatabase, dropDatabase, getDatabaseName } from '../../../../dev/databases';
-import { DEV_SETTINGS } from '../../../../dev/devSettings';
-import { runWithConnection } from '../../../db/connect';
+import {
+  isConnectedAsSuperuser,
+  runAdminStatement,
+  transferToPlainOwner,
+} from '../../../../dev/testing/databaseRoles';
 import { openDatabase } from '../../../db/openDatabase';
 import { assertRowSecurityActive, runAsUser } from '../../../db/rowSecurity';
 import type { Database } from '../../../db/schema';
 import { createLogger } from '../../../logger';
 
 const CONTENT_TABLES = ['journalMessages', 'journalMoods', 'journalRecaps', 'journalAccessRecords'] as const;
-
-async function runAdminStatement(statement: string): Promise<number | null> {
-  return (
-    await runWithConnection(new URL('/postgres', DEV_SETTINGS.DATABASE_URL).href, (client) =>
-      client.query(statement),
-    )
-  ).rowCount;
-}
-
-/** Gives the database to a new login role of the same name, and returns the URL for that role. */
-async function transferToPlainOwner(databaseUrl: string): Promise<string> {
-  const name = getDatabaseName(databaseUrl);
-  const password = randomBytes(12).toString('hex');
-  await runAdminStatement(`create role ${name} login password '${password}'`);
-  await runAdminStatement(`alter database ${name} owner to ${name}`);
-  return Object.assign(new URL(databaseUrl), { username: name, password }).href;
-}
 
 /** Inserts a user with one row in each content table. */
 async function insertJournalOwner(db: Database): Promise<string> {
@@ -66,8 +52,7 @@ async function insertJournalOwner(db: Database): Promise<string> {
 }
 
 // Without a superuser in DATABASE_URL, the configured role is itself the plain owner.
-const isSuperuser =
-  (await runAdminStatement('select from pg_roles where rolname = current_user and rolsuper')) === 1;
+const isSuperuser = await isConnectedAsSuperuser();
 
 describe.each(isSuperuser ? ['superuser', 'plain owner'] : ['plain owner'])(
   'connected as %s',
