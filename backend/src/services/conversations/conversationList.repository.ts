@@ -11,6 +11,7 @@ import { selectNewestFirst } from '../../db/pagination';
 import type { Database } from '../../db/schema';
 import { containsText } from '../../db/textFilter';
 import { isVisibleTo } from '../users/visibility';
+import { selectMemberRow } from './memberLookup';
 
 export interface ConversationSummaryRow extends Omit<
   Conversation,
@@ -37,8 +38,7 @@ const RECEIPTS = sql<Conversation['receipts']>`(
 )`;
 
 function isBlocked(userId: string): RawBuilder<boolean> {
-  return sql<boolean>`(conversations.type = 'direct'
-    and not (${isVisibleTo(userId, 'firstUserId')} and ${isVisibleTo(userId, 'secondUserId')}))`;
+  return sql<boolean>`(conversations.type = 'direct' and not (${isVisibleTo(userId, PEER_ID)}))`;
 }
 
 function selectLastMessageId(userId: string): RawBuilder<string | null> {
@@ -93,7 +93,9 @@ export function listConversationSummaries(
   userId: string,
   conversationIds: string[],
 ): Promise<ConversationSummaryRow[]> {
-  return selectConversationsOfUser(db, userId)
+  return db
+    .selectFrom('conversations')
+    .crossJoinLateral(selectMemberRow(userId, 'conversations.id').as('member'))
     .leftJoin('communities', 'communities.id', 'conversations.communityId')
     .leftJoin('communityMembers', (join) =>
       join
@@ -109,7 +111,7 @@ export function listConversationSummaries(
     .select(
       sql<number>`(select count(*) from ${selectUnreadMessages(userId)} unread_messages)`.as('unreadCount'),
     )
-    .where('member.conversationId', '=', matchAnyId(conversationIds))
+    .where('conversations.id', '=', matchAnyId(conversationIds))
     .orderBy('lastActivityAt', 'desc')
     .orderBy('conversations.id', 'desc')
     .execute();

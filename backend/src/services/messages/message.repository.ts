@@ -2,6 +2,7 @@ import type { MessageState } from '@saanjh/contracts/chat/messages';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import { matchAnyId } from '../../db/idList';
 import type { Database, Tables } from '../../db/schema';
+import { selectMemberRow } from '../conversations/memberLookup';
 import type { MemberKey } from '../conversations/membership.service';
 import { isVisibleTo } from '../users/visibility';
 
@@ -41,11 +42,10 @@ function selectVisibleMessages(db: Database, { userId, includeBlocked }: Viewer)
   const isSenderVisible = isVisibleTo(userId, 'senderId');
   return db
     .selectFrom('messages')
-    .innerJoin('conversationMembers as viewer', 'viewer.conversationId', 'messages.conversationId')
+    .crossJoinLateral(selectMemberRow(userId, 'messages.conversationId').as('viewer'))
     .select(['id', 'messages.conversationId', 'sequenceNumber', 'senderId', 'kind', 'body', 'mediaKey'])
     .select(['waveform', 'writtenAt', 'deletedBy', 'revision', 'createdAt'])
     .select([MESSAGE_STATE.as('state'), VIEW_ONCE_STATE.as('viewOnceState')])
-    .where('viewer.userId', '=', userId)
     .whereRef('sequenceNumber', '>', 'viewer.historyStartSequenceNumber')
     .$if(includeBlocked, (query) => query.select(sql<boolean>`not (${isSenderVisible})`.as('isWithheld')))
     .$if(!includeBlocked, (query) => query.where(isSenderVisible));

@@ -7,8 +7,12 @@ import { ForbiddenError, NotFoundError } from '../../errors';
  * The block rule, as an SQL condition: neither `viewerId` nor the user in `userIdColumn` has blocked the other.
  * Every query that returns another member's content or identity filters by it.
  */
-export function isVisibleTo(viewerId: string, userIdColumn: string): RawBuilder<SqlBool> {
-  return sql<SqlBool>`${sql.ref(userIdColumn)} not in (select other_user_id from blocked_pairs where blocked_pairs.user_id = ${viewerId})`;
+export function isVisibleTo(
+  viewerId: string,
+  userIdColumn: string | RawBuilder<unknown>,
+): RawBuilder<SqlBool> {
+  const userId = typeof userIdColumn === 'string' ? sql.ref(userIdColumn) : userIdColumn;
+  return sql<SqlBool>`${userId} not in (select other_user_id from blocked_pairs where blocked_pairs.user_id = ${viewerId})`;
 }
 
 /** Throws 404 when one of `userIds` is not a member, and 403 when a block exists with one, in either direction. */
