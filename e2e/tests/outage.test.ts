@@ -3,13 +3,15 @@ import {
   startBackendProcess,
   type BackendProcess,
 } from '../../backend/dev/testing/backendProcess';
+import { lockTable } from '../../backend/dev/testing/tableLocks';
 import { fetchMessages, sendTestMessage, setUpDirectChat } from '../../backend/dev/testing/testChats';
 import { getJournalChanges } from '../../backend/dev/testing/testJournal';
 import type { TestUser } from '../../backend/dev/testing/testUser';
+import { runAsUser } from '../../backend/src/db/rowSecurity';
 import { getTextBubbles, openRoom, sendText } from '../support/chatActions';
 import { expect, test as baseTest } from '../support/fixtures';
 import { createJournalUser, getReplies, openCheckIn, sendCheckInMessage } from '../support/journal';
-import { sendToVibe } from '../support/vibe';
+import { askVibeOnPhone, sendToVibe } from '../support/vibe';
 
 // Covers the app's backoff, and the leases that the killed process held.
 const RECOVERY_TIMEOUT = { timeout: 60_000 };
@@ -100,4 +102,30 @@ test('a check-in that a restored database lacks is sent again', async ({ backend
   await expect
     .poll(async () => (await getJournalChanges(user)).entries[0]?.messages[0]?.text)
     .toBe('I walked by the lake.');
+});
+
+test('a card whose confirm was killed offers Retry once its lease expires', async ({
+  backend,
+  server,
+  openPhone,
+}) => {
+  const user = await backend.createUser();
+  const phone = await openPhone(user, { device: { apiUrl: server.apiUrl } });
+  await askVibeOnPhone(phone, 'Post that I finished a marathon');
+  const postLock = await lockTable(backend.databaseUrl, 'posts');
+  await phone.getButton('Confirm').click();
+  await expect.poll(postLock.hasBlockedWriter).toBe(true);
+  await server.restart();
+  await postLock.release();
+  await expect(phone.getButton('Cancel')).toBeDisabled(RECOVERY_TIMEOUT);
+
+  await runAsUser(backend.context.db, user.id, (db) =>
+    db
+      .updateTable('vibeActions')
+      .set({ leaseExpiresAt: new Date(0) })
+      .execute(),
+  );
+
+  await expect(phone.getButton('Retry')).toBeEnabled();
+  await expect(phone.getButton('Cancel')).toBeEnabled();
 });

@@ -7,6 +7,7 @@ import {
 import type { Message, QueuedLetterMessage } from '@saanjh/contracts/chat/messages';
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import type { Context } from '../../context';
+import type { Database } from '../../db/schema';
 import { ConflictError, IdConflictError, NotFoundError, ValidationError } from '../../errors';
 import { getConversation } from '../conversations/conversation.service';
 import type { MemberKey } from '../conversations/membership.service';
@@ -146,4 +147,8 @@ export async function editLetter(context: Context, key: LetterKey, content: Lett
 export async function cancelLetter(context: Context, key: LetterKey): Promise<void> {
   await letterRepository.updateUndeliveredLetter(context.db, key, { body: '', state: 'cancelled' });
   assertNotDelivered(await getLetter(context, key));
+}
+
+export async function isLetterStored(db: Database, key: LetterKey): Promise<boolean> {
+  return (await letterRepository.findLetter(db, key)) !== undefined;
 }

@@ -143,3 +143,10 @@ export async function storeLetterMessage(
   const appended = await appendMessage(transaction, row);
   return appended && { ...row, ...appended };
 }
+
+export async function findConversationIdOfMessage(
+  db: Database,
+  messageId: string,
+): Promise<string | undefined> {
+  return (await messageRepository.findMessage(db, messageId))?.conversationId;
+}

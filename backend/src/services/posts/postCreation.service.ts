@@ -75,11 +75,15 @@ export async function storePost(context: Context, userId: string, newPost: NewPo
   }
 }
 
+export async function isPostStored(db: Database, postId: string): Promise<boolean> {
+  return (await postRepository.findPost(db, postId)) !== undefined;
+}
+
 /** Idempotent on `newPost.id`. `newPost` must have passed `newPostSchema`. */
 export async function createPost(context: Context, userId: string, newPost: NewPost): Promise<Post> {
   const { id, kind, quotedPostId } = newPost;
   // A retry must succeed even if the quoted post has since become unavailable.
-  if (!(await postRepository.findPost(context.db, id))) {
+  if (!(await isPostStored(context.db, id))) {
     await storePost(context, userId, kind === 'repost' ? { id, kind, quotedPostId } : newPost);
   }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@saanjh/contracts/durations';
+import { MINUTE_MS, SECOND_MS } from '@saanjh/contracts/durations';
 import {
   vibeActionSchema,
   type ActionEdit,
@@ -6,12 +6,14 @@ import {
   type VibeAction,
 } from '@saanjh/contracts/vibe/actions';
 import type { AxiosRequestConfig } from 'axios';
+import type { Unsubscribe } from '../../platform/device';
 import { callApi } from '../api/apiClient';
 import { refreshPosts } from '../posts/postCache';
 import { cacheAction, refreshMessages } from './vibeQueries';
 
 // A confirmed image is drawn before the server responds.
 const CONFIRM_TIMEOUT_MS = 3 * MINUTE_MS;
+const EXECUTION_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** An action as the member sees it. Every request names its revision. */
 export interface ActionInThread {
@@ -57,6 +59,12 @@ export function editAction(
     url: `/actions/${id}`,
     data: { ...changes, revision },
   });
+}
+
+/** No event ends a confirm whose process was killed, so its outcome has to be fetched. */
+export function startOutcomePolling(threadId: string): Unsubscribe {
+  const timer = setInterval(() => refreshMessages(threadId), EXECUTION_POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
 }
 
 export function hasActionEnded({ state }: VibeAction): boolean {

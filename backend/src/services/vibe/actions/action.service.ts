@@ -6,16 +6,22 @@ import { assertLetterDeliveryTime } from '../../letters/letter.service';
 import { getUserSummariesById } from '../../users/userSummaries';
 import { pollUntil } from '../pollUntil';
 import { publishThreadChange } from '../threads/threadEvents';
-import { lockAction, saveAction } from './action.repository';
+import { listActionsByQuestion, lockAction, saveAction } from './action.repository';
 import { applyEdit } from './actionEdits';
 import { getActionResponse } from './actionResponses';
 import { executeAction } from './executeAction';
 import type { StoredAction } from './storedAction';
+import { resolveUnknownOutcome } from './unknownOutcome';
 
 async function requireAction(scope: UserScope, actionId: string): Promise<StoredAction> {
   const action = await lockAction(scope, actionId);
   if (!action) throw new NotFoundError('action', actionId);
-  return action;
+  return resolveUnknownOutcome(scope, action);
+}
+
+export async function listActions(scope: UserScope, questionIds: string[]): Promise<StoredAction[]> {
+  const actions = await listActionsByQuestion(scope, questionIds);
+  return Promise.all(actions.map((action) => resolveUnknownOutcome(scope, action)));
 }
 
 function assertRevision(action: StoredAction, revision: number): void {

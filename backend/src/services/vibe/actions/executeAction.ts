@@ -20,7 +20,7 @@ type Effects = Partial<Pick<StoredAction, 'recipients' | 'mediaKey'>>;
 type Deliver = (recipientId: string, messageId: string) => Promise<string | null>;
 
 /** The same on every attempt, so that a retry after an unknown outcome cannot send a second message. */
-function deriveMessageId(actionId: string, recipientId: string): string {
+export function deriveMessageId(actionId: string, recipientId: string): string {
   const hash = createHash('sha256').update(`${actionId}:${recipientId}`).digest('hex');
   // Formats the hash as a UUID: the two 8s are its version and variant digits.
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');

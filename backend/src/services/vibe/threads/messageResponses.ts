@@ -2,7 +2,7 @@ import type { VibeMessage } from '@saanjh/contracts/vibe/messages';
 import type { Context } from '../../../context';
 import { runInUserScope } from '../../../db/userScope';
 import { getUserSummariesById } from '../../users/userSummaries';
-import { listActionsByQuestion } from '../actions/action.repository';
+import { listActions } from '../actions/action.service';
 import { createActionResponse, getActionReferences } from '../actions/actionResponses';
 import { listMemoriesByAnswer } from '../memory/memory.repository';
 import { signImageUrls } from '../sources/imageProxy';
@@ -20,7 +20,7 @@ export async function createMessageResponses(
   if (answers.length === 0) return messages;
 
   const { actions, memories } = await runInUserScope(context, userId, async (scope) => ({
-    actions: await listActionsByQuestion(
+    actions: await listActions(
       scope,
       answers.map((answer) => answer.questionId),
     ),

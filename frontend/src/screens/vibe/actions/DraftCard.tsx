@@ -7,7 +7,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/artwork/Icon';
@@ -21,6 +21,7 @@ import {
   cancelAction,
   confirmAction,
   getRecipients,
+  startOutcomePolling,
   type ActionInThread,
 } from '../../../services/vibe/actions';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -80,6 +81,11 @@ export function DraftCard({ threadId, action }: ActionInThread): ReactNode {
   const isPartlySent = getRecipients(action).some(({ conversationId }) => conversationId !== null);
   const failureLabelKey = isPartlySent ? 'actions.partlySent' : 'actions.failed';
   const idleStatus = t(hasFailed ? failureLabelKey : ACTION_TYPES[action.type].draftLabelKey);
+
+  useEffect(
+    () => (action.state === 'confirmed' ? startOutcomePolling(threadId) : undefined),
+    [action.state, threadId],
+  );
 
   return (
     <View style={tw`outlined overflow-hidden rounded-card border-${tone} bg-surface`}>
