@@ -15,6 +15,7 @@ export function isWithinLength(text: string, maxGraphemeCount: number): boolean 
 }
 
 export function truncateGraphemes(text: string, maxGraphemeCount: number): string {
+  if (text.length <= maxGraphemeCount) return text;
   const graphemes: string[] = [];
   for (const grapheme of splitGraphemes(text)) {
     if (graphemes.length === maxGraphemeCount) break;

@@ -13,15 +13,14 @@ export function useDeferredStoreValue<State, Value>(
   const [value, setValue] = useState(() => selectValue(store.getState()));
 
   useEffect(() => {
-    function updateValue(state: State): void {
+    let latestValue = selectValue(store.getState());
+    setValue(latestValue);
+    return store.subscribe((state) => {
       const newValue = selectValue(state);
-      startTransition(() =>
-        setValue((previousValue) => (isEqual(previousValue, newValue) ? previousValue : newValue)),
-      );
-    }
-
-    updateValue(store.getState());
-    return store.subscribe(updateValue);
+      if (isEqual(latestValue, newValue)) return;
+      latestValue = newValue;
+      startTransition(() => setValue(newValue));
+    });
   }, [store, selectValue, isEqual]);
 
   return value;

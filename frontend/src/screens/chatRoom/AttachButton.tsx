@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
 import Mail from 'lucide-react-native/icons/mail';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/controls/IconButton';
 import type { LocalPhoto } from '../../platform/files';
@@ -13,7 +13,11 @@ import { showMenu } from '../../store/dialogs';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SendPhotoSheet } from './SendPhotoSheet';
 
-export function AttachButton({ conversation }: { conversation: Conversation }): ReactNode {
+export const AttachButton = memo(function AttachButton({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -52,4 +56,4 @@ export function AttachButton({ conversation }: { conversation: Conversation }): 
       )}
     </>
   );
-}
+});

@@ -5,9 +5,9 @@ import type { TextInput } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { withLockGate } from '../../components/lock/LockGate';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
-import { warmUpMarkdownParser } from '../../services/markdown/warmUp';
 import { useCurrentThread } from '../../services/vibe/currentThread';
 import { stopReadingAloud } from '../../services/voice/readAloud';
+import { warmUpVibe } from '../../services/warmUp';
 import { Greeting } from './Greeting';
 import { ThreadView } from './ThreadView';
 import { VibeComposer } from './VibeComposer';
@@ -32,7 +32,7 @@ function VibeContent(): ReactNode {
   const inputRef = useRef<TextInput>(null);
 
   useFocusEffect(useCallback(() => stopReadingAloud, []));
-  useEffect(warmUpMarkdownParser, []);
+  useEffect(warmUpVibe, []);
 
   return (
     <Screen>

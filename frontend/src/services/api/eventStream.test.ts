@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { installTestPlatform } from '../../../dev/testing/testPlatform';
 import { readEventStream } from './eventStream';
-import { STREAM_UPDATE_INTERVAL_MS } from './streamUpdates';
+import { SHORT_INTERVAL_MS } from './streamUpdates';
 
 vi.mock('./credentials', () => ({ runWithAccessToken: (send: (token: string) => unknown) => send('token') }));
 
@@ -55,7 +55,7 @@ afterEach(() => {
 it('delivers the events of one interval together', () => {
   const { request, tokens } = startStream();
   request.receiveToken('Once');
-  vi.advanceTimersByTime(STREAM_UPDATE_INTERVAL_MS - 1);
+  vi.advanceTimersByTime(SHORT_INTERVAL_MS - 1);
   request.receiveToken('upon');
   expect(tokens).toEqual([]);
 

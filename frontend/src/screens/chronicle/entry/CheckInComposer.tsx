@@ -1,12 +1,13 @@
 import { containsCrisisWording } from '@saanjh/contracts/crisis/crisisWording';
 import { MAX_JOURNAL_MESSAGE_LENGTH } from '@saanjh/contracts/journal/entries';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ComposerBar } from '../../../components/controls/ComposerBar';
 import { useTextDraft } from '../../../hooks/useDraft';
 import { getPlatform } from '../../../platform/platformServices';
 import { CHECK_IN_DRAFT_NAME, saveMessage } from '../../../services/journal/journalActions';
+import { warmUpCheckIn } from '../../../services/warmUp';
 
 interface CheckInComposerProps {
   hasStarted: boolean;
@@ -17,6 +18,7 @@ interface CheckInComposerProps {
 export function CheckInComposer({ hasStarted, onSent }: CheckInComposerProps): ReactNode {
   const { t } = useTranslation();
   const [draft, setDraft] = useTextDraft(CHECK_IN_DRAFT_NAME);
+  useEffect(warmUpCheckIn, []);
 
   function sendText(text: string): void {
     onSent(saveMessage(text));
