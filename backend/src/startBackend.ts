@@ -29,7 +29,8 @@ export interface Backend {
 
 export async function startBackend(dependencies: BackendDependencies): Promise<Backend> {
   const { settings, logger } = dependencies;
-  const { db, pool } = await openDatabase(settings.databaseUrl, logger);
+  const database = await openDatabase(settings.databaseUrl, logger);
+  const { db, pool } = database;
   try {
     await assertMasterKeysMatch(db, settings.masterKeys);
   } catch (error) {
@@ -37,7 +38,7 @@ export async function startBackend(dependencies: BackendDependencies): Promise<B
     throw error;
   }
 
-  const eventBus = await startEventBus(pool, settings.tokenSecret, logger);
+  const eventBus = await startEventBus(database, settings.tokenSecret, logger);
   const context: Context = {
     ...dependencies,
     db,

@@ -7,7 +7,9 @@ const FEATURE_NOT_SUPPORTED = '0A000';
 const DATA_EXCEPTION_CLASS = '22';
 const TRANSIENT_CLASSES = ['08', '40', '53', '57'];
 
-const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'ETIMEDOUT', 'EPIPE'];
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'ETIMEDOUT', 'EPIPE', 'EHOSTUNREACH'];
+// A restart can also remove the server's socket file or, in a container, its DNS name.
+const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
 // pg reports a lost or unavailable connection as a plain Error with no code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
@@ -39,6 +41,10 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (isOutdatedStatement(error)) return true;
   if (TRANSIENT_CLASSES.some((errorClass) => hasSqlState(error, errorClass))) return true;
   if (!(error instanceof Error)) return false;
-  const { code = '', message } = error as NodeJS.ErrnoException;
-  return SOCKET_ERROR_CODES.includes(code) || CONNECTION_ERROR_MESSAGE.test(message);
+  const { code = '', syscall = '', message } = error as NodeJS.ErrnoException;
+  return (
+    SOCKET_ERROR_CODES.includes(code) ||
+    CONNECTION_SYSCALLS.includes(syscall) ||
+    CONNECTION_ERROR_MESSAGE.test(message)
+  );
 }

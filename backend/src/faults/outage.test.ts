@@ -2,15 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS } from '@saanjh/contracts/durations';
-import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import supertest from 'supertest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { startBackendProcess } from '../../dev/testing/backendProcess';
+import { startDatabaseProxy } from '../../dev/testing/databaseProxy';
 import { lockTable } from '../../dev/testing/tableLocks';
 import { startTestBackend } from '../../dev/testing/testBackend';
 import { fetchMessages, postMessage, sendTestMessage, setUpDirectChat } from '../../dev/testing/testChats';
 import { listJournalRecaps, saveJournalMessage } from '../../dev/testing/testJournal';
 import { uploadTestPhoto } from '../../dev/testing/testMedia';
 import { createTestPost, fetchPostIds, sendTestPost } from '../../dev/testing/testPosts';
+import { openTestSocket } from '../../dev/testing/testSocket';
 import { findUserData } from '../../dev/testing/userData';
+import { convertToHttpError } from '../errorConversion';
 import { SERVICE_RESTART } from '../realtime/socketServer';
+import { sendToUsers } from '../realtime/userEvents';
 
 const backend = await startTestBackend();
 
@@ -44,6 +51,42 @@ describe('after every database connection is cut during a send', () => {
     await waitForEvent('message.new');
     expect(await fetchMessages(recipient, chatId)).toMatchObject([{ id, sequenceNumber: 1 }]);
   });
+});
+
+it('replaces database connections that stop responding, and tells phones to resync', async () => {
+  const { accessToken } = (await backend.createUser()).session;
+  const proxy = await startDatabaseProxy(backend.databaseUrl);
+  const { apiUrl, kill } = await startBackendProcess({
+    ...backend.environment,
+    DATABASE_URL: proxy.databaseUrl,
+    LOG_LEVEL: 'silent',
+  });
+  onTestFinished(kill);
+  const { socket } = await openTestSocket(apiUrl, accessToken);
+
+  proxy.stallConnections();
+  const [response, [closeCode]] = await Promise.all([supertest(apiUrl).get('/ready'), once(socket, 'close')]);
+
+  expect([response.status, closeCode]).toEqual([503, SERVICE_RESTART]);
+  await supertest(apiUrl).get('/ready').expect(200);
+});
+
+it('publishes an event again after the pool had no connection for it', async () => {
+  const user = await backend.createUser();
+  const { waitForEvent } = await user.openSocket();
+  const query = vi.spyOn(backend.context.pool, 'query');
+  onTestFinished(() => query.mockRestore());
+  query.mockRejectedValueOnce(new Error('timeout exceeded when trying to connect'));
+
+  sendToUsers(backend.context.eventBus, [user.id], { type: 'journal.changed' });
+
+  await waitForEvent('journal.changed');
+});
+
+it('answers 503 while the socket file of a restarting PostgreSQL is missing', async () => {
+  const client = new pg.Client({ host: backend.storageDirectory });
+
+  await expect(client.connect().catch(convertToHttpError)).resolves.toMatchObject({ status: 503 });
 });
 
 describe('a storage outage', () => {

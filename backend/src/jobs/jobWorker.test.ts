@@ -1,10 +1,11 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { lockTable } from '../../dev/testing/tableLocks';
 import { startTestBackend } from '../../dev/testing/testBackend';
 import { EVERY_HOUR, startJobWorker, type ScheduledJob } from './jobWorker';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
 
-const { context } = await startTestBackend();
+const { context, databaseUrl } = await startTestBackend();
 
 function createJob(name: string, completion: Promise<void>): ScheduledJob {
   return { name, cronSchedule: EVERY_HOUR, run: vi.fn(() => completion) };
@@ -45,5 +46,22 @@ describe('job worker', () => {
     await vi.waitFor(() => expect(fastJob.run).toHaveBeenCalled(), WAIT_OPTIONS);
 
     for (const job of slowJobs) expect(job.run).toHaveBeenCalledOnce();
+  });
+
+  it('survives a lost connection while it removes a finished job from the queue', async () => {
+    const { fastJob } = await setUpWorker();
+    // The removal cascades to this table, so a lock on it blocks only that statement.
+    await context.pool.query(`
+      create table job_references (id bigint references graphile_worker._private_jobs on delete cascade);
+      insert into job_references select id from graphile_worker.add_job('fast', run_at => 'infinity')`);
+    const lock = await lockTable(databaseUrl, 'job_references');
+    await context.pool.query(
+      'select graphile_worker.reschedule_jobs(array(table job_references), run_at => now())',
+    );
+
+    await lock.waitForBlockedWriter().then(lock.terminateBlockedWriters).finally(lock.release);
+    await enqueueJobs([fastJob]);
+
+    await vi.waitFor(() => expect(fastJob.run).toHaveBeenCalledTimes(2), WAIT_OPTIONS);
   });
 });

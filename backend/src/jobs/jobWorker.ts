@@ -1,5 +1,6 @@
-import { Logger as WorkerLogger, parseCronItems, run } from 'graphile-worker';
+import { Logger as WorkerLogger, parseCronItems } from 'graphile-worker';
 import type { Context } from '../context';
+import { startRestartingRunner } from './restartingRunner';
 
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
@@ -38,7 +39,7 @@ export async function startJobWorker(context: Context, jobs: ScheduledJob[]): Pr
     );
   }
 
-  const runner = await run({
+  const runner = await startRestartingRunner({
     pgPool: context.pool,
     noHandleSignals: true,
     taskList: Object.fromEntries(jobs.map((job) => [job.name, () => startUnlessRunning(job)])),

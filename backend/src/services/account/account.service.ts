@@ -57,14 +57,17 @@ export async function updateAccount(
   userId: string,
   update: AccountUpdate,
 ): Promise<Account> {
-  const user = await accountRepository.updateUser(context.db, userId, update).catch((error: unknown) => {
-    throw isUniqueViolation(error)
-      ? new ConflictError('handle_taken', `handle ${update.handle} belongs to another user`)
-      : error;
+  const updatedUser = await context.db.transaction().execute(async (transaction) => {
+    const user = await accountRepository.updateUser(transaction, userId, update).catch((error: unknown) => {
+      throw isUniqueViolation(error)
+        ? new ConflictError('handle_taken', `handle ${update.handle} belongs to another user`)
+        : error;
+    });
+    if (!user) throw new NotFoundError('user', userId);
+    if (update.handle || update.displayName) await indexPerson(transaction, user);
+    return user;
   });
-  if (!user) throw new NotFoundError('user', userId);
-  if (update.handle || update.displayName) await indexPerson(context, user);
-  return createAccountResponse(context, user);
+  return createAccountResponse(context, updatedUser);
 }
 
 export async function isHandleAvailable(context: Context, userId: string, handle: string): Promise<boolean> {

@@ -23,8 +23,10 @@ async function attemptDeletion(
   const { storage } = context.integrations;
   const haveUploadsExpired = uploadsExpireAt <= context.clock.getCurrentTime();
   try {
+    sendToUsers(context.eventBus, [userId], { type: 'account.deleted' });
     await endAllSessions(context, userId);
     for (const module of modules) await module.prepareAccountDeletion?.(context, userId);
+    await deletionRepository.deleteCountedRows(context.db, userId);
     await accountRepository.deleteUser(context.db, userId);
     context.keyStore.evictCipher(userId);
     await deleteAiQuotasOfUser(context, userId);
@@ -47,7 +49,6 @@ export async function deleteAccount(
     // From here on, signing in with the same identity creates a new account.
     await accountRepository.updateUser(transaction, userId, { providerSubject: `deleted:${userId}` });
   });
-  sendToUsers(context.eventBus, [userId], { type: 'account.deleted' });
   const attempt = attemptDeletion(context, modules, deletion);
   context.backgroundTasks.startTask('delete_account', () => attempt);
   await Promise.race([attempt, sleep(MAX_RESPONSE_DELAY_MS, undefined, { ref: false })]);

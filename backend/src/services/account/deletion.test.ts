@@ -4,11 +4,13 @@ import { UNAUTHORIZED_CLOSE_CODE } from '@saanjh/contracts/realtime';
 import { afterEach, expect, it, vi } from 'vitest';
 import { TEST_PROVIDER } from '../../../dev/fakes/startFakes';
 import { createCompleteAccount } from '../../../dev/testing/completeAccount';
+import { lockTable } from '../../../dev/testing/tableLocks';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import { setUpGroup } from '../../../dev/testing/testChats';
+import { saveJournalMessage } from '../../../dev/testing/testJournal';
 import { createLockedUser, TEST_PIN, WRONG_PIN } from '../../../dev/testing/testLock';
 import { uploadTestPhoto } from '../../../dev/testing/testMedia';
-import { createTestPost } from '../../../dev/testing/testPosts';
+import { createTestFollower, createTestPost } from '../../../dev/testing/testPosts';
 import type { TestUser } from '../../../dev/testing/testUser';
 import { findUserData } from '../../../dev/testing/userData';
 import { chatModule } from '../../modules/chat.module';
@@ -82,6 +84,23 @@ it('keeps the data of other users', async () => {
   await user.delete('/me').expect(204);
 
   expect(await findUserData(backend, otherUser.id)).toEqual(expectedData);
+});
+
+it("holds no lock on another member's counters while it deletes the journal", async () => {
+  const [followee, otherUser] = await Promise.all([backend.createUser(), backend.createUser()]);
+  const user = await createTestFollower(backend, followee);
+  await saveJournalMessage(user);
+  const lock = await lockTable(backend.databaseUrl, 'journal_reply_leases');
+
+  const [response] = await Promise.all([
+    lock
+      .waitForBlockedWriter()
+      .then(() => otherUser.put(`/users/${followee.id}/follow`))
+      .finally(lock.release),
+    user.delete('/me'),
+  ]);
+
+  expect(response.status).toBe(204);
 });
 
 it.each([undefined, WRONG_PIN])('keeps a locked account when currentPin is %s', async (currentPin) => {

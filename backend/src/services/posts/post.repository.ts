@@ -45,6 +45,14 @@ export function listRepostsAndQuotes(
     .execute();
 }
 
+export async function findRepost(
+  db: Database,
+  authorId: string,
+  quotedPostId: string,
+): Promise<PostRow | undefined> {
+  return (await listRepostsAndQuotes(db, authorId, quotedPostId)).find((post) => post.kind === 'repost');
+}
+
 export async function listPostMediaKeys(db: Database, postId: string): Promise<string[]> {
   const photos = await db
     .selectFrom('postPhotos')

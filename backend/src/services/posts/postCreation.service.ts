@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@saanjh/contracts/durations';
 import type { NewPost, Post } from '@saanjh/contracts/posts/posts';
 import { extractHashtags } from '@saanjh/contracts/posts/textEntities';
@@ -36,7 +37,7 @@ async function storePostContent(
 }
 
 /** Stores nothing when `newPost.id` is in use, or when it is the member's second repost of one original. */
-export async function storePost(context: Context, userId: string, newPost: NewPost): Promise<void> {
+async function storePost(context: Context, userId: string, newPost: NewPost): Promise<void> {
   const { id, kind, text, photos = [], quotedPostId, aiGenerated } = newPost;
   const original = quotedPostId ? await getTargetPost(context, userId, quotedPostId) : null;
   await prepareMedia(
@@ -56,23 +57,35 @@ export async function storePost(context: Context, userId: string, newPost: NewPo
     aiGenerated,
     createdAt,
   };
-  const isNew = await context.db.transaction().execute(async (transaction) => {
-    if (!(await postRepository.insertPost(transaction, row))) return false;
+  await context.db.transaction().execute(async (transaction) => {
+    if (!(await postRepository.insertPost(transaction, row))) return;
     await storePostContent(transaction, userId, newPost, createdAt);
     if (original) await recordSignal(transaction, { userId, postId: original.id, type: 'repost' }, createdAt);
-    return true;
   });
+}
 
-  if (isNew && original) {
-    const postId = kind === 'repost' ? original.id : id;
-    await recordActivity(context, {
-      kind: kind === 'repost' ? 'repost' : 'quote',
-      actorId: userId,
-      recipientId: original.authorId,
-      targetId: postId,
-      postId,
-    });
-  }
+/** Idempotent, so that a retry completes an attempt that stopped after it stored `post`. */
+async function notifyOriginalAuthor(context: Context, post: postRepository.PostRow): Promise<void> {
+  const { id, authorId, kind, state, quotedPostId } = post;
+  if (!quotedPostId || state !== 'published') return;
+  const [original] = await postRepository.listReadablePosts(context.db, authorId, [quotedPostId]);
+  if (!original) return;
+
+  const postId = kind === 'repost' ? original.id : id;
+  await recordActivity(context, {
+    kind: kind === 'repost' ? 'repost' : 'quote',
+    actorId: authorId,
+    recipientId: original.authorId,
+    targetId: postId,
+    postId,
+  });
+}
+
+/** Idempotent on the member and the original. */
+export async function createRepost(context: Context, userId: string, originalPostId: string): Promise<void> {
+  await storePost(context, userId, { id: randomUUID(), kind: 'repost', quotedPostId: originalPostId });
+  const repost = await postRepository.findRepost(context.db, userId, originalPostId);
+  if (repost) await notifyOriginalAuthor(context, repost);
 }
 
 export async function isPostStored(db: Database, postId: string): Promise<boolean> {
@@ -90,5 +103,6 @@ export async function createPost(context: Context, userId: string, newPost: NewP
   const storedPost = await postRepository.findPost(context.db, id);
   if (!storedPost) throw new ConflictError('conflict', `caller has already reposted post ${quotedPostId}`);
   if (storedPost.authorId !== userId) throw new IdConflictError(id);
+  await notifyOriginalAuthor(context, storedPost);
   return getPost(context, userId, id);
 }

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import type { ReactionType } from '@saanjh/contracts/posts/signals';
 import type { Context } from '../../context';
 import { recordActivity, withdrawActivity } from '../activity/activity.service';
 import { recordSignal, removeSignal } from '../signals/signal.service';
-import { listRepostsAndQuotes } from './post.repository';
-import { storePost } from './postCreation.service';
+import { findRepost } from './post.repository';
+import { createRepost } from './postCreation.service';
 import { deletePost } from './postDeletion.service';
 import { getTargetPost } from './postReading.service';
 import { deleteReaction, insertReaction } from './reaction.repository';
 
 async function deleteRepost(context: Context, userId: string, originalPostId: string): Promise<void> {
-  const posts = await listRepostsAndQuotes(context.db, userId, originalPostId);
-  const repost = posts.find((post) => post.kind === 'repost');
+  const repost = await findRepost(context.db, userId, originalPostId);
   if (repost) await deletePost(context, userId, repost.id);
 }
 
@@ -21,10 +19,9 @@ export async function addReaction(
   postId: string,
   type: ReactionType,
 ): Promise<void> {
-  if (type === 'repost')
-    return storePost(context, userId, { id: randomUUID(), kind: 'repost', quotedPostId: postId });
-
   const post = await getTargetPost(context, userId, postId);
+  if (type === 'repost') return createRepost(context, userId, post.id);
+
   const createdAt = context.clock.getCurrentTime();
   await context.db.transaction().execute(async (transaction) => {
     await insertReaction(transaction, { userId, postId: post.id, type, createdAt });

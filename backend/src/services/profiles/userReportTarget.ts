@@ -20,7 +20,7 @@ export const userReportTarget: ReportTarget = {
   async hideContent(context, userId) {
     const user = await profileRepository.clearProfileText(context.db, userId);
     if (!user) return;
-    await indexPerson(context, user);
+    await indexPerson(context.db, user);
     await setAvatar(context, userId, null);
   },
 };

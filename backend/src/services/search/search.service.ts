@@ -4,6 +4,7 @@ import type { Post } from '@saanjh/contracts/posts/posts';
 import type { Hashtag, PersonResult, SearchQuery } from '@saanjh/contracts/posts/search';
 import { normalizeSearchText } from '@saanjh/contracts/searchText';
 import type { Context } from '../../context';
+import type { Database } from '../../db/schema';
 import { createQueryOperands } from '../../db/textSearch';
 import { getPostPage } from '../posts/postReading.service';
 import { createUserSummary, type UserSummaryRow } from '../users/userSummaries';
@@ -74,6 +75,6 @@ export async function listPopularHashtags(context: Context, viewerId: string): P
 }
 
 /** Makes `user` searchable by its current handle and display name. */
-export function indexPerson(context: Context, user: UserSummaryRow): Promise<void> {
-  return upsertUserSearchVector(context.db, user.id, `${user.handle ?? ''} ${user.displayName}`);
+export function indexPerson(db: Database, user: UserSummaryRow): Promise<void> {
+  return upsertUserSearchVector(db, user.id, `${user.handle ?? ''} ${user.displayName}`);
 }

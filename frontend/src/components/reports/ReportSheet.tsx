@@ -7,10 +7,15 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTextDraft } from '../../hooks/useDraft';
+import { useDraft } from '../../hooks/useDraft';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { createId } from '../../services/ids';
-import { sendReport } from '../../services/social/reports';
+import {
+  createReportDraft,
+  EMPTY_REPORT_DRAFT,
+  reportDraftSchema,
+  sendReport,
+} from '../../services/social/reports';
 import { closeReportSheet, useReportSheetStore, type ReportSubject } from '../../store/reportSheet';
 import { showToast } from '../../store/toasts';
 import { Button } from '../controls/Button';
@@ -26,14 +31,14 @@ function ReportSheet({ targetType, targetId, onSubmit, onFailure }: ReportSubjec
   const [id] = useState(createId);
   const [isVisible, setIsVisible] = useState(true);
   const [reason, setReason] = useState<ReportReason>();
-  const [note, setNote] = useTextDraft(`report/${targetId}`);
+  const [{ note }, setDraft] = useDraft(`report/${targetId}`, reportDraftSchema, EMPTY_REPORT_DRAFT);
   const report = reportRequestSchema.safeParse({ id, targetType, targetId, reason, note }).data;
   const sendMutation = useMutation({
     mutationFn: sendReport,
     onMutate: () => onSubmit?.(),
     onError: () => onFailure?.(),
     onSuccess() {
-      setNote('');
+      setDraft(EMPTY_REPORT_DRAFT);
       setIsVisible(false);
       showToast(t('social.report.sent'));
     },
@@ -75,7 +80,7 @@ function ReportSheet({ targetType, targetId, onSubmit, onFailure }: ReportSubjec
           label={t('social.report.note')}
           maxGraphemeCount={MAX_REPORT_NOTE_LENGTH}
           value={note}
-          onChangeText={setNote}
+          onChangeText={(text) => setDraft(createReportDraft(text))}
         />
       )}
     </Sheet>

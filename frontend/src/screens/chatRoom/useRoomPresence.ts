@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Conversation } from '@saanjh/contracts/chat/conversations';
 import { useEffect } from 'react';
 import { useAccount } from '../../hooks/useAccount';
+import { runWithRetries } from '../../services/api/retries';
 import { markConversationRead } from '../../services/chat/conversationActions';
 import type { Timeline } from '../../services/chat/timeline';
 import { stopVoiceNote } from '../../services/chat/voicePlayback';
 import { finishRecording } from '../../services/chat/voiceRecording';
-import { reportUnexpectedError } from '../../services/errorReports';
 import { dismissConversationNotifications } from '../../services/push/pushNotifications';
 import { useDeviceStatus, useIsOnline } from '../../store/deviceStatus';
 import { setVisibleConversation } from '../../store/visibleConversation';
@@ -41,7 +41,7 @@ export function useRoomPresence(
   }, [conversationId, isVisible]);
 
   useEffect(() => {
-    if (isVisible && isOnline && hasUnread)
-      markConversationRead(conversationId, lastSequenceNumber).catch(reportUnexpectedError);
+    if (!isVisible || !isOnline || !hasUnread) return;
+    return runWithRetries(() => markConversationRead(conversationId, lastSequenceNumber));
   }, [conversationId, isVisible, isOnline, hasUnread, lastSequenceNumber]);
 }

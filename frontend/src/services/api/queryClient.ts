@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@saanjh/contracts/durations';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryState } from '@tanstack/react-query';
 import { showErrorToast } from '../../store/toasts';
 import { isTransientError } from './requestError';
 
@@ -11,6 +11,13 @@ declare module '@tanstack/react-query' {
 }
 
 const MAX_RETRY_COUNT = 1;
+const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
+
+/** A request can fail while the socket stays open, and then no `ready` event reloads the screen. */
+function getRecoveryInterval({ state }: { state: QueryState }): number | false {
+  // Fetching a list again after its next page failed would move the rows that are on screen.
+  return isTransientError(state.error) && !state.fetchMeta?.fetchMore && RECOVERY_INTERVAL_MS;
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -18,6 +25,7 @@ export const queryClient = new QueryClient({
       staleTime: 30 * SECOND_MS,
       gcTime: 7 * DAY_MS,
       retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      refetchInterval: getRecoveryInterval,
     },
     // Only the outbox may delay a write; any other mutation fails at once while offline.
     mutations: { networkMode: 'always', onError: showErrorToast },

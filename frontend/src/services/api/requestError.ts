@@ -29,8 +29,9 @@ export function getErrorCode(error: unknown): AppErrorCode {
 
 /** True when the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
-  return (
-    error instanceof RequestError &&
-    (error.status === undefined || RETRYABLE_HTTP_STATUSES.includes(error.status))
-  );
+  if (!(error instanceof RequestError)) return false;
+  const { code, status } = error;
+  if (status === undefined || RETRYABLE_HTTP_STATUSES.includes(status)) return true;
+  // Proxies and object storage also report a temporary fault with other statuses, such as 500 and 521.
+  return status >= 500 && code === 'service_unavailable';
 }

@@ -5,6 +5,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { installTestPlatform } from '../../../dev/testing/testPlatform';
 import { callApi } from '../api/apiClient';
 import { RequestError } from '../api/requestError';
+import { dispatchServerEvent } from '../realtime/serverEvents';
 import { openEncryptedStore } from '../storage/encryptedStore';
 import { startJournalSync, syncJournal, useJournalSyncStore } from './journalSync';
 
@@ -82,4 +83,14 @@ it('resends nothing when the journal was erased after the restore', async () => 
 
   expect(resendLostWrites).not.toHaveBeenCalled();
   expect(listCopiedEntries()).toEqual([]);
+});
+
+it('fetches an announced change again after a 503', async () => {
+  vi.mocked(callApi)
+    .mockRejectedValueOnce(new RequestError('service_unavailable', 503))
+    .mockResolvedValue({ ...firstPage, changeNumber: 3 });
+
+  dispatchServerEvent({ type: 'journal.changed' });
+
+  await expect.poll(() => useJournalSyncStore.getState().copy.changeNumber, { timeout: 4000 }).toBe(3);
 });

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import type { Unsubscribe } from '../../platform/device';
 import { subscribeToForeground, subscribeToOnlineChange } from '../../store/deviceStatus';
 import { callApi } from '../api/apiClient';
+import { runWithRetries } from '../api/retries';
 import { reportUnexpectedError } from '../errorReports';
 import { subscribeToServerEvent } from '../realtime/serverEvents';
 import type { EncryptedStore } from '../storage/encryptedStore';
@@ -33,6 +34,7 @@ let activeStore: EncryptedStore | undefined;
 let handleRestoredJournal: RestoredJournalHandler;
 let lastSync: Promise<unknown> = Promise.resolve();
 let queuedSync: Promise<void> | undefined;
+let cancelRetries: Unsubscribe | undefined;
 
 function updateState(store: EncryptedStore, changes: Partial<JournalSyncState>): void {
   if (store === activeStore) useJournalSyncStore.setState(changes);
@@ -108,9 +110,10 @@ export function syncJournal(): Promise<void> {
   return queuedSync;
 }
 
-/** A failure is kept in `useJournalSyncStore`, and the next trigger is its retry. */
+/** A failure is kept in `useJournalSyncStore` until a retry succeeds. */
 export function syncJournalInBackground(): void {
-  void syncJournal();
+  cancelRetries?.();
+  cancelRetries = runWithRetries(syncJournal);
 }
 
 /** A copy that cannot be read is fetched again. */
@@ -135,6 +138,7 @@ export function startJournalSync(
     subscribeToForeground(syncJournalInBackground),
     subscribeToOnlineChange(syncJournalInBackground),
     () => {
+      cancelRetries?.();
       activeStore = undefined;
       useJournalSyncStore.setState(useJournalSyncStore.getInitialState());
     },

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { installTestPlatform } from '../../../dev/testing/testPlatform';
 import { useDeviceStatus } from '../../store/deviceStatus';
 import { useSessionStore } from '../../store/session';
-import { RequestError } from '../api/requestError';
+import { createResponseError, RequestError } from '../api/requestError';
 import { openEncryptedStore } from '../storage/encryptedStore';
 import { discardItem, enqueueItem, retryItem } from './outbox';
 import { startOutboxSender } from './outboxSender';
@@ -49,6 +49,14 @@ it('delivers a queue in order when the first attempt gets a 503', async () => {
   ['1', '2', '3'].forEach((text) => enqueueText(text));
 
   await expect.poll(() => deliveredTexts, POLL_OPTIONS).toEqual(['1', '2', '3']);
+});
+
+it.each([500, 521])('retries after a %i from a proxy or from object storage', async (status) => {
+  kind.sendItem.mockRejectedValueOnce(createResponseError(status, '<html>Error</html>'));
+
+  enqueueText('1');
+
+  await expect.poll(() => deliveredTexts, POLL_OPTIONS).toEqual(['1']);
 });
 
 it('does not hold one queue behind another', async () => {

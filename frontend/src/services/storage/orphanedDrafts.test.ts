@@ -1,3 +1,4 @@
+import { DAY_MS } from '@saanjh/contracts/durations';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { installTestPlatform } from '../../../dev/testing/testPlatform';
 import { getSession, useSessionStore } from '../../store/session';
@@ -57,3 +58,12 @@ it.each([new RequestError('unreachable'), new RequestError('service_unavailable'
     expect(await listStoredDraftNames()).toEqual(['message/1']);
   },
 );
+
+it('deletes a report note a week after its last edit', async () => {
+  saveDraft('report/1', { note: 'Older', editedAtMs: Date.now() - 8 * DAY_MS });
+  saveDraft('report/2', { note: 'Newer', editedAtMs: Date.now() - 6 * DAY_MS });
+
+  await deleteOrphanedDrafts();
+
+  expect(await listStoredDraftNames()).toEqual(['report/2']);
+});
