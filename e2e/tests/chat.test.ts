@@ -55,6 +55,17 @@ test('a chat whose history never loaded still shows a message queued offline', a
   await expect(getTextBubbles(phone)).toHaveText([/Line 2/, /On my way.*Queued/]);
 });
 
+test('a read receipt is sent again after a 503', async ({ backend, openPhone }) => {
+  const { sender, recipient, chatId } = await setUpDirectChat(backend);
+  await sendTestMessage(sender, chatId);
+  const phone = await openPhone(recipient);
+  await phone.page.route(/\/read-position$/, (route) => route.fulfill({ status: 503 }), { times: 1 });
+
+  await openRoom(phone, chatId);
+
+  await expect.poll(() => fetchMessages(sender, chatId)).toMatchObject([{ state: 'opened' }]);
+});
+
 test('a message whose response is lost after its event arrived shows once', async ({
   backend,
   openPhone,
