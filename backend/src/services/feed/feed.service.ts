@@ -10,11 +10,12 @@ import { HttpError } from '../../errors';
 import { getPostPage } from '../posts/postReading.service';
 import { selectForYouRanking } from './forYouRanking.repository';
 import { selectHomeRanking } from './homeRanking.repository';
-import { RANKING_BATCH_SIZE } from './ranking';
 import * as snapshotRepository from './snapshot.repository';
 import type { SnapshotEntry, SnapshotKey, SnapshotProgress, SnapshotSlice } from './snapshot.repository';
 
 const SNAPSHOT_LIFETIME_MS = DAY_MS;
+/** The next batch is ranked when this many posts of the snapshot remain. */
+const PREFETCH_POST_COUNT = 100;
 const RANKING_FUNCTIONS = { home: selectHomeRanking, for_you: selectForYouRanking };
 
 const cursorSchema = z.tuple([idSchema, z.int().min(0)]);
@@ -24,9 +25,9 @@ function extendSnapshot(context: Context, key: SnapshotKey, progress: SnapshotPr
   return snapshotRepository.appendBatch(context.db, key, progress, RANKING_FUNCTIONS[key.feedName](request));
 }
 
-/** The one later page that passes the middle of the last batch ranks the next, so that scrolling does not wait for it. */
+/** Ranks in the background, so that scrolling does not wait. A refresh does not: many never reach a second page. */
 function prefetchBatch(context: Context, key: SnapshotKey, offset: number, slice: SnapshotSlice): void {
-  const prefetchOffset = slice.rankedPostCount - RANKING_BATCH_SIZE / 2;
+  const prefetchOffset = slice.rankedPostCount - PREFETCH_POST_COUNT;
   const lastOffset = slice.entries.at(-1)?.offset ?? offset;
   if (offset > 0 && offset <= prefetchOffset && prefetchOffset < lastOffset)
     context.backgroundTasks.startTask('prefetch_feed_batch', () => extendSnapshot(context, key, slice));

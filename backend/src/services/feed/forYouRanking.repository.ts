@@ -36,6 +36,8 @@ function selectBatch(scoredPosts: RawBuilder<unknown>): RankingQuery {
 /** The most popular of the newest posts, and the newest of the authors and hashtags with the viewer's highest sums. */
 function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
   const { viewerId } = request;
+  // The subquery hides the id from the planner, which would otherwise plan again for each viewer with few signals.
+  const isViewerAffinity = sql`user_id = (select ${viewerId}::uuid)`;
   const isOutsideHome = sql`author_id <> ${viewerId}
     and author_id not in (select followee_id from follows where follower_id = ${viewerId})`;
   const newestPosts = sql`
@@ -49,7 +51,7 @@ function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
     union
     select author_posts.* from (
       select author_id from author_affinities
-      where user_id = ${viewerId} and not is_followed and signal_sum > 0 and author_id <> user_id
+      where ${isViewerAffinity} and not is_followed and signal_sum > 0 and author_id <> user_id
       order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
     ) top_authors, lateral (
       ${ORIGINAL_POSTS} and author_id = top_authors.author_id and ${isUnrankedPost(request)}
@@ -59,7 +61,7 @@ function selectCandidates(request: RankingRequest): RawBuilder<unknown> {
     ${ORIGINAL_POSTS} and id = any(array(
       select post_id from (
         select hashtag from hashtag_affinities
-        where user_id = ${viewerId} and signal_sum > 0
+        where ${isViewerAffinity} and signal_sum > 0
         order by signal_sum desc limit ${TOP_AFFINITY_COUNT}
       ) top_hashtags, lateral (
         select post_id from post_hashtags

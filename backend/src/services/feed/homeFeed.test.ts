@@ -180,6 +180,20 @@ describe('GET /feed', () => {
     expect(await fetchAllIds(viewer, '/feed?limit=100', nextCursor)).toEqual(oldestIds.slice(98));
   });
 
+  it('ranks the next batch after the second page', async () => {
+    await insertOldPosts(3 * RANKING_BATCH_SIZE);
+    const { nextCursor } = (await viewer.get('/feed')).body;
+
+    await viewer.get(`/feed?cursor=${nextCursor}`);
+    await backend.context.backgroundTasks.waitUntilIdle();
+
+    const snapshot = backend.context.db
+      .selectFrom('feedSnapshots')
+      .select('postIds')
+      .where('userId', '=', viewer.id);
+    expect((await snapshot.executeTakeFirstOrThrow()).postIds).toHaveLength(2 * RANKING_BATCH_SIZE);
+  });
+
   it('fills the first page when a whole ranking batch is hidden', async () => {
     const [visibleId, ...hiddenIds] = (await insertOldPosts(RANKING_BATCH_SIZE + 1)).toReversed();
     await insertSignals(

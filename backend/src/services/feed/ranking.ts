@@ -37,7 +37,9 @@ export function selectRankedPostIds({ snapshotId }: RankingRequest): RawBuilder<
 }
 
 export function isUnrankedPost(request: RankingRequest, idColumn = 'posts.id'): RawBuilder<SqlBool> {
+  // The subquery hides the time from the planner, which would otherwise plan each ranking again.
   return sql<SqlBool>`(
-    created_at <= ${request.rankedAt} and ${sql.ref(idColumn)} not in (select unnest(${selectRankedPostIds(request)}))
+    created_at <= (select ${request.rankedAt}::timestamptz)
+    and ${sql.ref(idColumn)} not in (select unnest(${selectRankedPostIds(request)}))
   )`;
 }
