@@ -114,12 +114,14 @@ test('the outcome of a report arrives on the bell and in Activity', async ({ bac
   await phone.getButton('More options').click();
   await phone.selectMenuItem('Report');
   await phone.page.getByRole('radio', { name: 'Spam or scam' }).click();
+  await phone.page.getByRole('textbox', { name: 'Note (optional)' }).fill('Sells tickets');
   await phone.getButton('Send report').click();
   await phone.getButton('Back').click();
 
   const [report] = (await moderator.get('/staff/reports')).body.items.filter(
     ({ targetId }: { targetId: string }) => targetId === reportedUser.id,
   );
+  expect(report.note).toBe('Sells tickets');
   await moderator.post(`/staff/reports/${report.id}/action`);
 
   await phone.getButton('Activity, 1 unread').click();
