@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@saanjh/contracts/durations';
+import { RINGS_PER_PAGE } from '@saanjh/contracts/social/statusRings';
 import type { TemporaryBackend } from '../../backend/dev/testing/temporaryBackend';
 import { createTestStatus } from '../../backend/dev/testing/testStatuses';
 import type { TestUser } from '../../backend/dev/testing/testUser';
@@ -7,6 +8,7 @@ import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 
 const LONGER_THAN_ONE_STATUS_MS = 6000;
+const SCROLL_STEP_WIDTH = 2000;
 
 async function createFollowerOfKavya(backend: TemporaryBackend, statusTexts: string[]): Promise<TestUser> {
   const [author, follower] = await Promise.all([
@@ -162,4 +164,20 @@ test('a photo status is shared on a second attempt, after its photo was uploaded
   await phone.getButton('Share').click();
 
   await expect(phone.getButton('Your status')).toBeVisible();
+});
+
+test('scrolling the rings to their end loads the next page', async ({ backend, openPhone }) => {
+  const follower = await createFollowerOfKavya(backend, ['The oldest status']);
+  for (let index = 0; index < RINGS_PER_PAGE; index += 1) {
+    const author = await backend.createUser();
+    await follower.put(`/users/${author.id}/follow`);
+    await createTestStatus(author);
+  }
+  const phone = await openPhone(follower);
+  await phone.getButton('New status').hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(SCROLL_STEP_WIDTH, 0);
+    await expect(phone.getButton(/Kavya/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 });

@@ -2,6 +2,9 @@ import dayjs from 'dayjs';
 import type { UserSummary } from '../account/users';
 import type { Status } from './statuses';
 
+/** Unviewed rings come first only within a page, so a page is large enough for most members' whole row. */
+export const RINGS_PER_PAGE = 50;
+
 export interface StatusRing {
   author: UserSummary;
   /** Oldest first, the order of playback. */

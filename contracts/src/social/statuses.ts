@@ -64,6 +64,3 @@ export const statusSchema = z.object({
   expiresAt: timestampSchema,
 });
 export type Status = z.infer<typeof statusSchema>;
-
-export const activeStatusesSchema = z.object({ items: z.array(statusSchema) });
-export type ActiveStatuses = z.infer<typeof activeStatusesSchema>;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { RINGS_PER_PAGE } from '@saanjh/contracts/social/statusRings';
 import { createTestPost } from '../testPosts';
 import { createTestStatus } from '../testStatuses';
 import { createReport } from './records';
@@ -53,7 +54,7 @@ export const SOCIAL_ROWS: RouteRow[] = [
   ['GET /activity', 'member', createPageRequest],
   ['GET /activity/unread', 'member', createEmptyRequest],
   ['PUT /activity/read', 'member', () => ({ body: { until: new Date().toISOString() } })],
-  ['GET /statuses', 'member', createEmptyRequest],
+  ['GET /statuses', 'member', () => ({ query: { limit: RINGS_PER_PAGE } })],
   [
     'POST /statuses',
     'member',

@@ -13,6 +13,6 @@ create table activities (
   unique nulls not distinct (target_id, kind, actor_id, recipient_id)
 );
 create index on activities (recipient_id, created_at, id);
-create index on activities (recipient_id) where not is_read;
+create index on activities (recipient_id, created_at) where not is_read;
 create index on activities (actor_id);
 create index on activities (post_id);

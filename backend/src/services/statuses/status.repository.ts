@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { matchAnyId } from '../../db/idList';
 import { selectNewestFirst } from '../../db/pagination';
 import type { Database, Tables } from '../../db/schema';
 import { isVisibleTo } from '../users/visibility';
@@ -61,18 +62,33 @@ export function findOwnStatus(
     .executeTakeFirst();
 }
 
-/** The viewer's own statuses come first, so that `limit` never cuts them. */
-export function listActiveStatuses(
+/** The followed accounts that have an unexpired status, the one with the newest status first. */
+export function listRingAuthors(
   db: Database,
   viewerId: string,
   now: Date,
-  limit: number,
+  pageQuery: PageQuery,
+): Promise<Page<{ authorId: string }>> {
+  const rings = db
+    .selectFrom('statuses')
+    .select(({ fn }) => ['authorId', fn.max('createdAt').as('updatedAt')])
+    .where(isInRingsOf(viewerId, now))
+    .where('authorId', '<>', viewerId)
+    .groupBy('authorId');
+  const query = db.selectFrom(rings.as('rings')).select('authorId');
+  return selectNewestFirst(query, { timeColumn: 'updatedAt', idColumn: 'authorId' }, pageQuery);
+}
+
+export function listActiveStatuses(
+  db: Database,
+  viewerId: string,
+  authorIds: string[],
+  now: Date,
 ): Promise<ViewedStatusRow[]> {
   return selectStatuses(db, viewerId)
-    .where(isInRingsOf(viewerId, now))
-    .orderBy((builder) => builder('authorId', '=', viewerId), 'desc')
+    .where('authorId', '=', matchAnyId(authorIds))
+    .where('expiresAt', '>', now)
     .orderBy('createdAt', 'desc')
-    .limit(limit)
     .execute();
 }
 

@@ -7,7 +7,7 @@ import { createStatus, deleteOwnStatus, removeHighlight, saveHighlight } from '.
 
 export function registerStatusRoutes(router: Router, context: Context): void {
   router.get('/statuses', async (request, response) => {
-    response.json(await listActiveStatuses(context, request.userId));
+    response.json(await listActiveStatuses(context, request.userId, pageQuerySchema.parse(request.query)));
   });
 
   router.post('/statuses', async (request, response) => {

@@ -22,6 +22,23 @@ async function listHighlights(viewer: TestUser, author: TestUser): Promise<Statu
   return (await viewer.get(`/users/${author.id}/highlights`)).body.items;
 }
 
+describe('a page of GET /statuses', () => {
+  it('holds whole rings, and the caller’s own only when it is the first', async () => {
+    const { author: earlierAuthor, follower: viewer } = await createAuthorAndFollower();
+    const laterAuthor = await backend.createUser();
+    await viewer.put(`/users/${laterAuthor.id}/follow`).expect(204);
+    for (const author of [viewer, laterAuthor, earlierAuthor, laterAuthor]) await createTestStatus(author);
+
+    const firstPage = (await viewer.get('/statuses?limit=1')).body;
+    const secondPage = (await viewer.get(`/statuses?limit=1&cursor=${firstPage.nextCursor}`)).body;
+
+    expect([firstPage, secondPage].map(({ items }) => items.map(({ author }: Status) => author.id))).toEqual([
+      [laterAuthor.id, laterAuthor.id, viewer.id],
+      [earlierAuthor.id],
+    ]);
+  });
+});
+
 describe('POST /statuses', () => {
   it('stores one status when the same request arrives twice at once', async () => {
     const author = await backend.createUser();

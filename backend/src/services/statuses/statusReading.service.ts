@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@saanjh/contracts/common';
-import type { ActiveStatuses, Status } from '@saanjh/contracts/social/statuses';
+import type { Status } from '@saanjh/contracts/social/statuses';
 import type { Context } from '../../context';
 import { NotFoundError } from '../../errors';
 import { getPhotosByKey } from '../media/media.service';
@@ -7,8 +7,6 @@ import { getUserSummariesById } from '../users/userSummaries';
 import { assertUserVisible } from '../users/visibility';
 import * as statusRepository from './status.repository';
 import type { ViewedStatusRow } from './status.repository';
-
-const MAX_LISTED_STATUS_COUNT = 500;
 
 async function createStatusResponses(context: Context, rows: ViewedStatusRow[]): Promise<Status[]> {
   const authorIds = rows.map((row) => row.authorId);
@@ -59,10 +57,18 @@ export async function getVisibleStatus(
   return row;
 }
 
-export async function listActiveStatuses(context: Context, viewerId: string): Promise<ActiveStatuses> {
+/** A page has every unexpired status of `limit` followed accounts. The first page also has the viewer's own. */
+export async function listActiveStatuses(
+  context: Context,
+  viewerId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Status>> {
   const now = context.clock.getCurrentTime();
-  const rows = await statusRepository.listActiveStatuses(context.db, viewerId, now, MAX_LISTED_STATUS_COUNT);
-  return { items: await createStatusResponses(context, rows) };
+  const { items, nextCursor } = await statusRepository.listRingAuthors(context.db, viewerId, now, pageQuery);
+  const authorIds = items.map(({ authorId }) => authorId);
+  if (pageQuery.cursor === undefined) authorIds.push(viewerId);
+  const rows = await statusRepository.listActiveStatuses(context.db, viewerId, authorIds, now);
+  return { items: await createStatusResponses(context, rows), nextCursor };
 }
 
 export async function listHighlights(

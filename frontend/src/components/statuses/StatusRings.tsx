@@ -53,7 +53,9 @@ export function StatusRings(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rings, isLoading, isLoadingError } = useStatusRings();
+  const { rings, query } = useStatusRings();
+  const { isLoading, isLoadingError, isFetchNextPageError } = query;
+  const canFetchNextPage = query.hasNextPage && !query.isFetching && !isFetchNextPageError;
   const openCreator = (): void => navigation.navigate('StatusCreator');
   if (rings.length === 0 && !isLoading && !isLoadingError) return <FirstStatusButton onPress={openCreator} />;
 
@@ -70,7 +72,8 @@ export function StatusRings(): ReactNode {
       renderItem={({ item }) => <AuthorRing ring={item} />}
       ListHeaderComponent={addButton}
       ListEmptyComponent={isLoading ? RingsSkeleton : null}
-      ListFooterComponent={isLoadingError ? StatusRetryButton : null}
+      ListFooterComponent={isLoadingError || isFetchNextPageError ? StatusRetryButton : null}
+      onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
       showsHorizontalScrollIndicator={false}
       style={tw`grow-0`}
       contentContainerStyle={tw`px-2.5 pb-3`}

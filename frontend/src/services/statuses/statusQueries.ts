@@ -1,48 +1,44 @@
+import { statusSchema, type Status } from '@saanjh/contracts/social/statuses';
 import {
-  activeStatusesSchema,
-  statusSchema,
-  type ActiveStatuses,
-  type Status,
-} from '@saanjh/contracts/social/statuses';
-import { createStatusRings, isStatusExpired, type StatusRing } from '@saanjh/contracts/social/statusRings';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+  createStatusRings,
+  isStatusExpired,
+  RINGS_PER_PAGE,
+  type StatusRing,
+} from '@saanjh/contracts/social/statusRings';
 import { getPlatform } from '../../platform/platformServices';
 import { useTimeValue } from '../../store/currentTime';
 import { useAccount } from '../../hooks/useAccount';
-import { callApi } from '../api/apiClient';
-import { updateCachedItems, updateCachedQueries } from '../api/cacheUpdates';
-import { usePagedQuery, type PagedQuery } from '../api/pagedQuery';
+import { updateCachedItems } from '../api/cacheUpdates';
+import { getPagedItems, usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 
 const STATUSES_KEY = ['statuses'];
-const HIGHLIGHTS_KEY = [...STATUSES_KEY, 'highlights'];
-
-const ACTIVE_STATUSES_QUERY = queryOptions({
-  queryKey: [...STATUSES_KEY, 'active'],
-  queryFn: ({ signal }) => callApi({ url: '/statuses', signal }, activeStatusesSchema),
-  meta: { isPersisted: true },
-});
 
 /** The member's own ring comes first. Statuses expire by the phone's clock too, so that they do so offline. */
-export function useStatusRings(): { rings: StatusRing[]; isLoading: boolean; isLoadingError: boolean } {
-  const { data, isLoading, isLoadingError } = useQuery(ACTIVE_STATUSES_QUERY);
-  const statuses = data?.items ?? [];
+export function useStatusRings(): { rings: StatusRing[]; query: PagedQuery<Status> } {
+  const query = usePagedQuery({
+    queryKey: [...STATUSES_KEY, 'rings'],
+    url: '/statuses',
+    params: { limit: RINGS_PER_PAGE },
+    itemSchema: statusSchema,
+    meta: { isPersisted: true },
+  });
   // Re-renders when another status expires.
-  useTimeValue((now) => statuses.filter((status) => isStatusExpired(status, now)).length);
+  useTimeValue((now) => getPagedItems(query.data).filter((status) => isStatusExpired(status, now)).length);
 
   const { id: userId } = useAccount();
-  const rings = createStatusRings(statuses, getPlatform().clock.getCurrentTime());
+  const now = getPlatform().clock.getCurrentTime();
+  // Each page is ordered alone, so that loading another moves no ring on the screen.
+  const pageRings = query.data?.pages.flatMap(({ items }) => createStatusRings(items, now)) ?? [];
+  // An author who deletes their newest status between two requests can be on both pages.
+  const rings = [...new Map(pageRings.map((ring) => [ring.author.id, ring])).values()];
   const ownRings = rings.filter((ring) => ring.author.id === userId);
-  return {
-    rings: [...ownRings, ...rings.filter((ring) => ring.author.id !== userId)],
-    isLoading,
-    isLoadingError,
-  };
+  return { rings: [...ownRings, ...rings.filter((ring) => ring.author.id !== userId)], query };
 }
 
 export function useHighlightsQuery(authorId: string): PagedQuery<Status> {
   return usePagedQuery({
-    queryKey: [...HIGHLIGHTS_KEY, authorId],
+    queryKey: [...STATUSES_KEY, 'highlights', authorId],
     url: `/users/${authorId}/highlights`,
     itemSchema: statusSchema,
     meta: { isPersisted: authorId === useAccount().id },
@@ -59,8 +55,5 @@ export function updateCachedStatus(statusId: string, changes: Partial<Status> | 
     if (status.id !== statusId) return status;
     return changes ? { ...status, ...changes } : [];
   }
-  updateCachedQueries<ActiveStatuses>(ACTIVE_STATUSES_QUERY.queryKey, ({ items }) => ({
-    items: items.flatMap(updateStatus),
-  }));
-  updateCachedItems<Status>(HIGHLIGHTS_KEY, (highlights) => highlights.flatMap(updateStatus));
+  updateCachedItems<Status>(STATUSES_KEY, (statuses) => statuses.flatMap(updateStatus));
 }
