@@ -111,7 +111,12 @@ test('a refused choice in the first sheet can be retried from the check-in', asy
   openPhone,
 }) => {
   const phone = await openPhone(await backend.createUser());
-  await phone.page.route('**/journal/settings', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await phone.page.route(
+    '**/journal/settings',
+    (route) =>
+      route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: 'injected fault' } } }),
+    { times: 1 },
+  );
   await openCheckIn(phone);
   await phone.getButton('Start writing').click();
   await sendCheckInMessage(phone, 'I walked by the lake.');

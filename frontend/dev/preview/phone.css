@@ -47,6 +47,11 @@ body > [style*='safe-area-inset'] {
   visibility: hidden;
 }
 
+/* A phone detaches an inactive tab. In a browser it only lies behind the active one, and would be styled and painted. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
+
 /* Yoga lays out only the block that grew. Below an unbroken chain of flex containers, Chromium lays out every block. */
 [data-testid='markdown'] {
   display: block;
