@@ -58,7 +58,7 @@ export async function openDatabase(databaseUrl: string, logger: Logger): Promise
     plugins: [new CamelCasePlugin()],
   });
   try {
-    await migrateDatabase(db);
+    await migrateDatabase(databaseUrl, db, pool);
     await assertRowSecurityActive(db);
   } catch (error) {
     await pool.end();
