@@ -20,9 +20,17 @@ interface AuthorHeaderProps {
   children?: ReactNode;
 }
 
+function ElapsedTime({ createdAt }: { createdAt: string }): ReactNode {
+  const elapsedTime = useTimeValue(() => formatElapsedTime(createdAt));
+  return (
+    <Text variant="secondary" color="textSecondary" maxScale={MAX_TEXT_SCALE}>
+      {elapsedTime}
+    </Text>
+  );
+}
+
 export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps): ReactNode {
   const { tw, isLargeText } = useTheme();
-  const elapsedTime = useTimeValue(() => formatElapsedTime(createdAt));
   return (
     <View style={tw`flex-row items-start justify-between gap-1`}>
       <Touchable
@@ -44,9 +52,7 @@ export function AuthorHeader({ author, createdAt, children }: AuthorHeaderProps)
                 ·
               </Text>
             )}
-            <Text variant="secondary" color="textSecondary" maxScale={MAX_TEXT_SCALE}>
-              {elapsedTime}
-            </Text>
+            <ElapsedTime createdAt={createdAt} />
           </View>
         </View>
       </Touchable>

@@ -1,11 +1,12 @@
 import type { Conversation } from '@saanjh/contracts/chat/conversations';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -32,6 +33,18 @@ const MAX_UNREAD_COUNT_ON_SCREEN = 8;
 interface MessageListProps {
   conversation: Conversation;
   timeline: Timeline;
+}
+
+// Every message and receipt creates all rows anew, so they are compared by their fields.
+const Row = memo(
+  function Row({ row }: { row: RoomRow }): ReactNode {
+    return row.type === 'message' ? <MessageRow row={row} /> : <HeadingRow row={row} />;
+  },
+  (previousProps, nextProps) => shallow(previousProps.row, nextProps.row),
+);
+
+function renderRow({ item }: ListRenderItemInfo<RoomRow>): ReactElement {
+  return <Row row={item} />;
 }
 
 export function MessageList({ conversation, timeline }: MessageListProps): ReactNode {
@@ -83,9 +96,7 @@ export function MessageList({ conversation, timeline }: MessageListProps): React
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
-        renderItem={({ item }) =>
-          item.type === 'message' ? <MessageRow row={item} /> : <HeadingRow row={item} />
-        }
+        renderItem={renderRow}
         initialScrollIndex={
           initialUnreadCount > MAX_UNREAD_COUNT_ON_SCREEN && unreadRowIndex >= 0 ? unreadRowIndex : undefined
         }
