@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { Defs, LinearGradient, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { renderGradientStops } from './gradientStops';
@@ -17,7 +17,10 @@ interface GradientFillProps {
   direction?: keyof typeof DIRECTIONS;
 }
 
-export function GradientFill({ colors, direction = 'upRight' }: GradientFillProps): ReactNode {
+export const GradientFill = memo(function GradientFill({
+  colors,
+  direction = 'upRight',
+}: GradientFillProps): ReactNode {
   const { gradient } = useTheme();
   const gradientId = useId();
   return (
@@ -30,4 +33,4 @@ export function GradientFill({ colors, direction = 'upRight' }: GradientFillProp
       <Rect width={100} height={100} fill={`url(#${gradientId})`} />
     </SvgBackground>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { getLetterDeliveryRange } from '@saanjh/contracts/chat/letters';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../i18n/dates';
 import { getPlatform } from '../../platform/platformServices';
@@ -15,7 +15,10 @@ interface DeliveryTimeFieldProps {
   onChange(deliverAt: string): void;
 }
 
-export function DeliveryTimeField({ deliverAt, onChange }: DeliveryTimeFieldProps): ReactNode {
+export const DeliveryTimeField = memo(function DeliveryTimeField({
+  deliverAt,
+  onChange,
+}: DeliveryTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const now = getPlatform().clock.getCurrentTime();
@@ -57,4 +60,4 @@ export function DeliveryTimeField({ deliverAt, onChange }: DeliveryTimeFieldProp
       />
     </>
   );
-}
+});

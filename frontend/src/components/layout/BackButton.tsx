@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, type IconButtonProps } from '../controls/IconButton';
 
@@ -10,7 +10,7 @@ interface BackButtonProps extends Pick<IconButtonProps, 'variant' | 'style'> {
   isModal?: boolean;
 }
 
-export function BackButton({ isModal, ...props }: BackButtonProps): ReactNode {
+export const BackButton = memo(function BackButton({ isModal, ...props }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,4 +22,4 @@ export function BackButton({ isModal, ...props }: BackButtonProps): ReactNode {
       {...props}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { UserSummary } from '@saanjh/contracts/account/users';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showToast } from '../../store/toasts';
@@ -16,7 +16,7 @@ interface PeoplePickerProps {
 }
 
 /** Chooses several members. Put it in a `ScrollContent` or a `Sheet`. */
-export function PeoplePicker({
+export const PeoplePicker = memo(function PeoplePicker({
   selectedPeople,
   onChange,
   maxCount,
@@ -50,4 +50,4 @@ export function PeoplePicker({
       <PeopleSearch selectedIds={selectedIds} excludedIds={excludedIds} onSelect={togglePerson} />
     </View>
   );
-}
+});

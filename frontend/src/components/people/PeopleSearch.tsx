@@ -55,7 +55,7 @@ export function PeopleSearch({
 
   return (
     <View style={tw`grow gap-3`}>
-      <SearchInput placeholder={t('chat.people.search')} value={searchText} onChangeText={setSearchText} />
+      <SearchInput placeholder={t('chat.people.search')} onSearch={setSearchText} />
       {searchText === '' && children}
       <View style={tw`min-h-72 grow`}>
         {!query.data && <QueryFallback query={query} skeleton={<RowsSkeleton />} />}

@@ -1,5 +1,5 @@
 import type { UserSummary } from '@saanjh/contracts/account/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatHandle } from '../../i18n/scripts';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -7,7 +7,7 @@ import { Avatar } from '../artwork/Avatar';
 import { Text } from '../text/Text';
 
 /** A member's avatar, name and handle. `children` go under the handle. */
-export function PersonSummary({
+export const PersonSummary = memo(function PersonSummary({
   person,
   children,
 }: {
@@ -29,4 +29,4 @@ export function PersonSummary({
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { createContext, isValidElement, useContext, useMemo, type ReactNode } from 'react';
+import { createContext, isValidElement, memo, useContext, useMemo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { containsIndianScript } from '../../i18n/scripts';
 import type { ColorName } from '../../theme/colors';
@@ -28,7 +28,7 @@ function hasIndianScript(node: ReactNode): boolean {
 }
 
 /** Text in the theme's fonts, or in the system font when it holds an Indian script. Nested text inherits. */
-export function Text({
+export const Text = memo(function Text({
   variant,
   weight,
   color,
@@ -65,4 +65,4 @@ export function Text({
       {props['aria-live'] && typeof children === 'string' && <Announcement message={children} />}
     </NativeText>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { Text } from '../../components/text/Text';
+import { useForm } from '../../hooks/useForm';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { reportUnexpectedError } from '../../services/errorReports';
 import { ACCOUNT_QUERY } from '../../services/session/account';
@@ -24,7 +25,7 @@ export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const { data: account } = useQuery(ACCOUNT_QUERY);
   const saveMutation = useMutation({ mutationFn: saveProfile, onError: reportUnexpectedError });
-  const form = useFormik({
+  const form = useForm({
     initialValues: { displayName: account?.displayName ?? '', handle: '' },
     validate: validateIdentity,
     onSubmit: (values) => saveMutation.mutate({ ...values, appLanguage: getAppLanguage() }),

@@ -12,7 +12,6 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CommunityList } from './CommunityList';
 import { ConversationList } from './ConversationList';
@@ -24,8 +23,7 @@ export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [segment, setSegment] = useState<Segment>('chats');
-  const [searchText, setSearchText] = useState('');
-  const nameFilter = useDebouncedValue(searchText.trim());
+  const [nameFilter, setNameFilter] = useState('');
   const isChats = segment === 'chats';
   const segments = [
     { value: 'chats', label: t('common.tabs.chats') },
@@ -60,8 +58,7 @@ export function ChatsScreen(): ReactNode {
         <SearchInput
           placeholder={t(isChats ? 'chat.list.search' : 'chat.communities.search')}
           maxLength={MAX_NAME_QUERY_LENGTH}
-          value={searchText}
-          onChangeText={setSearchText}
+          onSearch={setNameFilter}
         />
       </View>
       {isChats ? <ConversationList nameFilter={nameFilter} /> : <CommunityList nameFilter={nameFilter} />}

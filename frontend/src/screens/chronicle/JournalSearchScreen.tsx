@@ -9,7 +9,6 @@ import { BackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Text } from '../../components/text/Text';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { searchEntries } from '../../services/journal/journalSearch';
 import { useJournalStore } from '../../services/journal/journalStore';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -40,8 +39,7 @@ function SearchPlaceholder({ hasQuery }: { hasQuery: boolean }): ReactNode {
 export function JournalSearchScreen(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
+  const [query, setQuery] = useState('');
   const entries = useJournalStore((journal) => journal.entries);
   const results = useMemo(() => searchEntries(entries, query), [entries, query]);
 
@@ -52,8 +50,7 @@ export function JournalSearchScreen(): ReactNode {
         <SearchInput
           autoFocus
           placeholder={t('journal.search.title')}
-          value={text}
-          onChangeText={setText}
+          onSearch={setQuery}
           style={tw`flex-1`}
         />
       </View>

@@ -5,7 +5,7 @@ import {
   type CommunityDetails,
 } from '@saanjh/contracts/chat/communities';
 import { useMutation } from '@tanstack/react-query';
-import { useFormik, type FormikErrors } from 'formik';
+import type { FormikErrors } from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { IconText } from '../../components/text/IconText';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useForm } from '../../hooks/useForm';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { createCommunity, editCommunity } from '../../services/chat/communityActions';
@@ -50,7 +51,7 @@ export function CommunityEditorScreen({ route, navigation }: ScreenProps<'Commun
     else navigation.replace('Community', { communityId: id });
   }
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: { name: community?.name ?? '', description: community?.description ?? '' },
     validate: validateDetails,
     onSubmit: (details) => saveMutation.mutate({ id, ...details }, { onSuccess: showCommunity }),

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFormik, type FormikProps } from 'formik';
+import type { FormikProps } from 'formik';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { confirmDraftReplacement } from '../../components/posts/confirmDraftReplacement';
-import { useDraft } from '../../hooks/useDraft';
+import { useForm } from '../../hooks/useForm';
 import type { ComposerParams } from '../../navigation/routes/posts';
 import { getPlatform } from '../../platform/platformServices';
 import {
@@ -15,6 +15,7 @@ import {
   type PostDraft,
 } from '../../services/posts/postDraft';
 import { enqueuePost } from '../../services/posts/postOutbox';
+import { readDraft, saveDraft } from '../../services/storage/drafts';
 import { showToast } from '../../store/toasts';
 import { validateDraft } from './draftValidation';
 
@@ -26,11 +27,8 @@ export function useComposerForm({
   quotedPostId,
 }: ComposerParams): FormikProps<PostDraft> {
   const navigation = useNavigation();
-  const [savedDraft, setSavedDraft] = useDraft(
-    getPostDraftName(quotedPostId),
-    postDraftSchema,
-    EMPTY_POST_DRAFT,
-  );
+  const draftName = getPostDraftName(quotedPostId);
+  const [savedDraft] = useState(() => readDraft(draftName, postDraftSchema) ?? EMPTY_POST_DRAFT);
   const requestedDraft: PostDraft = {
     text: initialText,
     photos: initialPhotos.map((source) => ({ source, altText: source.altText })),
@@ -39,13 +37,12 @@ export function useComposerForm({
     aiGenerated,
   };
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: hasDraftContent(savedDraft) ? savedDraft : requestedDraft,
     validate: validateDraft,
-    validateOnMount: true,
     onSubmit(draft) {
       enqueuePost(draft);
-      setSavedDraft(EMPTY_POST_DRAFT);
+      saveDraft(draftName, undefined);
       getPlatform().haptics.playHaptic('success');
       navigation.goBack();
     },
@@ -61,7 +58,7 @@ export function useComposerForm({
   const handleClose = useEffectEvent(() => {
     if (form.isSubmitting || !hasDraftContent(form.values)) return;
     const isUnedited = JSON.stringify(form.values) === JSON.stringify(requestedDraft);
-    if (isUnedited) setSavedDraft(EMPTY_POST_DRAFT);
+    if (isUnedited) saveDraft(draftName, undefined);
     else showToast(t('posts.composer.draftSaved'));
   });
 
@@ -73,8 +70,8 @@ export function useComposerForm({
   useEffect(() => {
     // A keyboard can commit a correction as the screen closes, which must not save the posted draft again.
     if (form.isSubmitting) return;
-    setSavedDraft(hasDraftContent(form.values) ? form.values : EMPTY_POST_DRAFT);
-  }, [form.values, form.isSubmitting, setSavedDraft]);
+    saveDraft(draftName, hasDraftContent(form.values) ? form.values : undefined);
+  }, [form.values, form.isSubmitting, draftName]);
 
   return form;
 }

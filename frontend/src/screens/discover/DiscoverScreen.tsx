@@ -12,18 +12,16 @@ export function DiscoverScreen(): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const isSearching = searchText.trim() !== '';
   return (
     <Screen>
       <TabHeader title={t('common.tabs.discover')} />
       <OfflineNotice />
       <SearchInput
-        value={searchText}
-        onChangeText={setSearchText}
+        onSearch={setSearchText}
         placeholder={t('posts.discover.placeholder')}
         style={tw`mx-4 mb-2`}
       />
-      {isSearching ? <SearchResults searchText={searchText} /> : <ForYouGrid />}
+      {searchText === '' ? <ForYouGrid /> : <SearchResults searchText={searchText} />}
     </Screen>
   );
 }

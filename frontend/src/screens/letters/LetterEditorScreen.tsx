@@ -1,10 +1,11 @@
 import type { UserSummary } from '@saanjh/contracts/account/users';
 import { letterBodySchema, MAX_LETTER_LENGTH } from '@saanjh/contracts/chat/letters';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeliveryTimeField } from '../../components/chat/DeliveryTimeField';
+import { RecipientField } from '../../components/chat/RecipientField';
 import { Button } from '../../components/controls/Button';
 import { TextInput } from '../../components/controls/TextInput';
 import { Screen } from '../../components/layout/Screen';
@@ -23,10 +24,10 @@ import { editLetter, getLetterDraftName, scheduleLetter } from '../../services/c
 import { getSuggestedDeliveryTime } from '../../services/chat/letterTimes';
 import { reportUnexpectedError } from '../../services/errorReports';
 import { createId } from '../../services/ids';
+import { readDraft } from '../../services/storage/drafts';
 import { showToast } from '../../store/toasts';
 import { useTheme } from '../../theme/ThemeProvider';
 import { LetterPaper } from './LetterPaper';
-import { RecipientField } from '../../components/chat/RecipientField';
 
 const EMPTY_DRAFT: LetterDraft = {};
 
@@ -36,11 +37,8 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
   const letter = route.params?.letter;
   const fixedRecipient = letter?.recipient ?? route.params?.recipient;
   const [id, setId] = useState(() => letter?.id ?? createId());
-  const [draft, setDraft] = useDraft(
-    getLetterDraftName(letter?.id ?? fixedRecipient?.id),
-    letterDraftSchema,
-    EMPTY_DRAFT,
-  );
+  const draftName = getLetterDraftName(letter?.id ?? fixedRecipient?.id);
+  const [draft, setDraft] = useDraft(draftName, letterDraftSchema, EMPTY_DRAFT);
 
   const recipient = fixedRecipient ?? draft.recipient ?? null;
   const body = draft.body ?? letter?.body ?? '';
@@ -59,10 +57,15 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
     },
   });
 
-  function updateDraft(changes: LetterDraft): void {
-    if (saveMutation.isError) saveMutation.reset();
-    setDraft({ ...draft, ...changes });
-  }
+  const { isError: hasSaveFailed, reset: clearSaveError } = saveMutation;
+  const updateDraft = useCallback(
+    (changes: LetterDraft) => {
+      if (hasSaveFailed) clearSaveError();
+      setDraft({ ...readDraft(draftName, letterDraftSchema), ...changes });
+    },
+    [draftName, setDraft, hasSaveFailed, clearSaveError],
+  );
+  const changeDeliveryTime = useCallback((time: string) => updateDraft({ deliverAt: time }), [updateDraft]);
 
   function changeRecipient(person: UserSummary): void {
     // The server may hold the previous id, addressed to the previous recipient.
@@ -90,7 +93,7 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
         />
       </ScreenHeader>
       <OfflineNotice message={t('common.needsInternet')} />
-      {saveMutation.isError && (
+      {hasSaveFailed && (
         <View style={tw`px-4 pb-2`}>
           <InlineNotice message={getErrorMessage(saveMutation.error)} />
         </View>
@@ -113,7 +116,7 @@ export function LetterEditorScreen({ route, navigation }: ScreenProps<'LetterEdi
             <LengthCounter text={body} maxGraphemeCount={MAX_LETTER_LENGTH} />
           </View>
         </LetterPaper>
-        <DeliveryTimeField deliverAt={deliverAt} onChange={(time) => updateDraft({ deliverAt: time })} />
+        <DeliveryTimeField deliverAt={deliverAt} onChange={changeDeliveryTime} />
       </ScrollContent>
     </Screen>
   );

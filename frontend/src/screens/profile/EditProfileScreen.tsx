@@ -1,6 +1,6 @@
 import { bioSchema, MAX_BIO_LENGTH } from '@saanjh/contracts/account/users';
 import { useMutation } from '@tanstack/react-query';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useForm } from '../../hooks/useForm';
 import { saveProfile } from '../../services/social/profileWrites';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -26,7 +27,7 @@ export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { displayName, handle, bio, avatarUrl } = useAccount();
   const saveMutation = useMutation({ mutationFn: saveProfile });
-  const form = useFormik<ProfileValues>({
+  const form = useForm<ProfileValues>({
     initialValues: { displayName, handle, bio },
     validate: (values) => ({
       ...validateIdentity(values),

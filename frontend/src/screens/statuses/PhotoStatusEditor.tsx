@@ -11,18 +11,19 @@ import { IconButton } from '../../components/controls/IconButton';
 import type { LocalPhoto } from '../../platform/files';
 import { getPlatform } from '../../platform/platformServices';
 import { pickPhotos, takePhoto } from '../../services/media/photoPicking';
+import type { StatusDraft } from '../../services/statuses/statusDraft';
 import { useTheme } from '../../theme/ThemeProvider';
 import { StatusTextInput } from './StatusTextInput';
-import type { StatusDraftProps } from './useStatusDraft';
+import { updateStatusDraft } from './useStatusDraft';
 
 const BACKDROP_BLUR_RADIUS = 40;
 
-export function PhotoStatusEditor({ draft, updateDraft }: StatusDraftProps): ReactNode {
+export function PhotoStatusEditor({ draft }: { draft: StatusDraft }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
 
   function setPhoto([photo]: LocalPhoto[]): void {
-    if (photo) updateDraft({ photo });
+    if (photo) updateStatusDraft({ photo });
   }
 
   if (!draft.photo) {
@@ -62,14 +63,14 @@ export function PhotoStatusEditor({ draft, updateDraft }: StatusDraftProps): Rea
           multiline
           placeholder={t('social.status.placeholders.photo')}
           value={draft.text}
-          onChangeText={(text) => updateDraft({ text })}
+          onChangeText={(text) => updateStatusDraft({ text })}
         />
       </View>
       <IconButton
         icon={X}
         label={t('media.removePhoto')}
         variant="overMedia"
-        onPress={() => updateDraft({ photo: null })}
+        onPress={() => updateStatusDraft({ photo: null })}
         style={tw`absolute end-2 top-2`}
       />
     </View>

@@ -20,14 +20,14 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { PhotoStatusEditor } from './PhotoStatusEditor';
 import { StatusOptions } from './StatusOptions';
 import { TextStatusEditor } from './TextStatusEditor';
-import { useStatusDraft } from './useStatusDraft';
+import { clearStatusDraft, updateStatusDraft, useStatusDraft } from './useStatusDraft';
 
 const MAX_LENGTH_WITHOUT_COUNTER = MAX_STATUS_TEXT_LENGTH - 60;
 
 export function StatusCreatorScreen({ navigation }: ScreenProps<'StatusCreator'>): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { draft, updateDraft, clearDraft } = useStatusDraft();
+  const draft = useStatusDraft();
   const Editor = draft.kind === 'photo' ? PhotoStatusEditor : TextStatusEditor;
   const shareMutation = useMutation({
     mutationFn: shareStatus,
@@ -35,12 +35,14 @@ export function StatusCreatorScreen({ navigation }: ScreenProps<'StatusCreator'>
       getPlatform().haptics.playHaptic('success');
       showToast(t('social.status.shared'));
       if (navigation.isFocused()) navigation.goBack();
-      clearDraft();
+      clearStatusDraft();
     },
   });
 
   // A draft of options alone would count as unsent writing at sign-out.
-  useEffect(() => navigation.addListener('beforeRemove', () => !draft.text && !draft.photo && clearDraft()));
+  useEffect(() =>
+    navigation.addListener('beforeRemove', () => !draft.text && !draft.photo && clearStatusDraft()),
+  );
 
   return (
     <Screen>
@@ -58,17 +60,21 @@ export function StatusCreatorScreen({ navigation }: ScreenProps<'StatusCreator'>
         <SegmentedControl
           options={STATUS_KINDS.map((kind) => ({ value: kind, label: t(`social.status.kinds.${kind}`) }))}
           value={draft.kind}
-          onChange={(kind) => updateDraft({ kind })}
+          onChange={(kind) => updateStatusDraft({ kind })}
         />
         <View style={tw`min-h-48 grow overflow-hidden rounded-card`}>
-          <Editor draft={draft} updateDraft={updateDraft} />
+          <Editor draft={draft} />
         </View>
         {!isWithinLength(draft.text, MAX_LENGTH_WITHOUT_COUNTER) && (
           <View style={tw`items-end`}>
             <LengthCounter text={draft.text} maxGraphemeCount={MAX_STATUS_TEXT_LENGTH} />
           </View>
         )}
-        <StatusOptions draft={draft} updateDraft={updateDraft} />
+        <StatusOptions
+          durationHours={draft.durationHours}
+          highlighted={draft.highlighted}
+          highlightTitle={draft.highlightTitle}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,40 +1,43 @@
 import { MAX_HIGHLIGHT_TITLE_LENGTH } from '@saanjh/contracts/social/statuses';
 import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormInput } from '../../components/controls/FormInput';
 import { ListGroup } from '../../components/layout/ListGroup';
 import { SwitchRow } from '../../components/layout/SwitchRow';
 import { IconText } from '../../components/text/IconText';
+import type { StatusDraft } from '../../services/statuses/statusDraft';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DurationPicker } from './DurationPicker';
-import type { StatusDraftProps } from './useStatusDraft';
+import { updateStatusDraft } from './useStatusDraft';
 
-export function StatusOptions({ draft, updateDraft }: StatusDraftProps): ReactNode {
+type StatusOptionsProps = Pick<StatusDraft, 'durationHours' | 'highlighted' | 'highlightTitle'>;
+
+export const StatusOptions = memo(function StatusOptions(options: StatusOptionsProps): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
     <>
       <DurationPicker
-        value={draft.durationHours}
-        onChange={(durationHours) => updateDraft({ durationHours })}
+        value={options.durationHours}
+        onChange={(durationHours) => updateStatusDraft({ durationHours })}
       />
       <ListGroup>
         <SwitchRow
           icon={Star}
           title={t('social.highlight.save')}
           subtitle={t('social.highlight.saveHint')}
-          isOn={draft.highlighted}
-          onChange={(highlighted) => updateDraft({ highlighted })}
+          isOn={options.highlighted}
+          onChange={(highlighted) => updateStatusDraft({ highlighted })}
         />
       </ListGroup>
-      {draft.highlighted ? (
+      {options.highlighted ? (
         <FormInput
           label={t('social.highlight.title')}
           maxGraphemeCount={MAX_HIGHLIGHT_TITLE_LENGTH}
-          value={draft.highlightTitle}
-          onChangeText={(highlightTitle) => updateDraft({ highlightTitle })}
+          value={options.highlightTitle}
+          onChangeText={(highlightTitle) => updateStatusDraft({ highlightTitle })}
         />
       ) : (
         <IconText icon={Users} style={tw`justify-center`}>
@@ -43,4 +46,4 @@ export function StatusOptions({ draft, updateDraft }: StatusDraftProps): ReactNo
       )}
     </>
   );
-}
+});

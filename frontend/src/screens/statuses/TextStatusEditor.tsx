@@ -8,13 +8,14 @@ import { Pressable, View, type TextInput as NativeTextInput } from 'react-native
 import { GradientFill } from '../../components/artwork/GradientFill';
 import { Icon } from '../../components/artwork/Icon';
 import { IconButton } from '../../components/controls/IconButton';
+import type { StatusDraft } from '../../services/statuses/statusDraft';
 import { STATUS_GRADIENTS } from '../../theme/statusColors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { StatusTextInput } from './StatusTextInput';
 import { getStatusTextVariant } from './statusTypography';
-import type { StatusDraftProps } from './useStatusDraft';
+import { updateStatusDraft } from './useStatusDraft';
 
-export function TextStatusEditor({ draft, updateDraft }: StatusDraftProps): ReactNode {
+export function TextStatusEditor({ draft }: { draft: StatusDraft }): ReactNode {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
@@ -37,14 +38,14 @@ export function TextStatusEditor({ draft, updateDraft }: StatusDraftProps): Reac
         variant={getStatusTextVariant(draft.text)}
         placeholder={t(`social.status.placeholders.${draft.kind}`)}
         value={draft.text}
-        onChangeText={(text) => updateDraft({ text })}
+        onChangeText={(text) => updateStatusDraft({ text })}
       />
       {isQuote && (
         <StatusTextInput
           placeholder={t('social.status.attribution')}
           value={draft.attribution}
           onChangeText={(text) =>
-            updateDraft({ attribution: truncateGraphemes(text, MAX_ATTRIBUTION_LENGTH) })
+            updateStatusDraft({ attribution: truncateGraphemes(text, MAX_ATTRIBUTION_LENGTH) })
           }
         />
       )}
@@ -52,7 +53,7 @@ export function TextStatusEditor({ draft, updateDraft }: StatusDraftProps): Reac
         icon={Palette}
         label={t('social.status.changeBackground')}
         variant="overMedia"
-        onPress={() => updateDraft({ background: nextBackground })}
+        onPress={() => updateStatusDraft({ background: nextBackground })}
         style={tw`absolute end-2 top-2`}
       />
     </View>

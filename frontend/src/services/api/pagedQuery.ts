@@ -24,6 +24,12 @@ export interface PagedQueryOptions<Item> {
   meta?: { isPersisted: boolean };
   enabled?: boolean;
   staleTime?: number;
+  placeholderData?: typeof keepPreviousResults;
+}
+
+/** Shows the results of the previous search while the next one loads. Offline, the next one stays paused. */
+export function keepPreviousResults<Data>(previousData: Data | undefined): Data | undefined {
+  return isOnline() ? previousData : undefined;
 }
 
 export function createPagedQueryOptions<Item>({

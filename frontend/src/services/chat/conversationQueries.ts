@@ -10,6 +10,7 @@ import { callApi } from '../api/apiClient';
 import {
   createPagedQueryOptions,
   getPagedItems,
+  keepPreviousResults,
   usePagedQuery,
   type PagedData,
   type PagedQuery,
@@ -23,6 +24,7 @@ function getListOptions(query: string): PagedQueryOptions<Conversation> {
     queryKey: CHAT_KEYS.list(query),
     url: '/conversations',
     params: { query },
+    placeholderData: keepPreviousResults,
     itemSchema: conversationSchema,
     staleTime: 0,
     meta: { isPersisted: query === '' },

@@ -7,46 +7,48 @@ import {
   type PersonResult,
 } from '@saanjh/contracts/posts/search';
 import { truncateGraphemes } from '@saanjh/contracts/text';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getPagedItems, usePagedQuery, type PagedQuery } from '../api/pagedQuery';
+import { getPagedItems, keepPreviousResults, usePagedQuery, type PagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { POST_KEYS } from '../posts/postCache';
 
 export const PEOPLE_SEARCH_KEY = ['search', 'people'];
 const POPULAR_HASHTAGS_KEY = ['search', 'popularHashtags'];
 
-function useDebouncedSearchText(text: string): string {
-  return useDebouncedValue(truncateGraphemes(text.trim(), MAX_SEARCH_QUERY_LENGTH));
+function truncateQuery(text: string): string {
+  return truncateGraphemes(text, MAX_SEARCH_QUERY_LENGTH);
 }
 
 /** Empty `text` lists the people whom the member follows. */
 export function usePeopleSearchQuery(text: string): PagedQuery<PersonResult> {
-  const query = useDebouncedSearchText(text);
+  const query = truncateQuery(text);
   return usePagedQuery({
     queryKey: [...PEOPLE_SEARCH_KEY, query],
     url: '/search/people',
     params: { query },
+    placeholderData: keepPreviousResults,
     itemSchema: personResultSchema,
     staleTime: 0,
   });
 }
 
 export function usePostSearchQuery(text: string): PagedQuery<Post> {
-  const query = useDebouncedSearchText(text);
+  const query = truncateQuery(text);
   return usePagedQuery({
     queryKey: POST_KEYS.search(query),
     url: '/search/posts',
     params: { query },
+    placeholderData: keepPreviousResults,
     itemSchema: postSchema,
   });
 }
 
 export function useHashtagSearchQuery(text: string): PagedQuery<Hashtag> {
-  const query = useDebouncedSearchText(text);
+  const query = truncateQuery(text);
   return usePagedQuery({
     queryKey: ['search', 'hashtags', query],
     url: '/search/hashtags',
     params: { query },
+    placeholderData: keepPreviousResults,
     itemSchema: hashtagSchema,
   });
 }

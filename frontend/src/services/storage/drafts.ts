@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { z } from 'zod';
 import { create } from 'zustand';
 import { useSessionStore } from '../../store/session';
 import { showToast } from '../../store/toasts';
@@ -15,6 +16,11 @@ export async function loadDrafts(store: EncryptedStore): Promise<void> {
 
 export function unloadDrafts(): void {
   useDraftStore.setState({}, true);
+}
+
+/** Returns undefined when there is no draft that matches `schema`. */
+export function readDraft<Value>(name: string, schema: z.ZodType<Value>): Value | undefined {
+  return schema.safeParse(useDraftStore.getState()[name]).data;
 }
 
 /** A `value` of undefined deletes the draft. */
