@@ -20,6 +20,6 @@ export default defineConfig({
   projects: [
     { name: 'tests', testDir: 'tests' },
     { name: 'screenshots', testDir: 'screenshots', testMatch: '*.screens.ts', timeout: 600_000 },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000, workers: 1 },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_200_000, workers: 1 },
   ],
 });

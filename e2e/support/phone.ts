@@ -38,8 +38,12 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true });
   }
 
+  getTab(name: string): Locator {
+    return this.page.getByRole('tablist').last().getByRole('tab', { name });
+  }
+
   openTab(name: string): Promise<void> {
-    return this.page.getByRole('tablist').last().getByRole('tab', { name }).click();
+    return this.getTab(name).click();
   }
 
   selectMenuItem(name: string): Promise<void> {

@@ -11,7 +11,7 @@ import { InlineNotice } from '../states/InlineNotice';
 import { QueryFallback } from '../states/QueryFallback';
 
 // By default FlashList scrolls to keep the old first row in view, which hides rows added at the top.
-const NO_SCROLL_ANCHORING = { disabled: true };
+export const NO_SCROLL_ANCHORING = { disabled: true };
 
 export interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;

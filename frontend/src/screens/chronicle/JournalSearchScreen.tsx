@@ -1,16 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SearchInput } from '../../components/controls/SearchInput';
 import { BackButton } from '../../components/layout/BackButton';
+import { NO_SCROLL_ANCHORING } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Text } from '../../components/text/Text';
 import { searchEntries } from '../../services/journal/journalSearch';
 import { useJournalStore } from '../../services/journal/journalStore';
+import type { LocalEntry } from '../../services/journal/journalWrite';
 import { useTheme } from '../../theme/ThemeProvider';
 import { EntryPreview } from './EntryPreview';
 import { JournalBoundary } from './JournalBoundary';
@@ -42,6 +44,9 @@ export function JournalSearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const entries = useJournalStore((journal) => journal.entries);
   const results = useMemo(() => searchEntries(entries, query), [entries, query]);
+  const listRef = useRef<FlashListRef<LocalEntry>>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
     <Screen>
@@ -66,7 +71,7 @@ export function JournalSearchScreen(): ReactNode {
         </Text>
       )}
       <FlashList
-        key={query}
+        ref={listRef}
         data={results}
         keyExtractor={(entry) => entry.localDate}
         renderItem={({ item }) => (
@@ -74,6 +79,7 @@ export function JournalSearchScreen(): ReactNode {
             <EntryPreview entry={item} query={query} />
           </View>
         )}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={tw`grow px-4 pb-3`}

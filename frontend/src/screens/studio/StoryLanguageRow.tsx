@@ -1,6 +1,6 @@
 import { LANGUAGES, type LanguageCode } from '@saanjh/contracts/languages';
 import Languages from 'lucide-react-native/icons/languages';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageGrid } from '../../components/languages/LanguageGrid';
 import { ListGroup } from '../../components/layout/ListGroup';
@@ -12,7 +12,10 @@ interface StoryLanguageRowProps {
   onChange(language: LanguageCode): void;
 }
 
-export function StoryLanguageRow({ value, onChange }: StoryLanguageRowProps): ReactNode {
+export const StoryLanguageRow = memo(function StoryLanguageRow({
+  value,
+  onChange,
+}: StoryLanguageRowProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -38,4 +41,4 @@ export function StoryLanguageRow({ value, onChange }: StoryLanguageRowProps): Re
       </Sheet>
     </ListGroup>
   );
-}
+});

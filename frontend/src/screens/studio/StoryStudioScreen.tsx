@@ -8,7 +8,7 @@ import {
 } from '@saanjh/contracts/studio/stories';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -43,6 +43,45 @@ function FormSection({ title, children }: { title: string; children: ReactNode }
     </View>
   );
 }
+
+const ToneSection = memo(function ToneSection({
+  tone,
+  onChange,
+}: {
+  tone: StoryTone;
+  onChange(tone: StoryTone): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormSection title={t('studio.form.tone')}>
+      <ChoiceChips
+        label={t('studio.form.tone')}
+        options={STORY_TONES.map((value) => ({ value, label: t(`studio.tones.${value}`) }))}
+        value={tone}
+        onChange={onChange}
+      />
+    </FormSection>
+  );
+});
+
+const LengthSection = memo(function LengthSection({
+  length,
+  onChange,
+}: {
+  length: StoryLength;
+  onChange(length: StoryLength): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormSection title={t('studio.form.length')}>
+      <SegmentedControl
+        options={STORY_LENGTHS.map((value) => ({ value, label: t(`studio.lengths.${value}`) }))}
+        value={length}
+        onChange={onChange}
+      />
+    </FormSection>
+  );
+});
 
 export function StoryStudioScreen({ navigation }: ScreenProps<'StoryStudio'>): ReactNode {
   const { tw, isLargeText } = useTheme();
@@ -92,21 +131,8 @@ export function StoryStudioScreen({ navigation }: ScreenProps<'StoryStudio'>): R
         <FormSection title={t('studio.form.characters')}>
           <CharacterInput draft={draft} onChange={updateDraft} />
         </FormSection>
-        <FormSection title={t('studio.form.tone')}>
-          <ChoiceChips
-            label={t('studio.form.tone')}
-            options={STORY_TONES.map((value) => ({ value, label: t(`studio.tones.${value}`) }))}
-            value={tone}
-            onChange={setTone}
-          />
-        </FormSection>
-        <FormSection title={t('studio.form.length')}>
-          <SegmentedControl
-            options={STORY_LENGTHS.map((value) => ({ value, label: t(`studio.lengths.${value}`) }))}
-            value={length}
-            onChange={setLength}
-          />
-        </FormSection>
+        <ToneSection tone={tone} onChange={setTone} />
+        <LengthSection length={length} onChange={setLength} />
         <StoryLanguageRow value={language} onChange={setLanguage} />
         <AiNotice align="center" />
       </ScrollContent>

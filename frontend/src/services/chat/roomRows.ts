@@ -1,6 +1,5 @@
 import type { Conversation } from '@saanjh/contracts/chat/conversations';
 import { getMessageState, type Message, type MessageState } from '@saanjh/contracts/chat/messages';
-import dayjs from 'dayjs';
 import type { RoomMessage } from './messageOutbox';
 import type { Timeline } from './timeline';
 
@@ -43,7 +42,7 @@ export function getShownState(
 }
 
 function isSameDay(first: Message, second: Message): boolean {
-  return dayjs(first.createdAt).isSame(second.createdAt, 'day');
+  return new Date(first.createdAt).toDateString() === new Date(second.createdAt).toDateString();
 }
 
 function isSameRun(message: Message, adjacentMessage: Message | undefined): boolean {
