@@ -78,6 +78,26 @@ describe('limits', () => {
     await expect(fetchFrom(server, 200)).rejects.toThrow('timed out');
   });
 
+  it('reads a page while an earlier one is too slow to parse', async () => {
+    const nestedBlocks =
+      '<div><p>A sentence, long enough to be scored.</p>'.repeat(1500) + '</div>'.repeat(1500);
+    const slowServer = await serveContent(nestedBlocks.repeat(10));
+    const server = await serveContent('<p>Hampi is dry in winter.</p>');
+    const fetcher = createPageFetcher(
+      (_address, port) => port === slowServer.address.port || port === server.address.port,
+      TIMEOUT_MS,
+    );
+    const controller = new AbortController();
+    const slowRequest = fetcher.fetchArticle(slowServer.url, controller.signal);
+    // This request can overtake the slow one, but the next cannot.
+    await fetcher.fetchArticle(server.url);
+
+    await fetcher.fetchArticle(server.url);
+
+    controller.abort();
+    await expect(slowRequest).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
   it('rejects a content type that is not a page', async () => {
     await expect(readTexts('%PDF', { 'Content-Type': 'application/pdf' })).rejects.toThrow('application/pdf');
   });
