@@ -272,3 +272,22 @@ test('scrolling 1,000 posts keeps fewer than 50 rows mounted', async ({ backend,
 
   expect(Math.max(...mountedRowCounts)).toBeLessThan(50);
 });
+
+test('a changed search shows its results from the top', async ({ backend, openPhone }) => {
+  const author = await backend.createUser();
+  for (let index = 0; index < 15; index += 1)
+    await createTestPost(author, { text: `Kite festival, day ${index}` });
+  await createTestPost(author, { text: 'Kite festival, the newest post' });
+  const phone = await openPhone(await backend.createUser());
+  const newestPost = getPostCard(phone, 'the newest post');
+  await phone.openTab('Discover');
+  await phone.page.getByRole('searchbox').fill('kite');
+  await phone.page.getByRole('tab', { name: 'Posts' }).click();
+  await newestPost.hover();
+  await phone.page.mouse.wheel(0, 600);
+  await expect(newestPost).not.toBeInViewport();
+
+  await phone.page.getByRole('searchbox').fill('festival');
+
+  await expect(newestPost).toBeInViewport();
+});

@@ -1,14 +1,14 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { Conversation } from '@saanjh/contracts/chat/conversations';
-import type { FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationTitle } from '../../components/chat/conversationText';
 import { NoMatchState } from '../../components/chat/NoMatchState';
 import { PagedList } from '../../components/layout/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import { getPagedItems } from '../../services/api/pagedQuery';
 import { useConversationsQuery } from '../../services/chat/conversationQueries';
 import { useIsOnline } from '../../store/deviceStatus';
@@ -24,7 +24,7 @@ export function ConversationList({ nameFilter }: { nameFilter: string }): ReactN
     (conversation) =>
       isOnline || getConversationTitle(conversation).toLowerCase().includes(nameFilter.toLowerCase()),
   );
-  const listRef = useRef<FlashListRef<Conversation>>(null);
+  const listRef = useResultListRef<Conversation>(nameFilter);
   useScrollToTop(listRef);
 
   const emptyState = (

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SearchInput } from '../../components/controls/SearchInput';
@@ -10,6 +10,7 @@ import { NO_SCROLL_ANCHORING } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Text } from '../../components/text/Text';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import { searchEntries } from '../../services/journal/journalSearch';
 import { useJournalStore } from '../../services/journal/journalStore';
 import type { LocalEntry } from '../../services/journal/journalWrite';
@@ -44,9 +45,7 @@ export function JournalSearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const entries = useJournalStore((journal) => journal.entries);
   const results = useMemo(() => searchEntries(entries, query), [entries, query]);
-  const listRef = useRef<FlashListRef<LocalEntry>>(null);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const listRef = useResultListRef<LocalEntry>(query);
 
   return (
     <Screen>

@@ -1,3 +1,5 @@
+import type { Post } from '@saanjh/contracts/posts/posts';
+import type { Hashtag, PersonResult } from '@saanjh/contracts/posts/search';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,7 @@ import { PostList } from '../../components/posts/PostList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import {
   useHashtagSearchQuery,
   usePeopleSearchQuery,
@@ -34,9 +37,11 @@ function NoResults(): ReactNode {
 
 function PeopleResults({ searchText }: ResultsProps): ReactNode {
   const query = usePeopleSearchQuery(searchText);
+  const listRef = useResultListRef<PersonResult>(searchText);
   const viewerId = useAccount().id;
   return (
     <PagedList
+      ref={listRef}
       query={query}
       renderItem={({ item }) => (
         <PersonRow person={item} trailing={item.id !== viewerId && <FollowButton person={item} />} />
@@ -50,13 +55,16 @@ function PeopleResults({ searchText }: ResultsProps): ReactNode {
 
 function PostResults({ searchText }: ResultsProps): ReactNode {
   const query = usePostSearchQuery(searchText);
-  return <PostList query={query} emptyState={<NoResults />} />;
+  const listRef = useResultListRef<Post>(searchText);
+  return <PostList ref={listRef} query={query} emptyState={<NoResults />} />;
 }
 
 function HashtagResults({ searchText }: ResultsProps): ReactNode {
   const query = useHashtagSearchQuery(searchText);
+  const listRef = useResultListRef<Hashtag>(searchText);
   return (
     <PagedList
+      ref={listRef}
       query={query}
       renderItem={({ item }) => <HashtagRow hashtag={item} />}
       keyExtractor={(hashtag) => hashtag.name}
