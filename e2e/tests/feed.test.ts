@@ -273,12 +273,11 @@ test('scrolling 1,000 posts keeps fewer than 50 rows mounted', async ({ backend,
   expect(Math.max(...mountedRowCounts)).toBeLessThan(50);
 });
 
-test('a changed search shows its results from the top', async ({ backend, openPhone }) => {
-  const author = await backend.createUser();
+test('a changed search shows its results from the top', async ({ openPhone }) => {
   for (let index = 0; index < 15; index += 1)
     await createTestPost(author, { text: `Kite festival, day ${index}` });
   await createTestPost(author, { text: 'Kite festival, the newest post' });
-  const phone = await openPhone(await backend.createUser());
+  const phone = await openPhone(viewer);
   const newestPost = getPostCard(phone, 'the newest post');
   await phone.openTab('Discover');
   await phone.page.getByRole('searchbox').fill('kite');

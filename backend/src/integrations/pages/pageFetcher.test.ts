@@ -92,10 +92,11 @@ describe('limits', () => {
     // This request can overtake the slow one, but the next cannot.
     await fetcher.fetchArticle(server.url);
 
-    await fetcher.fetchArticle(server.url);
+    const { blocks } = await fetcher.fetchArticle(server.url);
 
     controller.abort();
     await expect(slowRequest).rejects.toMatchObject({ name: 'AbortError' });
+    expect(blocks).toMatchObject([{ text: 'Hampi is dry in winter.' }]);
   });
 
   it('rejects a content type that is not a page', async () => {

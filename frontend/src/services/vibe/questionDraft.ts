@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { saveDraft, useDraftStore } from '../storage/drafts';
+import { z } from 'zod';
+import { readDraft, saveDraft } from '../storage/drafts';
 
 export const QUESTION_DRAFT_NAME = 'vibe/question';
 
@@ -7,7 +8,7 @@ export const STARTER_NAMES = ['lookUp', 'post', 'letter'] as const;
 export type StarterName = (typeof STARTER_NAMES)[number];
 
 function getDraftText(): string {
-  return String(useDraftStore.getState()[QUESTION_DRAFT_NAME] ?? '');
+  return readDraft(QUESTION_DRAFT_NAME, z.string()) ?? '';
 }
 
 /** Puts opening words such as "Post that" before what the member typed, in place of any other starter's. */
